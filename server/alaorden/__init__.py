@@ -1,0 +1,1 @@
+"""Alaorden server: API, worker and voice process."""

@@ -1,0 +1,1 @@
+"""Connections to messaging providers, with one adapter per channel kind."""
