@@ -1,0 +1,2 @@
+class UnreadableMediaError(Exception):
+    """The content is corrupt, in an unsupported format, or exceeds a decoding limit."""
