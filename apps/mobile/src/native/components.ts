@@ -11,22 +11,21 @@ export interface AuthorizationWebViewProps {
 }
 
 export interface HtmlViewProps {
-  /** A sanitised HTML fragment. Scripts never run, and the view takes the content's height. */
+  /**
+   * A whole document whose Content-Security-Policy forbids scripts. The view is transparent, takes
+   * the content's height and never navigates: each link goes to `onOpenLink`.
+   */
   html: string;
-  /** When false, only `data:` images load. */
-  allowRemoteImages: boolean;
-  textColor: string;
-  linkColor: string;
-  backgroundColor: string;
-  onLinkPress(url: string): void;
+  onOpenLink(url: string): void;
   accessibilityLabel: string;
 }
 
 export interface DateTimePickerProps {
   isVisible: boolean;
   mode: 'date' | 'time' | 'datetime';
-  /** Shown and returned in the device's time zone: read its local fields, such as `getHours`. */
   value: Date;
+  /** IANA name of the zone in which `value` is shown and edited. Defaults to the device's. */
+  timeZone?: string;
   minimumDate?: Date;
   maximumDate?: Date;
   minuteInterval?: 1 | 5 | 10 | 15 | 30;

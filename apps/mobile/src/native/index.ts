@@ -2,6 +2,7 @@
 export type * from './audio';
 export * from './capability';
 export type * from './components';
+export * from './eventQueue';
 export type * from './files';
 export * from './NativeProvider';
 export type * from './push';
