@@ -1,0 +1,67 @@
+import { onlineManager } from '@tanstack/react-query';
+import type { AxiosError } from 'axios';
+import { z } from 'zod';
+import { i18n, NAMESPACES, type Namespace } from '@/i18n';
+
+/** Error codes by field path, such as `{ 'branches.0.name': ['required'] }`. */
+export type FieldErrorCodes = Record<string, string[]>;
+
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  /** `status` is null when no response arrived. */
+  constructor(
+    readonly code: string,
+    message: string,
+    readonly status: number | null = null,
+    readonly fieldErrors: FieldErrorCodes = {},
+  ) {
+    super(message);
+  }
+
+  /** Whether the same request may succeed later. */
+  get isRetryable(): boolean {
+    return this.status === null || this.status === 429 || this.status >= 500;
+  }
+}
+
+const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fieldErrors: z.record(z.string(), z.array(z.string())).nullish(),
+});
+
+export function convertAxiosError({ response, message }: AxiosError): ApiError {
+  if (!response) {
+    return new ApiError(onlineManager.isOnline() ? 'network_error' : 'offline', message);
+  }
+  const { data: body } = errorBodySchema.safeParse(response.data);
+  if (!body) {
+    // A proxy answered in the API's place.
+    return new ApiError('network_error', message, response.status);
+  }
+  return new ApiError(body.code, body.message, response.status, body.fieldErrors ?? {});
+}
+
+export function hasErrorCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
+function translateCode(key: string, defaultValue: string, namespace: Namespace = 'common'): string {
+  return i18n.t(key, { ns: [namespace, ...NAMESPACES], defaultValue });
+}
+
+/** Spanish text for `errors.<code>`, looked up in `namespace` first and then in every other one. */
+export function getErrorCodeMessage(code: string, namespace?: Namespace): string {
+  return translateCode(`errors.${code}`, i18n.t('errors.unknown'), namespace);
+}
+
+/** Spanish text for anything thrown. */
+export function getErrorMessage(error: unknown, namespace?: Namespace): string {
+  return getErrorCodeMessage(error instanceof ApiError ? error.code : 'unknown', namespace);
+}
+
+/** Spanish text for `fieldErrors.<code>`. */
+export function getFieldErrorMessage(code: string, namespace?: Namespace): string {
+  return translateCode(`fieldErrors.${code}`, i18n.t('fieldErrors.invalid'), namespace);
+}

@@ -1,0 +1,57 @@
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+interface PagedListOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<Item>>;
+  enabled?: boolean;
+  /** Search results stay on screen while the next term loads, and are not stored for offline use. */
+  isSearch?: boolean;
+}
+
+/** A keyset-paged list, shaped for FlashList's `data`, `onEndReached` and `onRefresh`. */
+export function usePagedList<Item extends { id: string }>({
+  queryKey,
+  fetchPage,
+  enabled,
+  isSearch = false,
+}: PagedListOptions<Item>) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    enabled,
+    placeholderData: isSearch ? keepPreviousData : undefined,
+    meta: { persist: !isSearch },
+  });
+
+  const pages = query.data?.pages;
+  // An item that moved between two page requests appears in both.
+  const items = useMemo(
+    () => [...new Map(pages?.flatMap(page => page.items).map(item => [item.id, item])).values()],
+    [pages],
+  );
+
+  return {
+    query,
+    items,
+    isRefreshing,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => {
+      if (query.hasNextPage) {
+        void query.fetchNextPage({ cancelRefetch: false });
+      }
+    },
+    refresh: () => {
+      setIsRefreshing(true);
+      void query.refetch().finally(() => setIsRefreshing(false));
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import type { AreaRoutes } from '@/navigation';
+
+export type BotsParamList = {
+  Bots: undefined;
+};
+
+export const botsRoutes: AreaRoutes = {};

@@ -1,0 +1,7 @@
+import type { AreaRoutes } from '@/navigation';
+
+export type CallsParamList = {
+  Calls: undefined;
+};
+
+export const callsRoutes: AreaRoutes = {};

@@ -1,0 +1,3 @@
+import type { AreaRoutes } from '@/navigation';
+
+export const moreRoutes: AreaRoutes = {};
