@@ -1,0 +1,1 @@
+"""The business profile: company data, branches and opening hours."""
