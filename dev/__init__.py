@@ -1,0 +1,1 @@
+"""Development tooling. Nothing in this package is shipped."""

@@ -1,0 +1,13 @@
+"""Fixed app IDs and secrets that the fake providers accept and the development server uses."""
+
+META_APP_ID = "700000000000001"
+META_APP_SECRET = "development-meta-app-secret"
+META_VERIFY_TOKEN = "development-meta-verify-token"
+WHATSAPP_SIGNUP_CONFIG_ID = "700000000000002"
+INSTAGRAM_APP_ID = "700000000000003"
+INSTAGRAM_APP_SECRET = "development-instagram-app-secret"
+GOOGLE_CLIENT_ID = "development.apps.googleusercontent.com"
+GOOGLE_CLIENT_SECRET = "development-google-client-secret"
+INBOUND_EMAIL_TOKEN = "development-inbound-email-token"
+INBOUND_EMAIL_DOMAIN = "entrada.alaorden.test"
+VOICE_DIALPLAN_TOKEN = "development-voice-dialplan-token"
