@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+export const zMember = z.object({
+  id: z.string(),
+  role: z.enum(['owner', 'agent']),
+  displayName: z.string(),
+});
+
+export const zWorkspace = z.object({
+  id: z.string(),
+  name: z.string(),
+  profileStep: z.number(),
+  timezone: z.string(),
+});
+
+export const zTokens = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  expiresIn: z.number(),
+});

@@ -1,0 +1,99 @@
+import type { z } from 'zod';
+import {
+  expireSession,
+  getSession,
+  updateSession,
+  useSessionStore,
+  type Session,
+  type Tokens,
+} from '@/state/sessionStore';
+import { zTokens } from './accountSchemas';
+import { ApiError } from './errors';
+import { parseResponse, sendRequest } from './http';
+
+const EXPIRY_MARGIN_MS = 30_000;
+
+const pendingRefreshes = new Map<string, Promise<Tokens>>();
+
+export function createTokens({
+  accessToken,
+  refreshToken,
+  expiresIn,
+}: z.infer<typeof zTokens>): Tokens {
+  return { accessToken, refreshToken, expiresAt: Date.now() + expiresIn * 1000 };
+}
+
+export function createAuthorizationHeaders(accessToken: string): Record<string, string> {
+  return { Authorization: `Bearer ${accessToken}` };
+}
+
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
+function createSignedOutError(): ApiError {
+  return new ApiError('unauthorized', 'The session that made this request has ended', 401);
+}
+
+async function rotateTokens(refreshToken: string): Promise<Tokens> {
+  const url = '/auth/refresh';
+  const isCurrent = () => getSession()?.tokens.refreshToken === refreshToken;
+  try {
+    const body = await sendRequest({ method: 'POST', url, data: { refreshToken } });
+    const tokens = createTokens(parseResponse(zTokens, body, url));
+    if (!isCurrent()) {
+      throw createSignedOutError();
+    }
+    updateSession({ tokens });
+    return tokens;
+  } catch (error) {
+    // Only a refusal ends the session. After a network failure the member stays signed in.
+    if (isUnauthorized(error) && isCurrent()) {
+      expireSession();
+    }
+    throw error;
+  }
+}
+
+/**
+ * Returns tokens newer than those of `staleSession`. Concurrent callers share one request, because
+ * a refresh token works once.
+ */
+export async function refreshTokens(staleSession: Session): Promise<Tokens> {
+  const session = getSession();
+  if (session?.member.id !== staleSession.member.id) {
+    throw createSignedOutError();
+  }
+  const { accessToken, refreshToken } = session.tokens;
+  if (accessToken !== staleSession.tokens.accessToken) {
+    return session.tokens;
+  }
+  let refresh = pendingRefreshes.get(refreshToken);
+  if (!refresh) {
+    refresh = rotateTokens(refreshToken).finally(() => pendingRefreshes.delete(refreshToken));
+    pendingRefreshes.set(refreshToken, refresh);
+  }
+  return refresh;
+}
+
+/** The current session, with its access token refreshed if it is about to expire. */
+export async function getFreshSession(): Promise<Session> {
+  const session = getSession();
+  if (!session) {
+    throw createSignedOutError();
+  }
+  const isFresh = Date.now() < session.tokens.expiresAt - EXPIRY_MARGIN_MS;
+  return isFresh ? session : { ...session, tokens: await refreshTokens(session) };
+}
+
+/** Headers for uploads, downloads and playback, which native modules request themselves. */
+export async function getAuthorizationHeaders(): Promise<Record<string, string>> {
+  return createAuthorizationHeaders((await getFreshSession()).tokens.accessToken);
+}
+
+/** Headers for `Image` sources. The component renders again when the token rotates. */
+export function useAuthorizationHeaders(): Record<string, string> {
+  return createAuthorizationHeaders(
+    useSessionStore(state => state.session?.tokens.accessToken ?? ''),
+  );
+}

@@ -1,0 +1,1 @@
+export { applyApiError } from './applyApiError';

@@ -1,0 +1,6 @@
+export { registerAccountCleanup } from './accountCleanup';
+export { updatePreferences, usePreferences, type Preferences } from './preferences';
+export { getSession, updateSession, type Account } from './sessionStore';
+export { useDebouncedValue } from './useDebouncedValue';
+export { useIsOnline } from './useIsOnline';
+export { useSession } from './useSession';

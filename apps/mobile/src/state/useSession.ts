@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+import type { Account } from './sessionStore';
+
+// A context rather than the store: screens unmount with their provider and never see a null session.
+export const AccountContext = createContext<Account | null>(null);
+
+/** The signed-in member and their workspace. */
+export function useSession(): Account {
+  const account = useContext(AccountContext);
+  if (account === null) {
+    throw new Error('useSession must be called from a signed-in screen');
+  }
+  return account;
+}
