@@ -1,0 +1,81 @@
+"""Separates the body of a MIME message from its attachments."""
+
+import mimetypes
+import re
+from dataclasses import dataclass, field
+from email import policy
+from email.message import Message
+
+from alaorden.channels.email.mime import clean_line, read_bytes, read_header, read_text
+from alaorden.channels.types import MediaKind
+from alaorden.channels.updates import InboundMedia
+
+MAX_FILE_NAME_LENGTH = 200
+MAX_CONTENT_ID_LENGTH = 250
+
+_BODY_TYPES = {"text/plain", "text/html"}
+_IMAGE_TYPES = {"image/gif", "image/jpeg", "image/png", "image/webp"}
+_MIME_TYPE = re.compile(r"[a-z0-9.+-]{1,30}/[a-z0-9.+_-]{1,90}")
+
+
+@dataclass
+class EmailParts:
+    texts: list[str] = field(default_factory=list)
+    htmls: list[str] = field(default_factory=list)
+    media: list[InboundMedia] = field(default_factory=list)
+
+
+def collect_parts(message: Message) -> EmailParts:
+    parts = EmailParts()
+    _collect_part(message, parts)
+    return parts
+
+
+def _collect_part(part: Message, parts: EmailParts) -> None:
+    content_type = part.get_content_type()
+    if part.get_content_maintype() == "multipart":
+        _collect_multipart(part, parts)
+    elif content_type in _BODY_TYPES and not _is_attachment(part):
+        (parts.htmls if content_type == "text/html" else parts.texts).append(read_text(part))
+    elif content_type != "message/delivery-status":
+        parts.media.append(_build_media(part))
+
+
+def _collect_multipart(part: Message, parts: EmailParts) -> None:
+    if not part.is_multipart():
+        # The declared boundary never occurs, so the content is all there is to show.
+        parts.texts.append(read_text(part))
+        return
+    for child in list_children(part):
+        _collect_part(child, parts)
+
+
+def list_children(part: Message) -> list[Message]:
+    if not part.is_multipart():
+        return []
+    return [child for child in part.get_payload() if isinstance(child, Message)]
+
+
+def _is_attachment(part: Message) -> bool:
+    return part.get_content_disposition() == "attachment" or part.get_filename() is not None
+
+
+def _build_media(part: Message) -> InboundMedia:
+    mime_type = part.get_content_type()
+    if not _MIME_TYPE.fullmatch(mime_type):
+        mime_type = "application/octet-stream"
+    default_name = "adjunto" + (mimetypes.guess_extension(mime_type) or "")
+    return InboundMedia(
+        kind=MediaKind.IMAGE if mime_type in _IMAGE_TYPES else MediaKind.DOCUMENT,
+        content=_read_content(part),
+        mime_type=mime_type,
+        file_name=clean_line(part.get_filename(""))[-MAX_FILE_NAME_LENGTH:] or default_name,
+        content_id=read_header(part, "Content-ID").strip("<> ")[:MAX_CONTENT_ID_LENGTH] or None,
+    )
+
+
+def _read_content(part: Message) -> bytes:
+    attached_messages = list_children(part)
+    if attached_messages:
+        return attached_messages[0].as_bytes(policy=policy.SMTP.clone(refold_source="none"))
+    return read_bytes(part)
