@@ -19,7 +19,7 @@ class Mailbox:
 
 
 def is_valid_address(address: str) -> bool:
-    """Return whether `address` is a bare ASCII address that is safe in SMTP commands and headers."""
+    """Return whether `address` is a bare ASCII address, safe in SMTP commands and headers."""
     return (
         len(address) <= MAX_ADDRESS_LENGTH
         # A header parser would decode an RFC 2047 encoded word into another address.
