@@ -3,8 +3,6 @@
 from dev.providers.mail.accounts import (
     DEMO_ADDRESS,
     DEMO_FORWARDING_TOKEN,
-    INBOUND_EMAIL_DOMAIN,
-    INBOUND_EMAIL_TOKEN,
     SMTP_PASSWORD,
 )
 from dev.providers.mail.routes import blueprint, start_smtp_server
@@ -13,8 +11,6 @@ from dev.providers.mail.smtp_server import FakeSmtpServer
 __all__ = [
     "DEMO_ADDRESS",
     "DEMO_FORWARDING_TOKEN",
-    "INBOUND_EMAIL_DOMAIN",
-    "INBOUND_EMAIL_TOKEN",
     "SMTP_PASSWORD",
     "FakeSmtpServer",
     "blueprint",

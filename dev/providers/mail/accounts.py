@@ -1,8 +1,5 @@
 """Fixed addresses and secrets of the fake mail provider."""
 
-INBOUND_EMAIL_DOMAIN = "entrada.alaorden.test"
-INBOUND_EMAIL_TOKEN = "development-inbound-email-token"
-
 # The SMTP server accepts any user name with this password.
 SMTP_PASSWORD = "clave-de-aplicacion"
 

@@ -7,11 +7,10 @@ import httpx
 from flask import Blueprint, abort, current_app, render_template, request
 from flask.typing import ResponseReturnValue
 
+from dev.providers.credentials import INBOUND_EMAIL_DOMAIN, INBOUND_EMAIL_TOKEN
 from dev.providers.mail.accounts import (
     DEMO_ADDRESS,
     DEMO_FORWARDING_TOKEN,
-    INBOUND_EMAIL_DOMAIN,
-    INBOUND_EMAIL_TOKEN,
     SMTP_PASSWORD,
 )
 from dev.providers.mail.mailbox import Mailbox, StoredEmail
