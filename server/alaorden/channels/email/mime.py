@@ -42,7 +42,7 @@ def decode_text(data: bytes, charset: str | None = None) -> str:
         return clean_text(str(match) if match else data.decode("utf-8", "replace"))
 
 
-class TolerantPolicy(EmailPolicy):  # type: ignore[type-arg]
+class TolerantPolicy(EmailPolicy):
     """Accepts unencoded 8-bit headers and returns a header that fails to parse as plain text."""
 
     def header_fetch_parse(self, name: str, value: str) -> str:

@@ -6,7 +6,7 @@ from alaorden.channels.email.html import convert_html_to_text, sanitize_html
 
 # Gmail wraps a long attribution onto a second line.
 _ATTRIBUTION = re.compile(
-    r"^(?:El|On) [^\n]{0,200}(?:\n[^\n]{0,200})?(?:escribió|wrote):[ \t]*\s{0,4}\Z", re.MULTILINE
+    r"^(?:El|On) [^\n]{0,200}(?:\n(?!El |On )[^\n]{0,200})?(?:escribió|wrote):\s*\Z", re.MULTILINE
 )
 _MAX_ATTRIBUTION_LENGTH = 500
 _OUTLOOK_HEADER = re.compile(
