@@ -1,1 +1,7 @@
-export const format = {} as const;
+export const format = {
+  ago: 'Hace {{duration}}',
+  now: 'Ahora',
+  today: 'Hoy',
+  tomorrow: 'Mañana',
+  yesterday: 'Ayer',
+} as const;

@@ -1,0 +1,89 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { InlineError } from './Banner';
+import { EmptyState } from './EmptyState';
+import { ListSkeleton } from './Skeleton';
+import { SCREEN_MARGIN, spacing } from './tokens';
+
+/** The part of a react-query result, plain or infinite, that `QueryView` reads. */
+interface QueryState<Data> {
+  data: Data | undefined;
+  isError: boolean;
+  isPaused: boolean;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  skeleton?: ReactNode;
+  isEmpty?: (data: Data) => boolean;
+  empty?: ReactNode;
+  errorMessage?: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the loading, offline, error or empty state of `query`. Cached data stays visible. */
+export function QueryView<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  isEmpty,
+  empty,
+  errorMessage,
+  children,
+}: QueryViewProps<Data>) {
+  const { t } = useTranslation('design');
+  const refetch = () => void query.refetch();
+
+  if (query.data !== undefined) {
+    return (
+      <>
+        {query.isError && !query.isPaused && (
+          <InlineError
+            message={errorMessage ?? t('refreshFailed')}
+            onRetry={refetch}
+            style={styles.error}
+          />
+        )}
+        {isEmpty?.(query.data) ? empty : children(query.data)}
+      </>
+    );
+  }
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        isCompact
+        icon={WifiOff}
+        tone="warning"
+        title={t('notCached.title')}
+        message={t('notCached.message')}
+      />
+    );
+  }
+  if (query.isError) {
+    return (
+      <EmptyState
+        isCompact
+        icon={CloudAlert}
+        tone="danger"
+        title={t('loadFailed')}
+        message={errorMessage ?? t('checkConnection')}
+        action={{
+          label: t('retry'),
+          variant: 'secondary',
+          onPress: refetch,
+          isBusy: query.isFetching,
+        }}
+      />
+    );
+  }
+  return skeleton;
+}
+
+const styles = StyleSheet.create({
+  error: { marginHorizontal: SCREEN_MARGIN, marginVertical: spacing.sm },
+});

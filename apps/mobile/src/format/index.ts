@@ -1,0 +1,5 @@
+export * from './dates';
+export * from './numbers';
+export * from './text';
+export * from './TimeZoneProvider';
+export * from './useNow';
