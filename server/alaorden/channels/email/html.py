@@ -1,17 +1,24 @@
 """Sanitises the HTML of emails and converts it to text."""
 
 import re
+from collections import Counter
 from collections.abc import Callable
 from html import unescape
 from html.parser import HTMLParser
-from itertools import islice
 from urllib.parse import unquote
 
 import nh3
 
-# The HTML parser takes quadratic time on nested elements.
-MAX_TAG_COUNT = 10_000
+# The HTML parser takes quadratic time in each of these three quantities.
+MAX_TAG_COUNT = 15_000
+MAX_ATTRIBUTE_COUNT = 200
+MAX_OPEN_FORMATTING_COUNT = 30
 MAX_HTML_LENGTH = 5_000_000
+
+_TAG = re.compile(r"""<(/?)([a-zA-Z][^\s/>]*)((?:=\s*"[^"]*"|=\s*'[^']*'|[^>])*+)""")
+_ATTRIBUTE = re.compile(r"""[^\s/=]+(?:=\s*(?:"[^"]*"|'[^']*'|\S*))?""")
+# The parser repeats each unclosed element of these kinds in every later paragraph.
+_FORMATTING_TAG = re.compile("b|big|code|em|font|i|nobr|s|small|strike|strong|tt|u")
 
 _LAYOUT_ATTRIBUTES = {"align", "bgcolor", "height", "valign", "width"}
 _ATTRIBUTES = {
@@ -43,10 +50,20 @@ _PARAGRAPH_TAGS = {"blockquote", "h1", "h2", "h3", "h4", "h5", "h6", "hr", "p", 
 
 
 def truncate_html(html: str) -> str:
-    """Return the start of `html`, within `MAX_HTML_LENGTH` and `MAX_TAG_COUNT`."""
+    """Return `html` up to the first tag that exceeds one of this module's limits."""
     html = html[:MAX_HTML_LENGTH]
-    first_excess_tag = next(islice(re.finditer("<[a-zA-Z]", html), MAX_TAG_COUNT, None), None)
-    return html[: first_excess_tag.start()] if first_excess_tag else html
+    open_counts: Counter[str] = Counter()
+    for tag_index, tag in enumerate(_TAG.finditer(html)):
+        slash, name, attributes = tag[1], tag[2].lower(), tag[3]
+        if _FORMATTING_TAG.fullmatch(name):
+            open_counts[name] = max(0, open_counts[name] + (-1 if slash else 1))
+        if (
+            tag_index >= MAX_TAG_COUNT
+            or open_counts.total() > MAX_OPEN_FORMATTING_COUNT
+            or len(_ATTRIBUTE.findall(attributes)) > MAX_ATTRIBUTE_COUNT
+        ):
+            return html[: tag.start()]
+    return html
 
 
 def sanitize_html(html: str, resolve_image: Callable[[str], str | None] = str) -> str:

@@ -1,8 +1,9 @@
 """Reads headers and text from MIME messages, including malformed ones."""
 
+import codecs
 import re
 from datetime import UTC, datetime
-from email.headerregistry import AddressHeader, DateHeader
+from email.headerregistry import AddressHeader, DateHeader, HeaderRegistry
 from email.message import Message
 from email.policy import EmailPolicy
 
@@ -14,12 +15,14 @@ from alaorden.channels.email.addresses import Mailbox, find_message_ids, is_vali
 MAX_HEADER_LENGTH = 8_000
 MAX_NAME_LENGTH = 120
 
-# Mail clients label Windows-1252 text as ISO-8859-1, so browsers decode it that way too.
-_CHARSET_ALIASES = {"iso-8859-1": "cp1252"}
+# Mail clients label Windows-1252 text as ISO-8859-1. Punycode and IDNA are not charsets, and
+# decoding them takes quadratic time.
+_CODEC_REPLACEMENTS = {"iso8859-1": "cp1252", "idna": "utf-8", "punycode": "utf-8"}
 _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 _CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
 _ADDRESS_CANDIDATE = re.compile(r"[^\s<>,;:\"()]+")
-_IDENTIFIER_HEADERS = {"message-id", "in-reply-to", "references", "content-id"}
+_PARSED_HEADERS = {"cc", "date", "from", "reply-to", "subject", "to"}
+_HEADER_REGISTRY = HeaderRegistry()
 
 
 def clean_text(text: str) -> str:
@@ -34,27 +37,29 @@ def clean_line(text: str) -> str:
 
 def decode_text(data: bytes, charset: str | None = None) -> str:
     """Decode `data` as `charset`, detecting the encoding if `charset` is absent or wrong."""
-    charset = charset or "utf-8"
     try:
-        return clean_text(data.decode(_CHARSET_ALIASES.get(charset, charset)))
+        codec_name = codecs.lookup(charset or "utf-8").name
+        return clean_text(data.decode(_CODEC_REPLACEMENTS.get(codec_name, codec_name)))
     except (LookupError, ValueError):
         match = from_bytes(data, cp_isolation=["utf_8", "cp1252"], threshold=1).best()
         return clean_text(str(match) if match else data.decode("utf-8", "replace"))
 
 
+def parse_header(name: str, text: str) -> str:
+    """Return `text` as a header object with its encoded words decoded, or unchanged if invalid."""
+    try:
+        return _HEADER_REGISTRY(name, text)
+    except Exception:  # The parser raises IndexError, AttributeError and others on bad input.
+        return text
+
+
 class TolerantPolicy(EmailPolicy):
-    """Accepts unencoded 8-bit headers and returns a header that fails to parse as plain text."""
+    """Accepts unencoded 8-bit headers and parses only the headers that users see."""
 
     def header_fetch_parse(self, name: str, value: str) -> str:
         raw_value = value[:MAX_HEADER_LENGTH].encode("utf-8", "surrogateescape")
-        text = "".join(decode_text(raw_value).splitlines())
-        if name.lower() in _IDENTIFIER_HEADERS:
-            return text
-        try:
-            header: str = self.header_factory(name, text)
-        except Exception:  # The parser raises IndexError, AttributeError and others on bad input.
-            return text
-        return header
+        text = "".join(decode_text(raw_value).splitlines()).strip()
+        return parse_header(name, text) if name.lower() in _PARSED_HEADERS else text
 
 
 def read_headers(message: Message, name: str) -> list[str]:

@@ -29,6 +29,7 @@ MAX_EMAIL_BYTES = 40 * 1024 * 1024
 MAX_TEXT_LENGTH = 100_000
 MAX_ATTACHMENT_COUNT = 50
 MAX_PART_COUNT = 500
+MAX_LINE_COUNT = 1_000_000
 MAX_REFERENCE_COUNT = 30
 # Mail servers retry for about five days; an older Date header comes from a wrong clock.
 MAX_DELIVERY_DELAY = timedelta(days=5)
@@ -80,6 +81,8 @@ def _parse_structure(raw: bytes) -> Message:
             raise ValueError(f"The email has more than {MAX_PART_COUNT} parts")
         return Message(policy)
 
+    if raw.count(b"\n") > MAX_LINE_COUNT:
+        raise ValueError(f"The email has more than {MAX_LINE_COUNT} lines")
     return BytesParser(create_part, policy=mime.TolerantPolicy()).parsebytes(raw)  # type: ignore[arg-type]
 
 

@@ -6,11 +6,18 @@ from dataclasses import dataclass, field
 from email import policy
 from email.message import Message
 
-from alaorden.channels.email.mime import clean_line, read_bytes, read_header, read_text
+from alaorden.channels.email.mime import (
+    clean_line,
+    parse_header,
+    read_bytes,
+    read_header,
+    read_text,
+)
 from alaorden.channels.types import MediaKind
 from alaorden.channels.updates import InboundMedia
 
 MAX_FILE_NAME_LENGTH = 200
+MAX_ENCODED_FILE_NAME_LENGTH = 1_000
 MAX_CONTENT_ID_LENGTH = 250
 
 _BODY_TYPES = {"text/plain", "text/html"}
@@ -69,9 +76,15 @@ def _build_media(part: Message) -> InboundMedia:
         kind=MediaKind.IMAGE if mime_type in _IMAGE_TYPES else MediaKind.DOCUMENT,
         content=_read_content(part),
         mime_type=mime_type,
-        file_name=clean_line(part.get_filename(""))[-MAX_FILE_NAME_LENGTH:] or default_name,
+        file_name=_read_file_name(part) or default_name,
         content_id=read_header(part, "Content-ID").strip("<> ")[:MAX_CONTENT_ID_LENGTH] or None,
     )
+
+
+def _read_file_name(part: Message) -> str:
+    # Gmail and Outlook write file names as encoded words, although RFC 2047 forbids it.
+    file_name = parse_header("filename", part.get_filename("")[:MAX_ENCODED_FILE_NAME_LENGTH])
+    return clean_line(file_name)[-MAX_FILE_NAME_LENGTH:]
 
 
 def _read_content(part: Message) -> bytes:

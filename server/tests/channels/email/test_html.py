@@ -67,3 +67,14 @@ def test_own_colors_are_detected(html, expected):
 
 def test_html_is_cut_at_the_tag_limit():
     assert truncate_html("<div>" * (MAX_TAG_COUNT + 5)) == "<div>" * MAX_TAG_COUNT
+
+
+@pytest.mark.parametrize("excess", ["<b>" * 100 + "<p>x", f"<p {'a=1 ' * 500}>x"])
+def test_html_is_cut_before_markup_that_parses_slowly(excess):
+    assert not truncate_html(f"Hola{excess}").endswith("x")
+
+
+def test_closed_formatting_does_not_count_towards_the_limit():
+    html = "<b>pan</b>" * 100
+
+    assert truncate_html(html) == html

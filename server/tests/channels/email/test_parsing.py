@@ -265,3 +265,9 @@ def test_email_with_too_many_parts_keeps_its_sender_and_the_original():
 
     assert message.customer.email == "paola@example.com"
     assert list_file_names(message) == [ORIGINAL_FILE_NAME]
+
+
+def test_file_name_in_encoded_words_is_decoded():
+    message = parse_message(b'Content-Type: application/pdf; name="=?UTF-8?Q?Men=C3=BA.pdf?="\r\n')
+
+    assert list_file_names(message) == ["Menú.pdf"]
