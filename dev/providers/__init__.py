@@ -5,6 +5,8 @@ import pkgutil
 
 from flask import Flask
 
+from dev.providers.state import ProviderState
+
 
 def create_providers_app(api_url: str | None) -> Flask:
     """Build the application from the `blueprint` attribute of every subpackage.
@@ -13,6 +15,7 @@ def create_providers_app(api_url: str | None) -> Flask:
     """
     app = Flask(__name__, static_folder=None)
     app.config["API_URL"] = api_url
+    app.extensions["chat_providers"] = ProviderState()
     for module in pkgutil.iter_modules(__path__, prefix=f"{__name__}."):
         if module.ispkg:
             app.register_blueprint(importlib.import_module(module.name).blueprint)

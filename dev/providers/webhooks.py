@@ -1,0 +1,62 @@
+"""Delivery of webhooks from the fake providers to the API."""
+
+import hmac
+import json
+import logging
+import threading
+from collections.abc import Callable
+from dataclasses import dataclass
+
+import httpx
+from flask import current_app
+
+from dev.providers.accounts import Account, JsonObject
+
+logger = logging.getLogger(__name__)
+http_client = httpx.Client(timeout=10)
+
+
+@dataclass(frozen=True)
+class Webhook:
+    url: str
+    body: bytes
+    headers: dict[str, str]
+
+
+def sign_meta_body(body: bytes, app_secret: str) -> dict[str, str]:
+    digest = hmac.new(app_secret.encode(), body, "sha256").hexdigest()
+    return {"Content-Type": "application/json", "X-Hub-Signature-256": f"sha256={digest}"}
+
+
+def build_meta_webhook(account: Account, payload: JsonObject) -> Webhook | None:
+    """Return the signed request, or None if the application has no API address."""
+    api_url = current_app.config["API_URL"]
+    if api_url is None:
+        return None
+    body = json.dumps(payload).encode()
+    return Webhook(f"{api_url}/webhooks/meta", body, sign_meta_body(body, account.app_secret))
+
+
+def post_webhook(webhook: Webhook | None) -> int | None:
+    """Return the status of the response, or None if nothing answered."""
+    if webhook is None:
+        return None
+    try:
+        response = http_client.post(webhook.url, content=webhook.body, headers=webhook.headers)
+    except httpx.TransportError as error:
+        logger.warning("Webhook to %s failed: %r", webhook.url, error)
+        return None
+    return response.status_code
+
+
+def run_later(delay_seconds: float, action: Callable[[], object]) -> None:
+    """Run `action` in a thread, inside the context of the current application."""
+    context = current_app.app_context()
+
+    def run_action() -> None:
+        with context:
+            action()
+
+    timer = threading.Timer(delay_seconds, run_action)
+    timer.daemon = True
+    timer.start()

@@ -1,0 +1,1 @@
+"""Code that the WhatsApp, Facebook and Instagram channels share."""
