@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
-import { APP_DIRECTORY, ROOT_DIRECTORY } from '../paths';
-import { getPorts } from '../ports';
-import { createWorkletsPlugin } from './workletsPlugin';
+import { APP_DIRECTORY, ROOT_DIRECTORY } from '../paths.ts';
+import { getPorts } from '../ports.ts';
+import { createWorkletsPlugin } from './workletsPlugin.ts';
 
 const ports = getPorts();
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -34,6 +34,8 @@ export default defineConfig(({ mode }) => {
       },
     },
     build: {
+      outDir: path.join(ROOT_DIRECTORY, 'node_modules/.cache/preview'),
+      emptyOutDir: true,
       minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,

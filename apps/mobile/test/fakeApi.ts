@@ -24,7 +24,7 @@ export const NETWORK_FAILURE = new FakeResponse(null);
 export function createErrorResponse(
   status: number,
   code: string,
-  fieldErrors: Record<string, string[]> = {},
+  fieldErrors: Record<string, string> = {},
 ): object {
   return new FakeResponse(status, { code, message: code, fieldErrors });
 }

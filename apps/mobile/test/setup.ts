@@ -1,5 +1,10 @@
 import { setUpTests } from 'react-native-reanimated';
+import { installValidationMessages } from '@/forms/validationMessages';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
@@ -9,3 +14,4 @@ jest.mock(
 );
 
 setUpTests();
+installValidationMessages();

@@ -18,3 +18,9 @@ export const zTokens = z.object({
   refreshToken: z.string(),
   expiresIn: z.number(),
 });
+
+export const zAccount = z.object({ member: zMember, workspace: zWorkspace });
+export const zSessionTokens = zTokens.extend(zAccount.shape);
+export type SessionTokens = z.infer<typeof zSessionTokens>;
+export type LoginRequest = { email: string; password: string };
+export type SignupRequest = LoginRequest & { displayName: string; workspaceName: string };

@@ -3,8 +3,8 @@ import type { AxiosError } from 'axios';
 import { z } from 'zod';
 import { i18n, NAMESPACES, type Namespace } from '@/i18n';
 
-/** Error codes by field path, such as `{ 'branches.0.name': ['required'] }`. */
-export type FieldErrorCodes = Record<string, string[]>;
+/** Error codes by field path, such as `{ 'branches.0.name': 'required' }`. */
+export type FieldErrorCodes = Record<string, string>;
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';
@@ -28,7 +28,7 @@ export class ApiError extends Error {
 const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
-  fieldErrors: z.record(z.string(), z.array(z.string())).nullish(),
+  fieldErrors: z.record(z.string(), z.string()).optional(),
 });
 
 export function convertAxiosError({ response, message }: AxiosError): ApiError {
@@ -40,20 +40,23 @@ export function convertAxiosError({ response, message }: AxiosError): ApiError {
     // A proxy answered in the API's place.
     return new ApiError('network_error', message, response.status);
   }
-  return new ApiError(body.code, body.message, response.status, body.fieldErrors ?? {});
+  return new ApiError(body.code, body.message, response.status, body.fieldErrors);
 }
 
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
-function translateCode(key: string, defaultValue: string, namespace: Namespace = 'common'): string {
-  return i18n.t(key, { ns: [namespace, ...NAMESPACES], defaultValue });
+function listNamespaces(firstNamespace: Namespace = 'common'): Namespace[] {
+  return [firstNamespace, 'common', ...NAMESPACES];
 }
 
 /** Spanish text for `errors.<code>`, looked up in `namespace` first and then in every other one. */
 export function getErrorCodeMessage(code: string, namespace?: Namespace): string {
-  return translateCode(`errors.${code}`, i18n.t('errors.unknown'), namespace);
+  return i18n.t(`errors.${code}`, {
+    ns: listNamespaces(namespace),
+    defaultValue: i18n.t('errors.unknown'),
+  });
 }
 
 /** Spanish text for anything thrown. */
@@ -61,7 +64,12 @@ export function getErrorMessage(error: unknown, namespace?: Namespace): string {
   return getErrorCodeMessage(error instanceof ApiError ? error.code : 'unknown', namespace);
 }
 
-/** Spanish text for `fieldErrors.<code>`. */
+/** Spanish text for `fieldErrors.<code>`. A code written `name:value` fills `{{value}}`. */
 export function getFieldErrorMessage(code: string, namespace?: Namespace): string {
-  return translateCode(`fieldErrors.${code}`, i18n.t('fieldErrors.invalid'), namespace);
+  const [name, ...valueParts] = code.split(':');
+  return i18n.t(`fieldErrors.${name}`, {
+    ns: listNamespaces(namespace),
+    defaultValue: i18n.t('fieldErrors.invalid'),
+    value: valueParts.join(':'),
+  });
 }

@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 export interface Page<Item> {
   items: Item[];
@@ -14,14 +14,13 @@ interface PagedListOptions<Item> {
   isSearch?: boolean;
 }
 
-/** A keyset-paged list, shaped for FlashList's `data`, `onEndReached` and `onRefresh`. */
+/** A keyset-paged list: `query` is for QueryView, `items` and `loadMore` for FlashList. */
 export function usePagedList<Item extends { id: string }>({
   queryKey,
   fetchPage,
   enabled,
   isSearch = false,
 }: PagedListOptions<Item>) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
@@ -42,16 +41,11 @@ export function usePagedList<Item extends { id: string }>({
   return {
     query,
     items,
-    isRefreshing,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => {
       if (query.hasNextPage) {
         void query.fetchNextPage({ cancelRefetch: false });
       }
-    },
-    refresh: () => {
-      setIsRefreshing(true);
-      void query.refetch().finally(() => setIsRefreshing(false));
     },
   };
 }

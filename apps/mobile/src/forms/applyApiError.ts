@@ -4,7 +4,7 @@ import type { Namespace } from '@/i18n';
 
 /**
  * Shows a failed submit in the form: field errors under their fields, and anything that belongs to
- * no field in `formState.errors.root.message`.
+ * no field in `formState.errors.root`, which `FormError` renders.
  */
 export function applyApiError<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
@@ -15,13 +15,14 @@ export function applyApiError<Values extends FieldValues>(
   const values = form.getValues();
   const formFieldErrors = fieldErrors.filter(([path]) => get(values, path) !== undefined);
 
-  for (const [path, [code = 'invalid']] of formFieldErrors) {
+  for (const [path, code] of formFieldErrors) {
     form.setError(path as FieldPath<Values>, {
       type: 'server',
       message: getFieldErrorMessage(code, namespace),
     });
   }
   if (formFieldErrors.length === 0 || formFieldErrors.length < fieldErrors.length) {
-    form.setError('root', { type: 'server', message: getErrorMessage(error, namespace) });
+    const type = error instanceof ApiError && error.isRetryable ? 'retryable' : 'server';
+    form.setError('root', { type, message: getErrorMessage(error, namespace) });
   }
 }

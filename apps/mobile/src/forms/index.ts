@@ -1,1 +1,2 @@
 export { applyApiError } from './applyApiError';
+export { FormError } from './FormError';

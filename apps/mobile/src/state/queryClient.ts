@@ -1,4 +1,4 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import { ApiError } from '@/api/errors';
 
 declare module '@tanstack/react-query' {
@@ -13,21 +13,19 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 function shouldRetry(failureCount: number, error: Error): boolean {
   const isRetryable = error instanceof ApiError && error.isRetryable;
-  return isRetryable && onlineManager.isOnline() && failureCount < MAX_RETRY_COUNT;
+  return isRetryable && failureCount < MAX_RETRY_COUNT;
 }
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // Offline requests fail with a reason instead of pausing behind a skeleton or a busy button.
       queries: {
-        networkMode: 'always',
-        refetchOnReconnect: true,
         retry: shouldRetry,
         staleTime: 30_000,
         // A query that is collected also leaves the offline cache.
         gcTime: DAY_MS,
       },
+      // An offline write fails with a reason instead of pausing behind a busy button.
       mutations: { networkMode: 'always' },
     },
   });

@@ -10,12 +10,6 @@ export const common = {
   save: 'Guardar',
   search: 'Buscar',
   undo: 'Deshacer',
-  unsavedInput: {
-    title: '¿Salir sin guardar?',
-    message: 'Vas a perder los cambios que hiciste.',
-    discard: 'Salir sin guardar',
-    keep: 'Seguir editando',
-  },
   crash: {
     title: 'Algo salió mal',
     message: 'Tus chats y tus mensajes pendientes están a salvo. Vuelve a cargar para seguir.',
@@ -29,8 +23,9 @@ export const common = {
     unauthorized: 'Tu sesión terminó. Ingresa de nuevo.',
     forbidden: 'No tienes permiso para hacer esto.',
     not_found: 'Esto ya no existe o no tienes acceso.',
-    validation_error: 'Revisa los datos e inténtalo de nuevo.',
-    too_many_requests: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
+    validation_failed: 'Revisa los datos e inténtalo de nuevo.',
+    too_large: 'El archivo es demasiado grande.',
+    too_many_attempts: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   },
   fieldErrors: {
     required: 'Este dato es obligatorio.',

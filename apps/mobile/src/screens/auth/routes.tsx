@@ -1,8 +1,17 @@
+import { AccountSync } from '@/auth';
 import type { AreaRoutes } from '@/navigation';
+import { SignInScreen } from './SignInScreen';
+import { SignUpScreen } from './SignUpScreen';
 
 export type AuthParamList = {
   SignIn: undefined;
   SignUp: undefined;
 };
 
-export const authRoutes: AreaRoutes = {};
+export const authRoutes: AreaRoutes = {
+  signedOutScreens: {
+    SignIn: { component: SignInScreen },
+    SignUp: { component: SignUpScreen },
+  },
+  services: [AccountSync],
+};

@@ -1,0 +1,92 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSignOut } from '@/auth';
+import {
+  Avatar,
+  Button,
+  Column,
+  LargeHeader,
+  ListPanel,
+  ListRow,
+  Panel,
+  Row,
+  Screen,
+  ScrollContent,
+  SectionLabel,
+  Text,
+  useConfirm,
+} from '@/design';
+import { useAppNavigation, useRouteRegistry, type MoreEntry } from '@/navigation';
+import { useSession } from '@/state';
+
+const SECTIONS: MoreEntry['section'][] = ['automation', 'business', 'account'];
+
+export function MoreScreen() {
+  const { t } = useTranslation('more');
+  const navigation = useAppNavigation();
+  const { moreEntries } = useRouteRegistry();
+  const confirm = useConfirm();
+  const signOut = useSignOut();
+
+  async function confirmSignOut() {
+    const isConfirmed = await confirm({
+      title: t('signOut.title'),
+      message: t('signOut.message'),
+      confirmLabel: t('signOut.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await signOut();
+    }
+  }
+
+  const groups = SECTIONS.map(section => ({
+    section,
+    entries: moreEntries.filter(entry => entry.section === section),
+  })).filter(group => group.entries.length > 0);
+
+  return (
+    <Screen header={<LargeHeader title={t('title')} />}>
+      <ScrollContent>
+        <AccountPanel />
+        {groups.map(({ section, entries }) => (
+          <Fragment key={section}>
+            <SectionLabel>{t(`sections.${section}`)}</SectionLabel>
+            <ListPanel>
+              {entries.map(entry => (
+                <ListRow
+                  key={entry.route}
+                  icon={entry.icon}
+                  title={entry.getTitle()}
+                  subtitle={entry.getSubtitle()}
+                  onPress={() => navigation.navigate(entry.route)}
+                />
+              ))}
+            </ListPanel>
+          </Fragment>
+        ))}
+        <Button variant="dangerLink" label={t('signOut.action')} onPress={confirmSignOut} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function AccountPanel() {
+  const { t } = useTranslation('more');
+  const { member, workspace } = useSession();
+  return (
+    <Panel>
+      <Row gap="md">
+        <Avatar name={member.displayName} />
+        <Column fill gap="none">
+          <Text variant="rowTitle" weight="bold" numberOfLines={2}>
+            {workspace.name}
+          </Text>
+          <Text color="textMuted" numberOfLines={2}>
+            {member.displayName} · {t(`roles.${member.role}`)}
+          </Text>
+        </Column>
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,19 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '@/App';
+import { createPreviewNativeModules } from './native';
+
+const MAX_PHONE_WIDTH = 500;
+
+const rootElement = document.getElementById('root');
+if (!rootElement) {
+  throw new Error('index.html has no #root element');
+}
+
+// In a wide window the app runs in a phone-sized iframe, so that it measures a phone's dimensions.
+createRoot(rootElement).render(
+  window.innerWidth > MAX_PHONE_WIDTH ? (
+    <iframe className="phone" src={location.href} title="Alaorden" />
+  ) : (
+    <App native={createPreviewNativeModules()} apiUrl={`${location.origin}/api`} />
+  ),
+);
