@@ -4,9 +4,9 @@ export interface AuthorizationWebViewProps {
   url: string;
   /** A navigation to a URL with this prefix (`alaorden://`) is stopped and passed to `onRedirect`. */
   redirectPrefix: string;
-  onRedirect(url: string): void;
-  onLoadEnd?(): void;
-  onError?(): void;
+  onRedirect: (url: string) => void;
+  onLoadEnd?: () => void;
+  onError?: () => void;
   accessibilityLabel: string;
 }
 
@@ -16,7 +16,7 @@ export interface HtmlViewProps {
    * the content's height and never navigates: each link goes to `onOpenLink`.
    */
   html: string;
-  onOpenLink(url: string): void;
+  onOpenLink: (url: string) => void;
   accessibilityLabel: string;
 }
 
@@ -32,8 +32,8 @@ export interface DateTimePickerProps {
   isDark: boolean;
   confirmLabel: string;
   cancelLabel: string;
-  onConfirm(value: Date): void;
-  onCancel(): void;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
 }
 
 export interface SelectPickerOption {
@@ -45,7 +45,7 @@ export interface SelectPickerOption {
 export interface SelectPickerProps {
   options: readonly SelectPickerOption[];
   value: string;
-  onChange(value: string): void;
+  onChange: (value: string) => void;
   textColor: string;
   backgroundColor: string;
   accessibilityLabel: string;
