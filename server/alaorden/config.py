@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Literal
 
 from flask import current_app
-from pydantic import Field
+from pydantic import Field, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -74,6 +74,15 @@ class Config(BaseSettings):
     tts_model: str = "default"
     tts_voices: list[str] = []
     tts_api_key: str | None = Field(default=None, repr=False)
+
+
+def load_config() -> Config:
+    """Read the settings from the environment, or exit with one line that names the bad ones."""
+    try:
+        return Config()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None
 
 
 def get_config() -> Config:

@@ -1,0 +1,16 @@
+from sqlalchemy import delete
+
+from alaorden.accounts.models import AuthSession, RateLimit
+from alaorden.clock import get_now
+from alaorden.database import db
+from alaorden.jobs.background import define_tick
+
+
+@define_tick(seconds=3600)
+def delete_expired_sessions() -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.expires_at < get_now()))
+
+
+@define_tick(seconds=3600)
+def delete_expired_rate_limits() -> None:
+    db.session.execute(delete(RateLimit).where(RateLimit.expires_at < get_now()))

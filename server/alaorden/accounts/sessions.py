@@ -1,0 +1,101 @@
+"""Issues, verifies and rotates the access and refresh tokens of a session."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from typing import Literal
+from uuid import UUID, uuid4
+
+from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+
+from alaorden.accounts.models import AuthSession, Member
+from alaorden.api.errors import ApiError
+from alaorden.clock import get_now
+from alaorden.database import db, insert_row, lock_row
+from alaorden.realtime.events import publish_change
+
+REFRESH_TOKEN_LIFETIME = timedelta(days=60)
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__(401, "unauthorized", message)
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    session_id: UUID
+    token_id: UUID
+    expires_at: datetime
+
+
+@dataclass(frozen=True)
+class SessionTokens:
+    access_token: str
+    refresh_token: str
+    member: Member
+
+
+def read_token(token: str, token_type: Literal["access", "refresh"]) -> TokenClaims:
+    try:
+        claims = decode_token(token)
+    except (PyJWTError, JWTExtendedException) as error:
+        raise UnauthorizedError(f"The {token_type} token is invalid or expired") from error
+    if claims["type"] != token_type:
+        raise UnauthorizedError(f"Expected token type {token_type}, got {claims['type']}")
+    return TokenClaims(
+        UUID(claims["sub"]), UUID(claims["tid"]), datetime.fromtimestamp(claims["exp"], UTC)
+    )
+
+
+def get_active_session(session_id: UUID) -> AuthSession:
+    session = db.session.get(AuthSession, session_id)
+    if session is None or session.member.removed_at is not None:
+        raise UnauthorizedError("The session was revoked")
+    return session
+
+
+def authenticate_claims(claims: TokenClaims) -> AuthSession:
+    """Return the session of an access token, and retire the refresh token that preceded it."""
+    session = get_active_session(claims.session_id)
+    if session.previous_token_id is not None and claims.token_id == session.token_id:
+        session.previous_token_id = None
+        db.session.commit()
+    return session
+
+
+def issue_tokens(session: AuthSession) -> SessionTokens:
+    identity, claims = str(session.id), {"tid": str(session.token_id)}
+    return SessionTokens(
+        access_token=create_access_token(identity, additional_claims=claims),
+        refresh_token=create_refresh_token(identity, REFRESH_TOKEN_LIFETIME, claims),
+        member=session.member,
+    )
+
+
+def start_session(member: Member) -> SessionTokens:
+    expires_at = get_now() + REFRESH_TOKEN_LIFETIME
+    return issue_tokens(
+        insert_row(AuthSession(member=member, token_id=uuid4(), expires_at=expires_at))
+    )
+
+
+def end_session(session: AuthSession) -> None:
+    """Revoke `session`. The event makes its open sockets check it and close."""
+    publish_change(session.member.workspace_id, "members", session.member_id)
+    db.session.delete(session)
+
+
+def rotate_tokens(refresh_token: str) -> SessionTokens:
+    """Exchange a refresh token for a new pair. Reuse of a retired token revokes the session."""
+    claims = read_token(refresh_token, "refresh")
+    session = lock_row(get_active_session(claims.session_id))
+    if claims.token_id not in (session.token_id, session.previous_token_id):
+        end_session(session)
+        db.session.commit()
+        raise UnauthorizedError("The refresh token was already used")
+    session.previous_token_id = claims.token_id
+    session.token_id = uuid4()
+    session.expires_at = get_now() + REFRESH_TOKEN_LIFETIME
+    return issue_tokens(session)

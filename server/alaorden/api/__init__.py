@@ -1,0 +1,1 @@
+"""Conventions of the HTTP API: blueprints, schemas, errors and paging."""

@@ -1,0 +1,79 @@
+"""Base schemas and field types. Python names are snake_case and JSON names are camelCase."""
+
+from collections.abc import Mapping
+from enum import StrEnum
+from typing import Any
+
+from marshmallow import Schema, ValidationError, fields, validate
+
+from alaorden.text import UNSTORABLE_CHARACTERS
+
+fields.Field.default_error_messages |= {"required": "required", "null": "required"}
+
+MAX_EMAIL_LENGTH = 254
+
+
+def convert_to_camel_case(name: str) -> str:
+    first_word, *other_words = name.split("_")
+    return first_word + "".join(word.capitalize() for word in other_words)
+
+
+class ApiSchema(Schema):
+    """A request body or query. Its fields are optional unless they say `required=True`."""
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
+
+
+class ResponseSchema(ApiSchema):
+    """A response body. Every field is present; one that can be null says `allow_none=True`."""
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field_obj)
+        field_obj.required = True
+
+
+class Text(fields.String):
+    """Text from a user, trimmed and bounded. It may be empty only with `allow_empty`."""
+
+    def __init__(
+        self, max_length: int, *, allow_empty: bool = False, trim: bool = True, **kwargs: Any
+    ) -> None:
+        super().__init__(**kwargs)
+        self.trim = trim
+        self.validators.insert(0, validate.Length(max=max_length, error="too_long"))
+        if not allow_empty:
+            self.validators.insert(0, validate.Length(min=1, error="required"))
+
+    def _deserialize(
+        self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **kwargs: Any
+    ) -> str:
+        text = super()._deserialize(value, attr, data, **kwargs)
+        if UNSTORABLE_CHARACTERS.search(text):
+            raise ValidationError("invalid")
+        return text.strip() if self.trim else text
+
+
+class EmailAddress(Text):
+    """An email address, lower-cased so that addresses compare case-insensitively."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(MAX_EMAIL_LENGTH, validate=validate.Email(error="invalid"), **kwargs)
+
+    def _deserialize(
+        self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **kwargs: Any
+    ) -> str:
+        return super()._deserialize(value, attr, data, **kwargs).lower()
+
+
+class Choice(fields.Enum[StrEnum]):
+    """A member of a `StrEnum`, written as its value."""
+
+    def __init__(self, enum: type[StrEnum], **kwargs: Any) -> None:
+        super().__init__(enum, by_value=fields.String, **kwargs)
+
+
+class ErrorSchema(ResponseSchema):
+    code = fields.String()
+    message = fields.String()
+    field_errors = fields.Dict(keys=fields.String(), values=fields.String())

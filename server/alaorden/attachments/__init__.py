@@ -1,0 +1,1 @@
+"""Files and voice notes: upload, download, previews and clean-up."""

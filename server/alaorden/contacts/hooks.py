@@ -1,0 +1,11 @@
+from alaorden.contacts.models import Contact
+from alaorden.hooks import Hook
+
+# Arguments: the contact that remains, then the duplicate, which is deleted afterwards.
+contacts_merging: Hook[[Contact, Contact]] = Hook()
+
+# The contact is deleted afterwards, and its rows follow by cascade.
+contact_erasing: Hook[[Contact]] = Hook()
+
+# A channel reported that the contact stopped (True) or resumed (False) marketing messages.
+opt_out_reported: Hook[[Contact, bool]] = Hook()

@@ -1,0 +1,1 @@
+"""Conversations and the flow of inbound and outbound messages."""

@@ -1,0 +1,155 @@
+"""Creates an outbound message, for every author."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import select
+
+from alaorden.api.errors import ConflictError, FieldError
+from alaorden.attachments.intake import claim_attachment
+from alaorden.attachments.models import Attachment
+from alaorden.attachments.outbound import choose_media_kind
+from alaorden.channels.adapter import ChannelRules
+from alaorden.channels.registry import get_rules
+from alaorden.channels.types import MessageKind, SendState
+from alaorden.channels.updates import MessageDetails, Notice
+from alaorden.conversations.delivery import set_send_state
+from alaorden.conversations.hooks import outbound_message_created
+from alaorden.conversations.lifecycle import record_last_message
+from alaorden.conversations.models import (
+    Author,
+    Conversation,
+    ConversationStatus,
+    Direction,
+    Message,
+)
+from alaorden.conversations.sending_jobs import enqueue_send
+from alaorden.database import db, insert_row, lock_row
+from alaorden.realtime.events import publish_event
+from alaorden.realtime.models import EventType
+
+
+@dataclass(frozen=True, kw_only=True)
+class Draft:
+    """`client_id` is an idempotency key, unique within the workspace."""
+
+    author: Author
+    author_id: UUID | None = None
+    client_id: str | None = None
+    body: str = ""
+    attachments: Sequence[Attachment] = ()
+    details: MessageDetails = field(default_factory=MessageDetails)
+    reply_to_id: UUID | None = None
+    to_list: Sequence[str] = ()
+    cc_list: Sequence[str] = ()
+
+
+def find_message_by_client_id(workspace_id: UUID, client_id: str | None) -> Message | None:
+    if client_id is None:
+        return None
+    return db.session.scalar(
+        select(Message).where(Message.workspace_id == workspace_id, Message.client_id == client_id)
+    )
+
+
+def check_limits(draft: Draft, rules: ChannelRules) -> None:
+    if not draft.body and not draft.attachments:
+        raise FieldError("body", "required", "A message needs a body or an attachment")
+    if len(draft.attachments) > rules.max_attachments:
+        limit = rules.max_attachments
+        raise FieldError("attachmentIds", "too_many_files", f"The channel's limit is {limit}")
+    for attachment in draft.attachments:
+        choose_media_kind(attachment, rules)
+    length = len(draft.body.encode()) if rules.counts_text_bytes else len(draft.body)
+    limit = rules.max_caption_length if draft.attachments else rules.max_text_length
+    if length > limit:
+        raise FieldError("body", "too_long", f"body has length {length}; the limit is {limit}")
+
+
+def insert_draft(conversation: Conversation, draft: Draft, kind: MessageKind) -> Message:
+    message = insert_row(
+        Message(
+            workspace_id=conversation.workspace_id,
+            conversation_id=conversation.id,
+            channel_id=conversation.channel_id,
+            direction=Direction.OUT,
+            kind=kind,
+            author=draft.author,
+            author_id=draft.author_id,
+            client_id=draft.client_id,
+            body=draft.body,
+            details=draft.details,
+            reply_to_id=draft.reply_to_id,
+            to_list=list(draft.to_list),
+            cc_list=list(draft.cc_list),
+        )
+    )
+    for attachment in draft.attachments:
+        claim_attachment(attachment, message.id)
+    publish_event(message.workspace_id, EventType.MESSAGE_NEW, message.id)
+    return message
+
+
+def find_earlier_submission(conversation: Conversation, draft: Draft) -> Message | None:
+    """Lock the conversation, then return the message that already has the draft's `client_id`."""
+    lock_row(conversation)
+    message = find_message_by_client_id(conversation.workspace_id, draft.client_id)
+    if message is not None and message.conversation_id != conversation.id:
+        raise ConflictError("client_id_in_use", "clientId belongs to another conversation")
+    return message
+
+
+def choose_kind(draft: Draft) -> MessageKind:
+    if "template" in draft.details:
+        return MessageKind.TEMPLATE
+    return MessageKind.MEDIA if draft.attachments else MessageKind.TEXT
+
+
+def create_outbound_message(conversation: Conversation, draft: Draft) -> Message:
+    """Store the message as `queued` with its send job, or as `failed` if it cannot be sent.
+
+    A draft past the channel's limits raises 422. Only an agent's message opens a closed
+    conversation, and a campaign's does not move an active one in the Inbox.
+    """
+    if earlier_message := find_earlier_submission(conversation, draft):
+        return earlier_message
+    check_limits(draft, get_rules(conversation.channel.kind))
+    message = insert_draft(conversation, draft, choose_kind(draft))
+    message.send_state = SendState.QUEUED
+
+    is_closed = conversation.status is ConversationStatus.CLOSED
+    if is_closed or draft.author is not Author.CAMPAIGN:
+        record_last_message(conversation, message)
+    if draft.author is Author.AGENT:
+        conversation.last_agent_reply_at = message.created_at
+        if is_closed:
+            conversation.status = ConversationStatus.OPEN
+    outbound_message_created.emit(message)
+    enqueue_send(message)
+    return message
+
+
+def retry_message(message: Message) -> Message:
+    """Queue a failed message again. Any other message is returned unchanged."""
+    lock_row(message.conversation)
+    if lock_row(message).send_state is SendState.FAILED:
+        message.external_id = message.send_started_at = None
+        set_send_state(message, SendState.QUEUED)
+        enqueue_send(message)
+    return message
+
+
+def create_note(conversation: Conversation, draft: Draft) -> Message:
+    """Store an internal note. It has no send state, which a check constraint enforces."""
+    if not draft.body and not draft.attachments:
+        raise FieldError("body", "required", "A note needs a body or an attachment")
+    return find_earlier_submission(conversation, draft) or insert_draft(
+        conversation, draft, MessageKind.NOTE
+    )
+
+
+def create_notice(conversation: Conversation, code: str, **values: str) -> Message:
+    """Add a line for staff, which the app renders from `code` and `values`."""
+    draft = Draft(author=Author.SYSTEM, details={"notice": Notice(code=code, values=values)})
+    return insert_draft(conversation, draft, MessageKind.NOTICE)

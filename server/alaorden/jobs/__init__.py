@@ -1,0 +1,1 @@
+"""Background work: queued jobs, periodic ticks and long-running services."""

@@ -1,0 +1,18 @@
+"""Applies the Alembic migrations."""
+
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config as AlembicConfig
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def build_alembic_config(database_url: str) -> AlembicConfig:
+    config = AlembicConfig(attributes={"database_url": database_url})
+    config.set_main_option("script_location", str(MIGRATIONS_DIRECTORY))
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")

@@ -1,0 +1,1 @@
+"""Saved texts that staff insert in the composer."""

@@ -1,0 +1,1 @@
+"""The per-workspace event log and the WebSocket that streams it."""

@@ -1,0 +1,106 @@
+"""The worker process: runs queued jobs, periodic ticks and long-running services."""
+
+import asyncio
+import logging
+import signal
+from threading import Event, Thread
+
+import procrastinate
+from apscheduler.schedulers.background import BackgroundScheduler
+from flask import Flask
+
+from alaorden.config import Config
+from alaorden.jobs.background import Service, services, tick_intervals
+from alaorden.jobs.queue import QueueName, job_queue, run_in_transaction
+
+logger = logging.getLogger(__name__)
+
+HEARTBEAT_SECONDS = 3
+STALLED_AFTER_SECONDS = 15
+POLL_SECONDS = 0.5
+RESTART_DELAY_SECONDS = 2
+SHUTDOWN_TIMEOUT_SECONDS = 30
+
+
+def supervise_service(service: Service, app: Flask, stop_event: Event) -> None:
+    while not stop_event.is_set():
+        try:
+            service(app, stop_event)
+            return
+        except Exception:
+            logger.exception("Service %s failed and will restart", service.__name__)
+            stop_event.wait(RESTART_DELAY_SECONDS)
+
+
+async def consume_queue(app: Flask, queue: QueueName, concurrency: int) -> None:
+    """Run the jobs of `queue`, starting again when a lost connection stops Procrastinate."""
+    while True:
+        try:
+            await job_queue.run_worker_async(
+                queues=[queue.value],
+                name=queue.value,
+                concurrency=concurrency,
+                additional_context={"app": app},
+                delete_jobs="successful",
+                fetch_job_polling_interval=POLL_SECONDS,
+                update_heartbeat_interval=HEARTBEAT_SECONDS,
+                stalled_worker_timeout=STALLED_AFTER_SECONDS,
+                shutdown_graceful_timeout=SHUTDOWN_TIMEOUT_SECONDS,
+                install_signal_handlers=False,
+            )
+        except Exception:
+            logger.exception("Queue %s stopped and will restart", queue)
+        await asyncio.sleep(RESTART_DELAY_SECONDS)
+
+
+async def recover_stalled_jobs() -> None:
+    """Requeue the jobs of workers whose heartbeat stopped."""
+    manager = job_queue.job_manager
+    while True:
+        await asyncio.sleep(HEARTBEAT_SECONDS)
+        try:
+            stalled = await manager.get_stalled_jobs(seconds_since_heartbeat=STALLED_AFTER_SECONDS)
+            for job in stalled:
+                await manager.retry_job(job)
+        except procrastinate.exceptions.ConnectorException:
+            logger.exception("Recovery of stalled jobs failed and will be repeated")
+
+
+async def consume_until_signal(app: Flask, config: Config) -> None:
+    stop_requested = asyncio.Event()
+    for stop_signal in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(stop_signal, stop_requested.set)
+
+    connector = procrastinate.PsycopgConnector(conninfo=config.database_url, min_size=1, max_size=4)
+    with job_queue.replace_connector(connector):
+        async with job_queue.open_async():
+            bulk_concurrency = max(1, config.worker_concurrency // 2)
+            consumers = asyncio.gather(
+                consume_queue(app, QueueName.INTERACTIVE, config.worker_concurrency),
+                consume_queue(app, QueueName.BULK, bulk_concurrency),
+                recover_stalled_jobs(),
+                return_exceptions=True,
+            )
+            await stop_requested.wait()
+            consumers.cancel()
+            await asyncio.wait([consumers])
+
+
+def run_worker(app: Flask, config: Config) -> None:
+    """Run until SIGINT or SIGTERM, then let the running jobs finish."""
+    scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
+    for tick, seconds in tick_intervals.items():
+        scheduler.add_job(
+            run_in_transaction, "interval", args=[app, tick], name=tick.__name__, seconds=seconds
+        )
+    scheduler.start()
+
+    stop_event = Event()
+    for service in services:
+        Thread(target=supervise_service, args=(service, app, stop_event), daemon=True).start()
+
+    try:
+        asyncio.run(consume_until_signal(app, config))
+    finally:
+        stop_event.set()
+        scheduler.shutdown()
