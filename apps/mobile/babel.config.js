@@ -3,6 +3,8 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
+    // The FormatJS polyfills use static class blocks.
+    '@babel/plugin-transform-class-static-block',
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
