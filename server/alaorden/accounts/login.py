@@ -28,8 +28,12 @@ def throttle_client(client_address: str | None) -> None:
     count_attempt(f"client:{client_address}", MAX_ATTEMPTS_PER_CLIENT, THROTTLE_WINDOW)
 
 
+def get_login_throttle_key(email: str) -> str:
+    return f"login:{email}"
+
+
 def verify_credentials(email: str, password: str) -> Member:
-    throttle_key = f"login:{email}"
+    throttle_key = get_login_throttle_key(email)
     count_attempt(throttle_key, MAX_ATTEMPTS_PER_EMAIL, THROTTLE_WINDOW)
     user = find_user(email)
     is_match = check_password_hash(user.password_hash if user else get_decoy_hash(), password)

@@ -75,3 +75,25 @@ class RateLimit(Base):
     key: Mapped[str] = mapped_column(primary_key=True)
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
+
+
+class Invitation(WorkspaceEntity):
+    """Joining deletes the row, so a code works once. `name` reminds the owner whom it is for."""
+
+    __tablename__ = "invitations"
+    __table_args__ = (Index(None, "workspace_id"),)
+
+    code: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
+    role: Mapped[Role]
+    expires_at: Mapped[datetime]
+
+
+class PasswordReset(Entity):
+    """A request for any address. `code_hash` is set only when a user has that address."""
+
+    __tablename__ = "password_resets"
+
+    email: Mapped[str] = mapped_column(unique=True)
+    code_hash: Mapped[str | None]
+    expires_at: Mapped[datetime]

@@ -7,6 +7,7 @@ from alaorden.api.schemas import ApiSchema, Choice, EmailAddress, ResponseSchema
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 MAX_NAME_LENGTH = 80
+MAX_CODE_LENGTH = 40
 
 
 class NewPassword(Text):
@@ -72,3 +73,54 @@ class AccountSchema(ResponseSchema):
 class SessionTokensSchema(AccountSchema):
     access_token = fields.String()
     refresh_token = fields.String()
+
+
+class AccountUpdateSchema(ApiSchema):
+    display_name = Text(MAX_NAME_LENGTH, required=True)
+
+
+class AccountDeletionSchema(ApiSchema):
+    password = Text(MAX_PASSWORD_LENGTH, trim=False, required=True)
+    delete_workspace = fields.Boolean(required=True)
+
+
+class PasswordChangeSchema(ApiSchema):
+    current_password = Text(MAX_PASSWORD_LENGTH, trim=False, required=True)
+    new_password = NewPassword()
+
+
+class PasswordResetRequestSchema(ApiSchema):
+    email = EmailAddress(required=True)
+
+
+class PasswordResetConfirmationSchema(PasswordResetRequestSchema):
+    code = Text(MAX_CODE_LENGTH, required=True)
+    password = NewPassword()
+
+
+class MemberUpdateSchema(ApiSchema):
+    role = Choice(Role, required=True)
+
+
+class InvitationCreateSchema(ApiSchema):
+    name = Text(MAX_NAME_LENGTH, required=True)
+    role = Choice(Role, required=True)
+
+
+class InvitationSchema(ResponseSchema):
+    id = fields.UUID()
+    code = fields.String()
+    name = fields.String()
+    role = Choice(Role)
+    expires_at = fields.AwareDateTime()
+
+
+class InvitationPageSchema(PageSchema):
+    items = fields.List(fields.Nested(InvitationSchema))
+
+
+class JoinRequestSchema(ApiSchema):
+    code = Text(MAX_CODE_LENGTH, required=True)
+    email = EmailAddress(required=True)
+    password = NewPassword()
+    display_name = Text(MAX_NAME_LENGTH, required=True)

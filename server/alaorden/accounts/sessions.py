@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from sqlalchemy import delete
 
 from alaorden.accounts.models import AuthSession, Member
 from alaorden.api.errors import ApiError
@@ -85,6 +86,15 @@ def end_session(session: AuthSession) -> None:
     """Revoke `session`. The event makes its open sockets check it and close."""
     publish_change(session.member.workspace_id, "members", session.member_id)
     db.session.delete(session)
+
+
+def end_member_sessions(member: Member, except_session: AuthSession | None = None) -> None:
+    """Revoke the member's sessions. The event makes their open sockets check and close."""
+    statement = delete(AuthSession).where(AuthSession.member_id == member.id)
+    if except_session is not None:
+        statement = statement.where(AuthSession.id != except_session.id)
+    db.session.execute(statement)
+    publish_change(member.workspace_id, "members", member.id)
 
 
 def rotate_tokens(refresh_token: str) -> SessionTokens:
