@@ -1,5 +1,6 @@
-import { zAccount, zSessionTokens, type LoginRequest, type SignupRequest } from './accountSchemas';
 import { api, noContent } from './client';
+import type { LoginRequest, SignupRequest } from './generated';
+import { zAccount, zSessionTokens } from './generated/zod.gen';
 
 export const authApi = {
   logIn: (body: LoginRequest) => api.post('/auth/login', body, zSessionTokens),

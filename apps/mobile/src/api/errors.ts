@@ -31,16 +31,18 @@ const errorBodySchema = z.object({
   fieldErrors: z.record(z.string(), z.string()).optional(),
 });
 
+export function convertErrorResponse(status: number, data: unknown): ApiError {
+  const { data: body } = errorBodySchema.safeParse(data);
+  // A body in another format comes from a proxy that could not reach the API.
+  return body
+    ? new ApiError(body.code, body.message, status, body.fieldErrors)
+    : new ApiError('network_error', `Status ${status} without an API error body`, status);
+}
+
 export function convertAxiosError({ response, message }: AxiosError): ApiError {
-  if (!response) {
-    return new ApiError(onlineManager.isOnline() ? 'network_error' : 'offline', message);
-  }
-  const { data: body } = errorBodySchema.safeParse(response.data);
-  if (!body) {
-    // A proxy answered in the API's place.
-    return new ApiError('network_error', message, response.status);
-  }
-  return new ApiError(body.code, body.message, response.status, body.fieldErrors);
+  return response
+    ? convertErrorResponse(response.status, response.data)
+    : new ApiError(onlineManager.isOnline() ? 'network_error' : 'offline', message);
 }
 
 export function hasErrorCode(error: unknown, code: string): error is ApiError {

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { jwtDecode } from 'jwt-decode';
 import {
   expireSession,
   getSession,
@@ -7,20 +7,19 @@ import {
   type Session,
   type Tokens,
 } from '@/state/sessionStore';
-import { zTokens } from './accountSchemas';
 import { ApiError } from './errors';
+import type { SessionTokens } from './generated';
+import { zSessionTokens } from './generated/zod.gen';
 import { parseResponse, sendRequest } from './http';
 
 const EXPIRY_MARGIN_MS = 30_000;
 
 const pendingRefreshes = new Map<string, Promise<Tokens>>();
 
-export function createTokens({
-  accessToken,
-  refreshToken,
-  expiresIn,
-}: z.infer<typeof zTokens>): Tokens {
-  return { accessToken, refreshToken, expiresAt: Date.now() + expiresIn * 1000 };
+export function createTokens({ accessToken, refreshToken }: SessionTokens): Tokens {
+  // The lifetime rather than `exp` itself, because the phone's clock may be wrong.
+  const { exp, iat } = jwtDecode<{ exp: number; iat: number }>(accessToken);
+  return { accessToken, refreshToken, expiresAt: Date.now() + (exp - iat) * 1000 };
 }
 
 export function createAuthorizationHeaders(accessToken: string): Record<string, string> {
@@ -40,7 +39,7 @@ async function rotateTokens(refreshToken: string): Promise<Tokens> {
   const isCurrent = () => getSession()?.tokens.refreshToken === refreshToken;
   try {
     const body = await sendRequest({ method: 'POST', url, data: { refreshToken } });
-    const tokens = createTokens(parseResponse(zTokens, body, url));
+    const tokens = createTokens(parseResponse(zSessionTokens, body, url));
     if (!isCurrent()) {
       throw createSignedOutError();
     }

@@ -12,6 +12,7 @@ interface PagedListOptions<Item> {
   enabled?: boolean;
   /** Search results stay on screen while the next term loads, and are not stored for offline use. */
   isSearch?: boolean;
+  structuralSharing?: (previousData: unknown, nextData: unknown) => unknown;
 }
 
 /** A keyset-paged list: `query` is for QueryView, `items` and `loadMore` for FlashList. */
@@ -20,6 +21,7 @@ export function usePagedList<Item extends { id: string }>({
   fetchPage,
   enabled,
   isSearch = false,
+  structuralSharing,
 }: PagedListOptions<Item>) {
   const query = useInfiniteQuery({
     queryKey,
@@ -27,6 +29,7 @@ export function usePagedList<Item extends { id: string }>({
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     enabled,
+    structuralSharing,
     placeholderData: isSearch ? keepPreviousData : undefined,
     meta: { persist: !isSearch },
   });

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import type { SessionTokens } from '@/api/accountSchemas';
+import type { SessionTokens } from '@/api/generated';
 import { authApi } from '@/api/authApi';
 import { createTokens } from '@/api/tokens';
 import { useNative } from '@/native';

@@ -1,4 +1,5 @@
 export { registerAccountCleanup } from './accountCleanup';
+export * from './directory';
 export { updatePreferences, usePreferences, type Preferences } from './preferences';
 export { getSession, updateSession, type Account } from './sessionStore';
 export { useDebouncedValue } from './useDebouncedValue';

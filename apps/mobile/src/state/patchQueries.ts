@@ -40,3 +40,18 @@ export function patchQueries<Data>(
     }
   }
 }
+
+/**
+ * Invalidates every query under `queryKey`. React Query lets a first fetch finish instead of
+ * restarting it, and its response may predate the change, so such a query is invalidated afterwards.
+ */
+export function refetchQueries(client: QueryClient, queryKey: QueryKey): void {
+  for (const query of client.getQueryCache().findAll({ queryKey })) {
+    const invalidate = () => void client.invalidateQueries({ predicate: other => other === query });
+    if (query.state.fetchStatus === 'fetching') {
+      runAfterFetch(client, query, invalidate);
+    } else {
+      invalidate();
+    }
+  }
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { zMember, zWorkspace } from '@/api/accountSchemas';
+import { zMember, zWorkspace } from '@/api/generated/zod.gen';
 import type { SecureStorage } from '@/native';
 
 const STORAGE_KEY = 'session';

@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getSession } from '@/state';
-import { createSession } from '@test/factories';
+import { createTokenResponse } from '@test/factories';
 import { createErrorResponse, NETWORK_FAILURE, type FakeHandler } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
 import { authRoutes } from './routes';
 
-const { member, workspace } = createSession();
-const loginResponse = { member, workspace, accessToken: 'a', refreshToken: 'r', expiresIn: 900 };
+const loginResponse = createTokenResponse();
+const { member } = loginResponse;
 
 function submitSignIn(loginHandler: FakeHandler, email = 'ventas@laespiga.example') {
   const environment = renderRoute(authRoutes, 'SignIn', {

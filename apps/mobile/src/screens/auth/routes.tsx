@@ -1,5 +1,6 @@
 import { AccountSync } from '@/auth';
 import type { AreaRoutes } from '@/navigation';
+import { RealtimeConnection } from '@/realtime';
 import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
 
@@ -13,5 +14,5 @@ export const authRoutes: AreaRoutes = {
     SignIn: { component: SignInScreen },
     SignUp: { component: SignUpScreen },
   },
-  services: [AccountSync],
+  services: [AccountSync, RealtimeConnection],
 };

@@ -1,0 +1,25 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Text } from '@/design';
+import { renderWithProviders } from '@test/render';
+import { ErrorBoundary } from './ErrorBoundary';
+
+it('mounts a failed screen again on request', () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  let isBroken = true;
+  function Content() {
+    if (isBroken) {
+      throw new Error('Render failed');
+    }
+    return <Text>Bandeja</Text>;
+  }
+  renderWithProviders(
+    <ErrorBoundary>
+      <Content />
+    </ErrorBoundary>,
+  );
+  isBroken = false;
+
+  fireEvent.press(screen.getByText('Volver a cargar'));
+
+  expect(screen.getByText('Bandeja')).toBeVisible();
+});

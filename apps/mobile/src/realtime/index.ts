@@ -1,0 +1,2 @@
+export { RealtimeConnection, sendTyping, subscribeToFrames } from './RealtimeConnection';
+export { useTypingMemberIds } from './typing';
