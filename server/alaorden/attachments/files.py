@@ -20,7 +20,11 @@ MAX_FILE_NAME_LENGTH = 200
 DEFAULT_FILE_NAME = "archivo"
 DEFAULT_MIME_TYPE = "application/octet-stream"
 MIME_TYPE_PATTERN = re.compile(r"[a-z0-9.+-]{1,40}/[a-z0-9.+-]{1,100}")
-MIME_TYPE_ALIASES = {"audio/m4a": "audio/mp4", "audio/x-m4a": "audio/mp4", "image/jpg": "image/jpeg"}
+MIME_TYPE_ALIASES = {
+    "audio/m4a": "audio/mp4",
+    "audio/x-m4a": "audio/mp4",
+    "image/jpg": "image/jpeg",
+}
 IMAGE_MIME_TYPES = ("image/jpeg", "image/png", "image/webp", "image/gif")
 
 

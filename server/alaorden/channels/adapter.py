@@ -99,4 +99,4 @@ class ChannelAdapter(ABC):
 
     def release_account(self, account: ChannelAccount) -> None:
         """Stop the provider's deliveries for a channel that is being disconnected."""
-        return None
+        return

@@ -1,0 +1,1 @@
+"""Runs the production server processes against the fake providers, with sample data."""

@@ -1,0 +1,3 @@
+from alaorden.cli import cli
+
+cli(prog_name="alaorden")
