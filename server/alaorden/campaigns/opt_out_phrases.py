@@ -1,7 +1,8 @@
 """Recognises a customer's request to stop receiving campaigns."""
 
 import re
-import unicodedata
+
+from alaorden.text import fold_text
 
 MAX_INSPECTED_LENGTH = 500
 
@@ -46,8 +47,7 @@ _PHRASES = re.compile(
 
 
 def is_opt_out_request(text: str) -> bool:
-    decomposed = unicodedata.normalize("NFKD", text[:MAX_INSPECTED_LENGTH]).lower()
     # Commas are kept: "no, mándeme más promociones" asks for the opposite.
-    words = " ".join(re.findall("[a-z0-9]+|,", decomposed.encode("ascii", "ignore").decode()))
+    words = " ".join(re.findall("[a-z0-9]+|,", fold_text(text[:MAX_INSPECTED_LENGTH])))
     request = " ".join(_COURTESY.sub("", words).split()).strip(" ,")
     return bool(_KEYWORD.fullmatch(request) or _PHRASES.search(request))

@@ -1,3 +1,4 @@
+from alaorden.contacts.archive import ContactArchive
 from alaorden.contacts.models import Contact
 from alaorden.hooks import Hook
 
@@ -6,6 +7,9 @@ contacts_merging: Hook[[Contact, Contact]] = Hook()
 
 # The contact is deleted afterwards, and its rows follow by cascade.
 contact_erasing: Hook[[Contact]] = Hook()
+
+# The contact asked for their data. Each feature adds what it stores about them to the archive.
+contact_exported: Hook[[Contact, ContactArchive]] = Hook()
 
 # A channel reported that the contact stopped (True) or resumed (False) marketing messages.
 opt_out_reported: Hook[[Contact, bool]] = Hook()

@@ -6,11 +6,10 @@ from sqlalchemy import select
 
 from alaorden.channels.types import ChannelKind
 from alaorden.channels.updates import Customer
+from alaorden.contacts.limits import MAX_NAME_LENGTH
 from alaorden.contacts.models import Contact, ContactIdentity
 from alaorden.database import db, find_or_create, insert_row
 from alaorden.realtime.events import publish_change
-
-MAX_PROVIDER_NAME_LENGTH = 120
 
 
 def find_identity(
@@ -41,7 +40,7 @@ def fill_missing_name(contact: Contact, customer: Customer) -> None:
     """Use the provider's name only where staff have not entered one."""
     name = customer.name or customer.username
     if name and not contact.name:
-        contact.name = name[:MAX_PROVIDER_NAME_LENGTH]
+        contact.name = name[:MAX_NAME_LENGTH]
         publish_change(contact.workspace_id, "contacts", contact.id)
 
 

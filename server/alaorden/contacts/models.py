@@ -1,6 +1,8 @@
+from datetime import datetime
+from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from alaorden.channels.types import ChannelKind
@@ -9,6 +11,15 @@ from alaorden.database import WorkspaceEntity
 from alaorden.text import build_fold_sql
 
 SEARCHED_FIELDS_SQL = "name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')"
+SORT_NAME_SQL = f"CASE WHEN name = '' THEN '~' ELSE {build_fold_sql('name')} END"
+
+
+class OptOutSource(StrEnum):
+    STAFF = auto()
+    IMPORT = auto()
+    REPLY = auto()
+    PROVIDER = auto()
+    UNSUBSCRIBE_LINK = auto()
 
 
 class Contact(WorkspaceEntity):
@@ -18,6 +29,8 @@ class Contact(WorkspaceEntity):
     __table_args__ = (
         UniqueConstraint("workspace_id", "phone"),
         UniqueConstraint("workspace_id", "email"),
+        Index(None, "workspace_id", "sort_name", "id"),
+        Index(None, "workspace_id", "tags", postgresql_using="gin"),
         Index(
             None,
             "workspace_id",
@@ -31,10 +44,26 @@ class Contact(WorkspaceEntity):
     phone: Mapped[str | None]
     email: Mapped[str | None]
     tags: Mapped[list[str]] = mapped_column(default=list)
+    notes: Mapped[str] = mapped_column(default="")
     opt_out: Mapped[bool] = mapped_column(default=False)
+    opt_out_at: Mapped[datetime | None]
+    opt_out_source: Mapped[OptOutSource | None]
+    # Byte order, so that the `~` of a contact without a name sorts after the letters.
+    sort_name: Mapped[str] = mapped_column(
+        Text(collation="C"), Computed(SORT_NAME_SQL, persisted=True)
+    )
     search_text: Mapped[str] = mapped_column(
         Computed(build_fold_sql(SEARCHED_FIELDS_SQL), persisted=True)
     )
+
+    identities: Mapped[list["ContactIdentity"]] = relationship(
+        order_by="ContactIdentity.created_at", viewonly=True
+    )
+
+    @property
+    def handles(self) -> dict[str, str]:
+        """Map each channel kind to the contact's latest handle there, else the provider's ID."""
+        return {item.kind.value: item.handle or item.external_id for item in self.identities}
 
 
 class ContactIdentity(WorkspaceEntity):
@@ -55,6 +84,13 @@ class ContactIdentity(WorkspaceEntity):
     phone: Mapped[str | None]
 
     contact: Mapped[Contact] = relationship()
+
+    @property
+    def handle(self) -> str | None:
+        """The address as people write it, which a bare provider ID is not."""
+        if self.kind is ChannelKind.EMAIL:
+            return self.external_id
+        return self.phone or (f"@{self.username.removeprefix('@')}" if self.username else None)
 
     def to_customer(self) -> Customer:
         return Customer(

@@ -1,10 +1,11 @@
 """Finds the header among a sheet's first rows and maps its columns to a caller's fields."""
 
 import re
-import unicodedata
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
+
+from alaorden.text import fold_text
 
 FieldT = TypeVar("FieldT", bound=str)
 ColumnAliases = Mapping[FieldT, Collection[str]]
@@ -49,7 +50,7 @@ def find_header(rows: Sequence[Sequence[str]], aliases: ColumnAliases[FieldT]) -
 def _normalize_name(name: str) -> str:
     """Reduce `name` to its letters, so that "Teléfono 2 (casa)" equals "telefono"."""
     without_remark = re.sub(r"(?<=.)\([^()]*\)", "", name)
-    return re.sub("[^a-z]", "", unicodedata.normalize("NFKD", without_remark).lower())
+    return re.sub("[^a-z]", "", fold_text(without_remark))
 
 
 def _is_label_row(row: Sequence[str], rows: Sequence[Sequence[str]]) -> bool:

@@ -139,7 +139,19 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("opt_out", sa.Boolean(), nullable=False),
+        sa.Column("opt_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("opt_out_source", sa.String(length=32), nullable=True),
+        sa.Column(
+            "sort_name",
+            sa.Text(collation="C"),
+            sa.Computed(
+                "CASE WHEN name = '' THEN '~' ELSE lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f]', '', 'g')) END",  # noqa: E501
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column(
             "search_text",
             sa.Text(),
@@ -166,6 +178,19 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_contacts_workspace_id_sort_name_id"),
+        "contacts",
+        ["workspace_id", "sort_name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_contacts_workspace_id_tags"),
+        "contacts",
+        ["workspace_id", "tags"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_table(
         "invitations",
@@ -287,6 +312,43 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "contact_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("sheet_name", sa.Text(), nullable=True),
+        sa.Column("sheet_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("columns", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("created_count", sa.Integer(), nullable=False),
+        sa.Column("updated_count", sa.Integer(), nullable=False),
+        sa.Column("unchanged_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("error_row_number", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_contact_imports_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_contact_imports_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contact_imports")),
+    )
+    op.create_index(
+        op.f("ix_contact_imports_workspace_id"), "contact_imports", ["workspace_id"], unique=False
+    )
+    op.create_table(
         "opening_hours",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -305,6 +367,28 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_opening_hours_branch_id"), "opening_hours", ["branch_id"], unique=False
+    )
+    op.create_table(
+        "contact_import_skipped_rows",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("row_number", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.String(length=32), nullable=False),
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["contact_imports.id"],
+            name=op.f("fk_contact_import_skipped_rows_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contact_import_skipped_rows")),
+    )
+    op.create_index(
+        op.f("ix_contact_import_skipped_rows_import_id_row_number"),
+        "contact_import_skipped_rows",
+        ["import_id", "row_number"],
+        unique=True,
     )
     op.create_table(
         "conversations",

@@ -5,8 +5,10 @@ from collections import defaultdict
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
+from marshmallow import ValidationError
+
+from alaorden.api.schemas import EmailAddress
 from alaorden.contacts import limits
-from alaorden.contacts.email_addresses import InvalidEmailError, normalize_email
 from alaorden.contacts.imports.columns import ColumnMapping, ContactColumn
 from alaorden.contacts.imports.phone_cells import (
     TruncatedPhoneError,
@@ -22,6 +24,7 @@ _EMPTY_VALUE = re.compile(
 )
 _TAG_SEPARATOR = re.compile(r":::|[,;|\n]")
 _EMAIL_SEPARATOR = re.compile(r":::|[,;\n]| / ")
+_EMAIL_FIELD = EmailAddress()
 _GOOGLE_SYSTEM_LABEL_PREFIX = "* "
 _COLOMBIAN_LANDLINE_PREFIX = "+576"
 _BOOLEANS = {
@@ -42,7 +45,6 @@ class SkipReason(StrEnum):
     TOO_MANY_TAGS = auto()
     MISALIGNED_ROW = auto()
     DUPLICATE_ROW = auto()
-    CONFLICTING_CONTACT = auto()
 
 
 class SkippedRowError(ValueError):
@@ -62,6 +64,10 @@ class ContactRow:
     tags: list[str]
     notes: str
     opt_out: bool
+
+    @property
+    def label(self) -> str:
+        return ", ".join(filter(None, (self.name, self.phone, self.email)))
 
 
 def parse_contact_row(row: Row, mapping: ColumnMapping) -> ContactRow:
@@ -143,8 +149,8 @@ def _parse_emails(cells: list[str]) -> tuple[str | None, list[str]]:
     if not values:
         return None, []
     try:
-        return normalize_email(values[0].removeprefix("mailto:")), values[1:]
-    except InvalidEmailError as error:
+        return _EMAIL_FIELD.deserialize(values[0].removeprefix("mailto:")), values[1:]
+    except ValidationError as error:
         raise SkippedRowError(SkipReason.INVALID_EMAIL, cells[0]) from error
 
 

@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Contact } from '@/api/generated/types.gen';
+import { Divider, ListSkeleton, SCREEN_MARGIN, spacing, useRefreshControl } from '@/design';
+import { useAppNavigation } from '@/navigation';
+import { ContactRow } from './ContactRow';
+
+const AVATAR_SIZE = 44;
+
+interface ContactListProps {
+  contacts: Contact[];
+  isLoadingMore: boolean;
+  onEndReached: () => void;
+  onRefresh: () => unknown;
+}
+
+export function ContactList({
+  contacts,
+  isLoadingMore,
+  onEndReached,
+  onRefresh,
+}: ContactListProps) {
+  const navigation = useAppNavigation();
+  const refreshControl = useRefreshControl(onRefresh);
+  const openContact = useCallback(
+    (contact: Contact) => navigation.navigate('ContactDetail', { contactId: contact.id }),
+    [navigation],
+  );
+  return (
+    <FlashList
+      data={contacts}
+      keyExtractor={contact => contact.id}
+      renderItem={({ item }) => <ContactRow contact={item} onPress={openContact} />}
+      ItemSeparatorComponent={RowDivider}
+      ListFooterComponent={isLoadingMore ? <ListSkeleton rowCount={2} /> : null}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+function RowDivider() {
+  return <Divider style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({
+  divider: { marginLeft: SCREEN_MARGIN + AVATAR_SIZE + spacing.md },
+});

@@ -1,0 +1,35 @@
+import Merge from 'lucide-react-native/icons/merge';
+import { useTranslation } from 'react-i18next';
+import { Avatar, ListPanel, ListRow } from '@/design';
+import { useAppNavigation } from '@/navigation';
+import { getContactName } from './labels';
+import { useContact } from './queries';
+
+interface DuplicateContactPanelProps {
+  duplicateId: string;
+  /** The contact being edited, which can be merged with the duplicate. */
+  contactId?: string;
+}
+
+export function DuplicateContactPanel({ duplicateId, contactId }: DuplicateContactPanelProps) {
+  const { t } = useTranslation('contacts');
+  const navigation = useAppNavigation();
+  const { data: duplicate } = useContact(duplicateId);
+  return (
+    <ListPanel>
+      <ListRow
+        leading={<Avatar name={duplicate?.name ?? ''} size={38} />}
+        title={duplicate ? getContactName(duplicate) : t('form.existingContact')}
+        subtitle={t('form.openDuplicate')}
+        onPress={() => navigation.push('ContactDetail', { contactId: duplicateId })}
+      />
+      {contactId ? (
+        <ListRow
+          icon={Merge}
+          title={t('form.mergeDuplicate')}
+          onPress={() => navigation.navigate('ContactMerge', { contactId, otherId: duplicateId })}
+        />
+      ) : null}
+    </ListPanel>
+  );
+}

@@ -1,0 +1,43 @@
+import { ApiError, getErrorMessage, getFieldErrorMessage } from '@/api/errors';
+import type { Contact, ContactChannel } from '@/api/generated/types.gen';
+import { zContactChannel } from '@/api/generated/zod.gen';
+import { formatPhone } from '@/format';
+import { i18n, type Namespace } from '@/i18n';
+
+interface ContactLabelFields {
+  name: string;
+  phone?: string | null;
+  email?: string | null;
+}
+
+function getAddresses({ phone, email }: ContactLabelFields): string[] {
+  return [phone && formatPhone(phone), email].filter((address): address is string => !!address);
+}
+
+/** The contact's name or, without one, their phone or email. */
+export function getContactName(contact: ContactLabelFields): string {
+  return contact.name || (getAddresses(contact)[0] ?? i18n.t('contacts:unnamed'));
+}
+
+/** The first phone or email that `getContactName` does not already show. */
+export function getContactSubtitle(contact: ContactLabelFields): string | undefined {
+  return getAddresses(contact)[contact.name ? 0 : 1];
+}
+
+export function getChannelName(kind: ContactChannel['kind']): string {
+  return i18n.t(`contacts:channelNames.${kind}`);
+}
+
+/** Usernames, or channel names where a handle is only the provider's ID. */
+export function getChannelSummary({ handles }: Contact): string {
+  return zContactChannel.shape.kind.options
+    .filter(kind => kind in handles)
+    .map(kind => (handles[kind]?.startsWith('@') ? handles[kind] : getChannelName(kind)))
+    .join(' · ');
+}
+
+/** The text of an error shown outside a form: its first field error, else its code. */
+export function getFirstErrorMessage(error: unknown, namespace: Namespace = 'contacts'): string {
+  const [fieldCode] = error instanceof ApiError ? Object.values(error.fieldErrors) : [];
+  return fieldCode ? getFieldErrorMessage(fieldCode, namespace) : getErrorMessage(error, namespace);
+}

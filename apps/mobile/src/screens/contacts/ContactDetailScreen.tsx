@@ -1,0 +1,95 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '@/api/errors';
+import type { ContactDetail } from '@/api/generated/types.gen';
+import { ContactActions } from '@/contacts/ContactActions';
+import { ContactChannels } from '@/contacts/ContactChannels';
+import { ContactMenu } from '@/contacts/ContactMenu';
+import { ContactProfile } from '@/contacts/ContactProfile';
+import { useContact } from '@/contacts/queries';
+import {
+  Banner,
+  EmptyState,
+  IconButton,
+  Panel,
+  PanelSkeleton,
+  QueryView,
+  Screen,
+  ScrollContent,
+  SectionLabel,
+  StackHeader,
+  Text,
+} from '@/design';
+import { formatDate, useTimeZone } from '@/format';
+import type { ScreenProps } from '@/navigation';
+
+export function ContactDetailScreen({ route, navigation }: ScreenProps<'ContactDetail'>) {
+  const { t } = useTranslation(['contacts', 'common']);
+  const { contactId } = route.params;
+  const query = useContact(contactId);
+
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Screen header={<StackHeader />}>
+        <EmptyState
+          icon={UserX}
+          title={t('detail.goneTitle')}
+          message={t('detail.goneMessage')}
+          action={{ label: t('common:back'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+  const actions = query.data && (
+    <>
+      <IconButton
+        icon={Pencil}
+        label={t('form.editTitle')}
+        onPress={() => navigation.push('ContactForm', { contactId })}
+      />
+      <ContactMenu contact={query.data} />
+    </>
+  );
+  return (
+    <Screen header={<StackHeader actions={actions} />}>
+      <QueryView query={query} skeleton={<PanelSkeleton heights={[170, 56, 112, 64]} />}>
+        {contact => (
+          <ScrollContent onRefresh={query.refetch}>
+            <ContactSections contact={contact} />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ContactSections({ contact }: { contact: ContactDetail }) {
+  const { t } = useTranslation('contacts');
+  const timeZone = useTimeZone();
+  const optOutMessage = contact.optOutAt
+    ? t('detail.optedOutSince', { date: formatDate(contact.optOutAt, timeZone) })
+    : t('optedOut');
+  return (
+    <>
+      <ContactProfile contact={contact} />
+      <ContactActions contact={contact} />
+      {contact.optOut && <Banner tone="warning" icon={BellOff} message={optOutMessage} />}
+      <ContactChannels contact={contact} />
+      {contact.notes ? (
+        <>
+          <SectionLabel>{t('fields.notes')}</SectionLabel>
+          <Panel>
+            <Text selectable variant="message">
+              {contact.notes}
+            </Text>
+          </Panel>
+        </>
+      ) : null}
+      <Text variant="caption" color="textMuted" align="center">
+        {t('detail.createdAt', { date: formatDate(contact.createdAt, timeZone) })}
+      </Text>
+    </>
+  );
+}
