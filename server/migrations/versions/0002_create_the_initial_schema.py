@@ -193,6 +193,28 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_table(
+        "forecast_changes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("expected_close", sa.Date(), nullable=True),
+        sa.Column("amount_hundredths", sa.Numeric(precision=24, scale=0), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_forecast_changes_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forecast_changes")),
+    )
+    op.create_index(
+        op.f("ix_forecast_changes_workspace_id_day"),
+        "forecast_changes",
+        ["workspace_id", "day"],
+        unique=False,
+    )
+    op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -252,6 +274,86 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "workspace_id", "shortcut", name=op.f("uq_quick_replies_workspace_id_shortcut")
         ),
+    )
+    op.create_table(
+        "stages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("probability", sa.Integer(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'open' AND probability BETWEEN 0 AND 100) OR (kind = 'won' AND probability = 100) OR (kind = 'lost' AND probability = 0)",  # noqa: E501
+            name=op.f("ck_stages_probability"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_stages_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stages")),
+    )
+    op.create_index(op.f("ix_stages_workspace_id"), "stages", ["workspace_id"], unique=False)
+    op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=True),
+        sa.Column("type", sa.String(length=32), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("remind", sa.Boolean(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("is_booked_by_assistant", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("google_event_id", sa.Text(), nullable=True),
+        sa.CheckConstraint('"end" > start', name=op.f("ck_appointments_end_after_start")),
+        sa.ForeignKeyConstraint(
+            ["branch_id"],
+            ["branches.id"],
+            name=op.f("fk_appointments_branch_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_appointments_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_appointments_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_appointments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(op.f("ix_appointments_branch_id"), "appointments", ["branch_id"], unique=False)
+    op.create_index(
+        op.f("ix_appointments_contact_id"), "appointments", ["contact_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_member_id_end"), "appointments", ["member_id", "end"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_workspace_id_start_id"),
+        "appointments",
+        ["workspace_id", "start", "id"],
+        unique=False,
     )
     op.create_table(
         "auth_sessions",
@@ -347,6 +449,124 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_contact_imports_workspace_id"), "contact_imports", ["workspace_id"], unique=False
+    )
+    op.create_table(
+        "deals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_cop", sa.BigInteger(), nullable=False),
+        sa.Column("expected_close", sa.Date(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("stage_entered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_deals_contact_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["members.id"],
+            name=op.f("fk_deals_owner_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"],
+            ["stages.id"],
+            name=op.f("fk_deals_stage_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_deals_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deals")),
+    )
+    op.create_index(op.f("ix_deals_contact_id"), "deals", ["contact_id"], unique=False)
+    op.create_index(op.f("ix_deals_owner_id"), "deals", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_deals_stage_id_stage_entered_at_id"),
+        "deals",
+        ["stage_id", "stage_entered_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deals_workspace_id_stage_entered_at_id"),
+        "deals",
+        ["workspace_id", "stage_entered_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "google_busy_times",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Text(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_google_busy_times_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_google_busy_times_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_google_busy_times")),
+        sa.UniqueConstraint(
+            "member_id", "event_id", name=op.f("uq_google_busy_times_member_id_event_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_google_busy_times_workspace_id_end"),
+        "google_busy_times",
+        ["workspace_id", "end"],
+        unique=False,
+    )
+    op.create_table(
+        "google_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("credentials", sa.LargeBinary(), nullable=False),
+        sa.Column("account_email", sa.Text(), nullable=True),
+        sa.Column("sync_token", sa.Text(), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_google_connections_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_google_connections_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_google_connections")),
+        sa.UniqueConstraint("member_id", name=op.f("uq_google_connections_member_id")),
+    )
+    op.create_index(
+        op.f("ix_google_connections_next_sync_at"),
+        "google_connections",
+        ["next_sync_at"],
+        unique=False,
     )
     op.create_table(
         "opening_hours",
@@ -470,6 +690,57 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("subject IS NULL"),
     )
+    op.create_table(
+        "google_event_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Text(), nullable=False),
+        sa.Column("synced_revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"],
+            ["appointments.id"],
+            name=op.f("fk_google_event_links_appointment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_google_event_links_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_google_event_links")),
+        sa.UniqueConstraint(
+            "member_id", "event_id", name=op.f("uq_google_event_links_member_id_event_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_google_event_links_appointment_id"),
+        "google_event_links",
+        ["appointment_id"],
+        unique=False,
+    )
+    op.create_table(
+        "stage_changes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("deal_id", sa.Uuid(), nullable=False),
+        sa.Column("stage_name", sa.Text(), nullable=False),
+        sa.Column("stage_kind", sa.String(length=32), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["deal_id"], ["deals.id"], name=op.f("fk_stage_changes_deal_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_stage_changes_member_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stage_changes")),
+    )
+    op.create_index(op.f("ix_stage_changes_deal_id"), "stage_changes", ["deal_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -641,3 +912,38 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False
     )
+    op.create_table(
+        "reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_min", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("problem", sa.String(length=32), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"],
+            ["appointments.id"],
+            name=op.f("fk_reminders_appointment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_reminders_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
+        sa.UniqueConstraint(
+            "appointment_id", "lead_min", name=op.f("uq_reminders_appointment_id_lead_min")
+        ),
+    )
+    op.create_index(
+        op.f("ix_reminders_due_at"),
+        "reminders",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("claimed_at IS NULL"),
+    )
+    op.create_index(op.f("ix_reminders_message_id"), "reminders", ["message_id"], unique=False)

@@ -1,0 +1,1 @@
+"""Appointments, their WhatsApp reminders and Google Calendar synchronization."""

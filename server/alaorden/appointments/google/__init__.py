@@ -1,0 +1,1 @@
+"""Two-way synchronization with each member's Google Calendar."""

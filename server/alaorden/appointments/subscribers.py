@@ -1,0 +1,35 @@
+from sqlalchemy import update
+
+from alaorden.accounts.hooks import member_removed
+from alaorden.appointments.models import Appointment
+from alaorden.appointments.scheduling import lock_calendar, reassign_future_appointments
+from alaorden.contacts.hooks import contact_erasing, contacts_merging
+from alaorden.contacts.models import Contact
+from alaorden.conversations.hooks import send_state_changed
+from alaorden.conversations.models import Author, Message
+from alaorden.database import db
+from alaorden.realtime.events import publish_change
+
+member_removed.subscribe(reassign_future_appointments)
+
+
+@contacts_merging.subscribe
+def transfer_appointments(contact: Contact, duplicate: Contact) -> None:
+    lock_calendar(contact.workspace_id)
+    db.session.execute(
+        update(Appointment)
+        .where(Appointment.contact_id == duplicate.id)
+        .values(contact_id=contact.id, revision=Appointment.revision + 1)
+    )
+    publish_change(contact.workspace_id, "appointments")
+
+
+@contact_erasing.subscribe
+def announce_erased_appointments(contact: Contact) -> None:
+    publish_change(contact.workspace_id, "appointments")
+
+
+@send_state_changed.subscribe
+def announce_reminder_state(message: Message) -> None:
+    if message.author is Author.REMINDER:
+        publish_change(message.workspace_id, "appointments")

@@ -1,0 +1,1 @@
+"""Sales stages, deals and the forecast."""
