@@ -64,8 +64,7 @@ def create_video() -> bytes:
     cake = draw_cake().resize((320, 240))
     buffer = io.BytesIO()
     with av.open(buffer, "w", format="mp4") as container:
-        stream = container.add_stream("h264", rate=12)
-        stream.width, stream.height = cake.size
+        stream = container.add_stream("h264", rate=12, width=cake.width, height=cake.height)
         for index in range(24):
             image = cake.rotate(6 * math.sin(index / 2), fillcolor="#f6e3cf")
             frame = av.VideoFrame.from_bytes(

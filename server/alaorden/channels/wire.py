@@ -2,7 +2,6 @@
 
 import hashlib
 import json
-import re
 from datetime import UTC, datetime
 from typing import Annotated, Any, TypeVar
 
@@ -16,15 +15,15 @@ from pydantic import (
     WrapValidator,
 )
 
+from alaorden.text import remove_unstorable_characters
+
 JsonObject = dict[str, Any]
 
-# PostgreSQL stores neither NUL nor an unpaired surrogate.
-UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 MAX_TIMESTAMP_SECONDS = 4_000_000_000
 
 
-def remove_unstorable_characters(value: object) -> object:
-    return UNSTORABLE_CHARACTERS.sub("", value) if isinstance(value, str) else value
+def clean_text(value: object) -> object:
+    return remove_unstorable_characters(value) if isinstance(value, str) else value
 
 
 def replace_invalid_with_none(value: object, validate: ValidatorFunctionWrapHandler) -> object:
@@ -36,7 +35,7 @@ def replace_invalid_with_none(value: object, validate: ValidatorFunctionWrapHand
 
 Value = TypeVar("Value")
 
-Text = Annotated[str, BeforeValidator(remove_unstorable_characters)]
+Text = Annotated[str, BeforeValidator(clean_text)]
 Identifier = Annotated[str, Field(pattern=r"^[!-~]{1,512}$")]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

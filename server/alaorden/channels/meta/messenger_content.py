@@ -54,7 +54,7 @@ def convert_media(attachment: wire.Attachment) -> InboundMedia | None:
     if attachment.type not in MEDIA_KINDS or payload is None or not payload.url:
         return None
     kind = MediaKind.STICKER if payload.sticker_id else MEDIA_KINDS[attachment.type]
-    file_name = unquote(payload.url.partition("?")[0].rpartition("/")[2]).replace("\x00", "")
+    file_name = unquote(payload.url.partition("?")[0].rpartition("/")[2])
     return InboundMedia(
         kind=kind,
         reference=payload.url,

@@ -61,7 +61,8 @@ class TelegramAdapter(ChannelAdapter):
 
     def send_message(self, account: ChannelAccount, message: OutboundMessage) -> str:
         client = BotClient(self.config, account.credentials["bot_token"])
-        parameters = build_address_parameters(message)
+        bot_id = account.external_account_id
+        parameters = build_address_parameters(bot_id, message)
         if message.files:
             file = message.files[0]
             field = FILE_FIELDS[file.kind]
@@ -78,7 +79,7 @@ class TelegramAdapter(ChannelAdapter):
         sent = parse_model(MessageReference, result)
         if sent is None:
             raise UnknownOutcomeError("Telegram's send result has no message_id")
-        return build_message_id(message.recipient.external_id, sent.message_id)
+        return build_message_id(bot_id, message.recipient.external_id, sent.message_id)
 
     def download_media(self, account: ChannelAccount, reference: str, target: IO[bytes]) -> None:
         client = BotClient(self.config, account.credentials["bot_token"])
@@ -92,12 +93,12 @@ class TelegramAdapter(ChannelAdapter):
         BotClient(self.config, account.credentials["bot_token"]).call_method("deleteWebhook")
 
 
-def build_address_parameters(message: OutboundMessage) -> dict[str, str]:
+def build_address_parameters(bot_id: str, message: OutboundMessage) -> dict[str, str]:
     chat_id, business_connection_id = parse_customer_id(message.recipient.external_id)
     parameters = {"chat_id": chat_id}
     if business_connection_id:
         parameters["business_connection_id"] = business_connection_id
-    if quoted_id := parse_message_id(message.reply_to_external_id or ""):
+    if quoted_id := parse_message_id(bot_id, message.reply_to_external_id or ""):
         parameters["reply_parameters"] = json.dumps(
             {"message_id": quoted_id, "allow_sending_without_reply": True}
         )

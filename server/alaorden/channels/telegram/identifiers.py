@@ -1,7 +1,8 @@
-"""External IDs on Telegram, where a message ID is unique only within its chat.
+"""External IDs on Telegram, where a message ID is unique only within one bot's chat.
 
 A customer is `<chat_id>`, or `<chat_id>@<business_connection_id>` in a chat of the owner's own
-account, which is separate from the bot's chat of the same ID. A message is `<customer>:<id>`.
+account, which is separate from the bot's chat of the same ID. A message is
+`<bot_id>:<customer>:<message_id>`, because a workspace keeps its history when it changes bots.
 """
 
 
@@ -9,8 +10,8 @@ def build_customer_id(chat_id: int, business_connection_id: str | None) -> str:
     return f"{chat_id}@{business_connection_id}" if business_connection_id else str(chat_id)
 
 
-def build_message_id(customer_id: str, message_id: int) -> str:
-    return f"{customer_id}:{message_id}"
+def build_message_id(bot_id: str, customer_id: str, message_id: int) -> str:
+    return f"{bot_id}:{customer_id}:{message_id}"
 
 
 def parse_customer_id(customer_id: str) -> tuple[str, str | None]:
@@ -19,6 +20,9 @@ def parse_customer_id(customer_id: str) -> tuple[str, str | None]:
     return chat_id, business_connection_id or None
 
 
-def parse_message_id(external_id: str) -> int | None:
+def parse_message_id(bot_id: str, external_id: str) -> int | None:
+    """Return Telegram's message ID, or None if the message is not one of this bot's."""
     message_id = external_id.rpartition(":")[2]
-    return int(message_id) if message_id.isdecimal() else None
+    return (
+        int(message_id) if external_id.startswith(f"{bot_id}:") and message_id.isdecimal() else None
+    )

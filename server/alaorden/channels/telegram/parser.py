@@ -25,28 +25,30 @@ from alaorden.channels.wire import JsonObject, derive_external_id, parse_timesta
 GROUP_CHAT_TYPES = ("group", "supergroup", "channel")
 
 
-def parse_update(payload: JsonObject, received_at: datetime) -> Iterator[ChannelUpdate]:
+def parse_update(
+    bot_id: str, payload: JsonObject, received_at: datetime
+) -> Iterator[ChannelUpdate]:
     update = wire.Update.model_validate(payload)
     message = update.message or update.business_message
     # A message from `sender_business_bot` is a reply that this server sent.
     if message and is_private(message) and not message.sender_business_bot:
-        yield convert_message(message, payload, received_at)
+        yield convert_message(bot_id, message, payload, received_at)
 
     edited = update.edited_message or update.edited_business_message
     if edited and edited.message_id is not None and not edited.location:
         yield EditUpdate(
-            external_id=get_external_id(edited, edited.message_id),
+            external_id=get_external_id(bot_id, edited, edited.message_id),
             body=edited.text or edited.caption or "",
             edited_at=parse_timestamp(edited.edit_date, default=received_at),
         )
 
     if deletion := update.deleted_business_messages:
         for message_id in deletion.message_ids:
-            yield DeletionUpdate(external_id=get_external_id(deletion, message_id))
+            yield DeletionUpdate(external_id=get_external_id(bot_id, deletion, message_id))
 
     if reaction := update.message_reaction:
         yield ReactionUpdate(
-            external_id=get_external_id(reaction, reaction.message_id),
+            external_id=get_external_id(bot_id, reaction, reaction.message_id),
             emoji=reaction.new_reaction[-1].emoji if reaction.new_reaction else None,
         )
 
@@ -60,9 +62,9 @@ def is_private(event: wire.ChatEvent) -> bool:
     return event.chat.type not in GROUP_CHAT_TYPES
 
 
-def get_external_id(event: wire.ChatEvent, message_id: int) -> str:
+def get_external_id(bot_id: str, event: wire.ChatEvent, message_id: int) -> str:
     customer_id = build_customer_id(event.chat.id, event.business_connection_id)
-    return build_message_id(customer_id, message_id)
+    return build_message_id(bot_id, customer_id, message_id)
 
 
 def join_names(person: wire.User | wire.Contact) -> str:
@@ -78,7 +80,7 @@ def build_customer(event: wire.ChatEvent, user: wire.User) -> Customer:
 
 
 def convert_message(
-    message: wire.Message, payload: JsonObject, received_at: datetime
+    bot_id: str, message: wire.Message, payload: JsonObject, received_at: datetime
 ) -> InboundMessage:
     sender = message.sender or message.chat
     is_echo = message.business_connection_id is not None and sender.id != message.chat.id
@@ -89,7 +91,7 @@ def convert_message(
         external_id=(
             derive_external_id(payload)
             if message.message_id is None
-            else get_external_id(message, message.message_id)
+            else get_external_id(bot_id, message, message.message_id)
         ),
         customer=build_customer(message, message.chat if is_echo else sender),
         sent_at=parse_timestamp(message.date, default=received_at),
@@ -97,7 +99,9 @@ def convert_message(
         body=content.body,
         media=content.media,
         details=content.details | origin,
-        reply_to_external_id=get_external_id(message, quoted.message_id) if quoted else None,
+        reply_to_external_id=get_external_id(bot_id, message, quoted.message_id)
+        if quoted
+        else None,
         is_echo=is_echo,
     )
 

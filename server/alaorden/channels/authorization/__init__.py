@@ -1,0 +1,1 @@
+"""Connecting a channel: with a pasted token, or through the provider's authorisation flow."""

@@ -1,0 +1,1 @@
+"""WhatsApp message templates: their local copy, creation and rendering."""
