@@ -5,9 +5,11 @@ from datetime import UTC, datetime
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import SMTP
+from html import escape
 
 from alaorden.channels.adapter import OutboundFile, OutboundMessage
 from alaorden.channels.email.addresses import Mailbox, build_message_id, is_valid_address
+from alaorden.channels.email.html import parse_content_id, sanitize_html
 from alaorden.channels.email.mime import clean_line
 from alaorden.channels.errors import PermanentError
 from alaorden.channels.types import FailureReason
@@ -49,12 +51,20 @@ def compose_email(sender: Mailbox, message: OutboundMessage) -> EmailMessage:
     _set_identifiers(email, "Message-ID", [build_message_id(message.message_id, sender.address)])
     if details:
         _add_list_and_thread_headers(email, details)
+    if details and "quoted_html" in details:
+        email.add_alternative(_build_html(message.body, details["quoted_html"]), subtype="html")
     if message.is_automatic:
         email["Auto-Submitted"] = "auto-replied" if "In-Reply-To" in email else "auto-generated"
         email["X-Auto-Response-Suppress"] = "OOF, AutoReply"
     for file in message.files:
         _attach_file(email, file)
     return email
+
+
+def _build_html(body: str, quoted_html: str) -> str:
+    """Inline images of `quoted_html` lose their place, because they travel as attachments."""
+    history = sanitize_html(quoted_html, lambda source: None if parse_content_id(source) else source)
+    return "<div>" + escape(body).replace("\n", "<br>") + f"</div><br>{history}"
 
 
 def _escape_header_text(text: str) -> str:

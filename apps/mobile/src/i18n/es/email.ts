@@ -166,6 +166,7 @@ export const email = {
   },
   fieldErrors: {
     smtp_host_forbidden: 'Escribe el servidor público de tu proveedor de correo.',
+    smtp_port_forbidden: 'Usa el puerto 465, 587, 2525 o 25.',
     smtp_login_rejected: 'Tu proveedor rechazó el usuario o la contraseña.',
     smtp_sender_rejected: 'Esa cuenta no puede enviar desde esta dirección.',
     own_address: 'Escribe un correo distinto al de tu negocio.',

@@ -1,0 +1,1 @@
+"""Writing, answering, forwarding and displaying the messages of email conversations."""
