@@ -92,7 +92,9 @@ def _build_draft(member: Member, channel: Channel, email: EmailInput) -> Draft:
         ],
         details={"email": build_email_details(channel, clean_line(email.subject))},
         to_list=to_list,
-        cc_list=[address for address in dict.fromkeys(email.cc) if address not in excluded_addresses],
+        cc_list=[
+            address for address in dict.fromkeys(email.cc) if address not in excluded_addresses
+        ],
     )
 
 

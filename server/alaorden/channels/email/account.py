@@ -87,7 +87,9 @@ def _verify_account(account: AccountInput, password: str) -> None:
     config = get_config()
     is_allowed_relay = account.smtp_host in config.allowed_private_smtp_hosts
     if account.smtp_port not in SUBMISSION_PORTS and not is_allowed_relay:
-        raise FieldError("smtpPort", "smtp_port_forbidden", f"smtpPort is not in {SUBMISSION_PORTS}")
+        raise FieldError(
+            "smtpPort", "smtp_port_forbidden", f"smtpPort is not in {SUBMISSION_PORTS}"
+        )
     try:
         server = resolve_smtp_server(
             config,

@@ -63,7 +63,9 @@ def compose_email(sender: Mailbox, message: OutboundMessage) -> EmailMessage:
 
 def _build_html(body: str, quoted_html: str) -> str:
     """Inline images of `quoted_html` lose their place, because they travel as attachments."""
-    history = sanitize_html(quoted_html, lambda source: None if parse_content_id(source) else source)
+    history = sanitize_html(
+        quoted_html, lambda source: None if parse_content_id(source) else source
+    )
     return "<div>" + escape(body).replace("\n", "<br>") + f"</div><br>{history}"
 
 

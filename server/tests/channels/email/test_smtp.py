@@ -24,12 +24,6 @@ HOST = "smtp.laespiga.example"
 
 
 @pytest.fixture
-def fake_server():
-    with FakeSmtpServer() as server:
-        yield server
-
-
-@pytest.fixture
 def tls_server(tmp_path, monkeypatch):
     """A fake server with STARTTLS and a trusted certificate for HOST."""
     key = ec.generate_private_key(ec.SECP256R1())
@@ -55,11 +49,11 @@ def tls_server(tmp_path, monkeypatch):
         yield server
 
 
-def send_to(fake_server, to_list=("paola@example.com",), cc_list=(), **server_fields):
+def send_to(smtp_server, to_list=("paola@example.com",), cc_list=(), **server_fields):
     server = SmtpServer(
         host=HOST,
         ip_addresses=["127.0.0.1"],
-        port=fake_server.port,
+        port=smtp_server.port,
         security="none",
         username=SENDER.address,
         password=SMTP_PASSWORD,
@@ -69,52 +63,52 @@ def send_to(fake_server, to_list=("paola@example.com",), cc_list=(), **server_fi
     send_email(replace(server, **server_fields), SENDER.address, email)
 
 
-def test_email_reaches_every_recipient_through_the_checked_address(fake_server):
-    send_to(fake_server, cc_list=["compras@example.com"])
+def test_email_reaches_every_recipient_through_the_checked_address(smtp_server):
+    send_to(smtp_server, cc_list=["compras@example.com"])
 
-    (email,) = fake_server.mailbox.list_emails()
+    (email,) = smtp_server.mailbox.list_emails()
     assert email.recipients == ("paola@example.com", "compras@example.com")
 
 
-def test_one_refused_recipient_sends_to_nobody(fake_server):
+def test_one_refused_recipient_sends_to_nobody(smtp_server):
     with pytest.raises(PermanentError) as error:
-        send_to(fake_server, cc_list=["inexistente@example.com"])
+        send_to(smtp_server, cc_list=["inexistente@example.com"])
 
     assert error.value.reason == FailureReason.RECIPIENT_UNAVAILABLE
-    assert fake_server.mailbox.list_emails() == []
+    assert smtp_server.mailbox.list_emails() == []
 
 
 @pytest.mark.parametrize("address", ["ocupado@example.com", "cuota@example.com"])
-def test_temporary_refusal_and_daily_quota_are_retryable(fake_server, address):
+def test_temporary_refusal_and_daily_quota_are_retryable(smtp_server, address):
     with pytest.raises(RetryableError):
-        send_to(fake_server, to_list=[address])
+        send_to(smtp_server, to_list=[address])
 
 
-def test_wrong_password_is_an_account_error(fake_server):
+def test_wrong_password_is_an_account_error(smtp_server):
     with pytest.raises(AccountError):
-        send_to(fake_server, password="otra")
+        send_to(smtp_server, password="otra")
 
 
-def test_password_may_have_accents(fake_server):
-    fake_server.password = "contraseña"
+def test_password_may_have_accents(smtp_server):
+    smtp_server.password = "contraseña"
 
-    send_to(fake_server, password="contraseña")
+    send_to(smtp_server, password="contraseña")
 
-    assert len(fake_server.mailbox.list_emails()) == 1
+    assert len(smtp_server.mailbox.list_emails()) == 1
 
 
-def test_email_over_the_servers_size_limit_is_refused(fake_server):
-    fake_server.max_email_bytes = 50
+def test_email_over_the_servers_size_limit_is_refused(smtp_server):
+    smtp_server.max_email_bytes = 50
 
     with pytest.raises(PermanentError) as error:
-        send_to(fake_server)
+        send_to(smtp_server)
 
     assert error.value.reason == FailureReason.MEDIA_REJECTED
 
 
-def test_connection_lost_after_the_content_has_an_unknown_outcome(fake_server):
+def test_connection_lost_after_the_content_has_an_unknown_outcome(smtp_server):
     with pytest.raises(UnknownOutcomeError):
-        send_to(fake_server, to_list=["corte@example.com"])
+        send_to(smtp_server, to_list=["corte@example.com"])
 
 
 def test_starttls_accepts_the_certificate_of_the_host_name(tls_server):
@@ -129,6 +123,6 @@ def test_certificate_of_another_host_is_refused(tls_server):
 
 
 @pytest.mark.parametrize("security", ["starttls", "tls"])
-def test_server_without_tls_is_refused(fake_server, security):
+def test_server_without_tls_is_refused(smtp_server, security):
     with pytest.raises(TlsError):
-        send_to(fake_server, security=security)
+        send_to(smtp_server, security=security)
