@@ -33,3 +33,8 @@ export function ThemeProvider({ preference = 'system', children }: ThemeProvider
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
+
+/** Renders `children` in the dark theme whatever the preference, as a photo viewer needs. */
+export function DarkTheme({ children }: { children: ReactNode }) {
+  return <ThemeContext value={darkTheme}>{children}</ThemeContext>;
+}

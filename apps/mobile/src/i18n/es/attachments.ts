@@ -1,1 +1,58 @@
-export const attachments = {} as const;
+export const attachments = {
+  download: 'Descargar',
+  downloadFile: 'Descargar {{name}}',
+  downloading: 'Descargando · {{percent}}',
+  saved: 'Archivo guardado en tu teléfono',
+  share: 'Compartir',
+  openSettings: 'Abrir ajustes',
+  tapToLoad: 'Toca para cargar',
+  viewerFailed: 'No pudimos cargar la foto completa',
+  forward: {
+    action: 'Reenviar',
+    title: 'Reenviar a',
+    search: 'Buscar un chat',
+    confirm: 'Reenviar a {{name}}',
+    queued: 'Reenviando a {{name}}',
+    emptyTitle: 'Todavía no hay chats',
+    emptyMessage: 'Cuando un cliente te escriba podrás reenviarle archivos.',
+    windowClosed: 'Se cerró el plazo para responder',
+  },
+  kinds: {
+    image: 'Foto',
+    video: 'Video',
+    audio: 'Audio',
+    voice: 'Nota de voz',
+    sticker: 'Sticker',
+    document: 'Documento',
+  },
+  states: {
+    pending: 'Recibiendo…',
+    failed: 'No llegó. Pide que lo reenvíen.',
+  },
+  limits: {
+    empty: 'El archivo está vacío.',
+    tooLarge: 'Pesa {{size}} y el máximo es {{limit}}.',
+    tooLargeForChannel:
+      'Pesa {{size}} y {{channel}} recibe hasta {{limit}} en este tipo de archivo.',
+    unsupportedType: '{{channel}} no recibe este tipo de archivo.',
+  },
+  fileErrors: {
+    file_missing: 'El archivo ya no está en tu teléfono.',
+    http_error: 'No pudimos descargar el archivo. Inténtalo de nuevo.',
+    network_error: 'No pudimos descargar el archivo. Revisa tu conexión.',
+    offline: 'Necesitas internet para descargar este archivo.',
+    not_found: 'Este archivo ya no está disponible.',
+    no_viewer: 'No tienes una app que abra este tipo de archivo.',
+    permission_denied: 'No pudimos guardar el archivo: falta el permiso de almacenamiento.',
+    unknown: 'No pudimos usar este archivo. Inténtalo de nuevo.',
+  },
+  fieldErrors: {
+    attachment_unavailable: 'El archivo todavía no está listo.',
+    empty_file: 'El archivo está vacío.',
+    file_too_large: 'El archivo pesa más de lo que recibe este canal.',
+    unsupported_file_type: 'Este canal no recibe este tipo de archivo.',
+  },
+  errors: {
+    too_large: 'El archivo pesa más de 25 MB.',
+  },
+} as const;

@@ -1,0 +1,11 @@
+export { AttachmentMenu } from './AttachmentMenu';
+export { AttachmentCard, AttachmentRow } from './AttachmentRow';
+export { FileCard, FileSummary, getFileInfo, type FileInfo } from './FileCard';
+export { getChannelProblem, getMediaKind, getSizeProblem, MAX_ATTACHMENT_BYTES } from './limits';
+export { loadAttachmentUri, useAttachmentUri } from './localUris';
+export { LocalThumbnail, Thumbnail } from './Thumbnail';
+export { useAttachmentActions, useDownloadProgress } from './useAttachmentActions';
+export { usePickFiles } from './usePickFiles';
+export { useReportFileError } from './useReportFileError';
+export { ZoomableImage } from './ZoomableImage';
+export { useForwardTargets, type ForwardTarget } from './useForwardTargets';

@@ -1,0 +1,40 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { addMessage } from '@/conversations';
+import { useToast } from '@/design';
+import { i18n } from '@/i18n';
+import { useNative } from '@/native';
+import { useSession } from '@/state';
+
+import { OutboxSender } from './OutboxSender';
+import { attachOutbox, detachOutbox } from './store';
+
+/** Loads the signed-in member's outbox and sends it, on whichever screen they are. */
+export function OutboxService() {
+  const { storage, files } = useNative();
+  const memberId = useSession().member.id;
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+
+  useEffect(() => {
+    const sender = new OutboxSender({
+      files,
+      onSent: message => addMessage(queryClient, message),
+      onRefused: () => showToast({ message: i18n.t('chat:sendRefused'), tone: 'danger' }),
+    });
+    let isMounted = true;
+    let stopSender: (() => void) | undefined;
+    // Stored items are older than any added during the load, so sending waits for them.
+    void attachOutbox(storage, memberId).then(() => {
+      stopSender = isMounted ? sender.start() : undefined;
+    });
+    return () => {
+      isMounted = false;
+      stopSender?.();
+      detachOutbox();
+    };
+  }, [storage, files, memberId, queryClient, showToast]);
+
+  return null;
+}
