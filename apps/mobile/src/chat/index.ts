@@ -1,0 +1,16 @@
+export { Composer } from './composer/Composer';
+export { TypingIndicator } from './composer/TypingIndicator';
+export { DraftPersistence, useDraft } from './composer/drafts';
+export { AssigneeSheet } from './header/AssigneeSheet';
+export { ChatHeader } from './header/ChatHeader';
+export { StatusBanners } from './header/StatusBanners';
+export { Bubble, BubbleLabel } from './messages/Bubble';
+export { ChatSkeleton } from './messages/ChatSkeleton';
+export { MessageHistory } from './messages/MessageHistory';
+export { MessageText } from './messages/MessageText';
+export { getNoticeText } from './messages/noticeText';
+export { useOpenLink } from './messages/useOpenLink';
+export { useRetryMessage } from './messages/useRetryMessage';
+export * from './quickReplies/queries';
+export { PLACEHOLDER_NAMES, searchQuickReplies } from './quickReplies/shortcuts';
+export { useMarkReadWhileVisible } from './useMarkReadWhileVisible';

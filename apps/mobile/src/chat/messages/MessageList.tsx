@@ -1,0 +1,148 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import { useCallback, useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+
+import { IconButton, spacing, useTheme } from '@/design';
+
+import type { ListRow } from './listRows';
+import { MessageRow } from './MessageRow';
+
+const NEAR_END_DISTANCE = 200;
+const HIGHLIGHT_DURATION_MS = 2500;
+const FOLLOW_LATEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+export interface MessageListHandle {
+  /** Returns false when the message is not loaded. */
+  scrollToMessage: (messageId: string) => boolean;
+  scrollToEnd: () => void;
+}
+
+interface MessageListProps {
+  rows: ListRow[];
+  /** The message at which the list opens, highlighted. */
+  initialMessageId?: string;
+  hasNewer: boolean;
+  isLoadingOlder: boolean;
+  onLoadOlder: () => void;
+  onLoadNewer: () => void;
+  onJumpToLatest: () => void;
+  ref: Ref<MessageListHandle>;
+}
+
+function findMessageIndex(rows: ListRow[], messageId: string | undefined): number {
+  return rows.findIndex(row => row.type === 'message' && row.message.id === messageId);
+}
+
+const getRowKey = (row: ListRow) => row.key;
+const getRowType = (row: ListRow) =>
+  row.type === 'message' ? (row.message.attachments[0]?.kind ?? row.message.kind) : row.type;
+
+export function MessageList({
+  rows,
+  initialMessageId,
+  hasNewer,
+  isLoadingOlder,
+  onLoadOlder,
+  onLoadNewer,
+  onJumpToLatest,
+  ref,
+}: MessageListProps) {
+  const { t } = useTranslation('chat');
+  const { colors } = useTheme();
+  const listRef = useRef<FlashListRef<ListRow>>(null);
+  const [initialIndex] = useState(() => findMessageIndex(rows, initialMessageId));
+  const [highlightedId, setHighlightedId] = useState(initialMessageId);
+  const [isNearEnd, setIsNearEnd] = useState(true);
+
+  useEffect(() => {
+    if (highlightedId) {
+      const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [highlightedId]);
+
+  useImperativeHandle(ref, () => ({
+    scrollToMessage(messageId) {
+      const index = findMessageIndex(rows, messageId);
+      if (index !== -1) {
+        void listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
+        setHighlightedId(messageId);
+      }
+      return index !== -1;
+    },
+    scrollToEnd: () => listRef.current?.scrollToEnd({ animated: true }),
+  }));
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: ListRow }) => (
+      <MessageRow
+        row={row}
+        isHighlighted={row.type === 'message' && row.message.id === highlightedId}
+      />
+    ),
+    [highlightedId],
+  );
+
+  function trackPosition({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    setIsNearEnd(
+      contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END_DISTANCE,
+    );
+  }
+
+  // The keyboard and a growing composer shrink the list; the latest message must stay visible.
+  const previousHeightRef = useRef(0);
+  function keepEndVisible(height: number) {
+    if (height < previousHeightRef.current && isNearEnd && !hasNewer) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
+    previousHeightRef.current = height;
+  }
+
+  return (
+    <View style={styles.frame} onLayout={event => keepEndVisible(event.nativeEvent.layout.height)}>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        initialScrollIndex={initialIndex === -1 ? undefined : Math.max(0, initialIndex - 2)}
+        maintainVisibleContentPosition={hasNewer ? undefined : FOLLOW_LATEST}
+        onStartReached={onLoadOlder}
+        onStartReachedThreshold={1}
+        onEndReached={onLoadNewer}
+        onScroll={trackPosition}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isLoadingOlder && <ActivityIndicator color={colors.textMuted} style={styles.spinner} />}
+      {(hasNewer || !isNearEnd) && (
+        <IconButton
+          icon={ChevronsDown}
+          variant="raised"
+          label={t('list.jumpToLatest')}
+          onPress={onJumpToLatest}
+          style={[styles.jumpButton, { borderColor: colors.borderStrong }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { paddingVertical: spacing.sm },
+  spinner: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+  jumpButton: { position: 'absolute', right: spacing.md, bottom: spacing.md, borderWidth: 1 },
+});

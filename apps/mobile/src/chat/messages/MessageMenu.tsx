@@ -1,0 +1,60 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Reply from 'lucide-react-native/icons/reply';
+import { useTranslation } from 'react-i18next';
+
+import type { Message } from '@/api/generated';
+import { AttachmentMenu } from '@/attachments';
+import { describeMessage, summarizeMessage } from '@/conversations';
+import { ActionSheet } from '@/design';
+
+import { updateDraft } from '../composer/drafts';
+import { useChatContext } from './ChatContext';
+import { QuoteText } from './QuoteBlock';
+import { useAuthorName } from './useAuthorName';
+import { useCopyText } from './useCopyText';
+
+export interface MenuTarget {
+  message: Message;
+  attachmentId?: string;
+}
+
+interface MessageMenuProps extends MenuTarget {
+  onClose: () => void;
+}
+
+export function MessageMenu({ message, attachmentId, onClose }: MessageMenuProps) {
+  const { t } = useTranslation('chat');
+  const authorName = useAuthorName(message, useChatContext().contactTitle);
+  const copyText = useCopyText();
+  const attachment = message.attachments.find(
+    ({ id, state }) => id === attachmentId && state === 'ready',
+  );
+  const summary = describeMessage(summarizeMessage(message));
+  const copiedText = message.body || attachment?.transcript;
+  const actions = [
+    // A quoted note would reach the customer.
+    message.kind !== 'note' && {
+      icon: Reply,
+      label: t('message.quote'),
+      onPress: () =>
+        updateDraft(message.conversationId, {
+          quote: { messageId: message.id, authorName, text: summary },
+        }),
+    },
+    copiedText
+      ? { icon: Copy, label: t('message.copy'), onPress: () => copyText(copiedText) }
+      : false,
+  ] as const;
+
+  if (attachment) {
+    return <AttachmentMenu attachment={attachment} extraActions={actions} onClose={onClose} />;
+  }
+  return (
+    <ActionSheet
+      isOpen
+      onClose={onClose}
+      header={<QuoteText title={authorName} text={summary} />}
+      actions={actions}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { hasErrorCode } from '@/api/errors';
+import type { Conversation } from '@/api/generated';
+import {
+  ChatHeader,
+  ChatSkeleton,
+  Composer,
+  MessageHistory,
+  StatusBanners,
+  TypingIndicator,
+  useMarkReadWhileVisible,
+} from '@/chat';
+import { useConversation } from '@/conversations';
+import { EmptyState, QueryView, Screen, StackHeader, useTheme } from '@/design';
+import type { ScreenProps } from '@/navigation';
+
+export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
+  const { t } = useTranslation('chat');
+  const { conversationId, messageId } = route.params;
+  const query = useConversation(conversationId);
+
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Screen header={<StackHeader />}>
+        <EmptyState
+          icon={MessageCircleOff}
+          title={t('unavailable.title')}
+          message={t('unavailable.message')}
+          action={{
+            label: t('unavailable.back'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Inbox' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  if (!query.data) {
+    return (
+      <Screen header={<StackHeader />}>
+        <QueryView query={query} skeleton={<ChatSkeleton />}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+  // A notification can change the params of an open screen; the key resets everything typed or picked.
+  return <Chat key={conversationId} conversation={query.data} messageId={messageId} />;
+}
+
+interface ChatProps {
+  conversation: Conversation;
+  messageId?: string;
+}
+
+function Chat({ conversation, messageId }: ChatProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  useMarkReadWhileVisible(conversation);
+  return (
+    // The keyboard covers the bottom safe area, which the composer already pads.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.frame, { backgroundColor: colors.surface }]}
+    >
+      <Screen header={<ChatHeader conversation={conversation} />} hasBottomInset={false}>
+        <StatusBanners conversation={conversation} />
+        <MessageHistory key={messageId} conversation={conversation} messageId={messageId} />
+        <TypingIndicator conversationId={conversation.id} />
+        <Composer conversation={conversation} />
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+});
