@@ -1,6 +1,5 @@
 """Prepares the database, then runs the API, the worker and the fake providers."""
 
-import logging
 import signal
 import sys
 import time
@@ -32,7 +31,7 @@ from dev.server.settings import (
 @click.command()
 @click.option("--reset", is_flag=True, help="Drop the database first.")
 def run_development_server(reset: bool) -> None:
-    configure_logging(logging.WARNING)
+    configure_logging("WARNING")
     signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
     ports, database_url = get_ports(), get_database_url()
     settings = build_settings(database_url, ports)

@@ -38,6 +38,7 @@ def build_settings(database_url: str, ports: Ports) -> dict[str, Any]:
         "database_url": database_url,
         "secret_key": "development-secret-key-that-is-not-a-secret",
         "encryption_key": "ZGV2ZWxvcG1lbnQtZW5jcnlwdGlvbi1rZXktMDAwMDA=",
+        "log_level": "WARNING",
         "public_url": f"http://127.0.0.1:{ports.api}",
         "storage_directory": str(ROOT_DIRECTORY / ".data" / Path(database_url).name.split("?")[0]),
         "meta_graph_url": f"{providers_url}/meta/graph",

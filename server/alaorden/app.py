@@ -2,15 +2,18 @@
 
 from datetime import timedelta
 
-from flask import Flask, Response
+from flask import Flask, Response, make_response
 from flask_jwt_extended import JWTManager
+from sqlalchemy.exc import OperationalError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from alaorden.api.blueprint import Api
-from alaorden.api.errors import register_error_handlers
+from alaorden.api.errors import register_error_handlers, render_database_outage
+from alaorden.api.request_rate import register_request_rate_limit
 from alaorden.config import Config
 from alaorden.database import build_engine_url, db
 from alaorden.discovery import import_feature_modules
+from alaorden.operations.request_log import register_request_log
 from alaorden.realtime.socket import register_socket
 
 # Routes that take files or provider batches raise `request.max_content_length` themselves.
@@ -18,8 +21,12 @@ MAX_BODY_BYTES = 1024 * 1024
 
 
 def commit_successful_request(response: Response) -> Response:
+    """Commit before the response leaves, so that a success is always durable."""
     if response.status_code < 400:
-        db.session.commit()
+        try:
+            db.session.commit()
+        except OperationalError as error:
+            return make_response(render_database_outage(error))
     return response
 
 
@@ -65,6 +72,8 @@ def create_app(config: Config) -> Flask:
     register_socket(app, api)
 
     register_error_handlers(app)
+    register_request_log(app)
+    register_request_rate_limit(app)
     app.after_request(commit_successful_request)
     app.after_request(add_security_headers)
     return app

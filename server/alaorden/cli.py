@@ -3,26 +3,29 @@
 import click
 
 from alaorden.app import create_app
-from alaorden.config import load_config
+from alaorden.config import Config, load_config
 from alaorden.migration import migrate_database
 from alaorden.operations.logs import configure_logging
 from alaorden.worker import run_worker
 
 
 @click.group()
-def cli() -> None:
+@click.pass_context
+def cli(context: click.Context) -> None:
     """Operate an Alaorden server."""
-    configure_logging()
+    context.obj = load_config()
+    configure_logging(context.obj.log_level)
 
 
 @cli.command("migrate")
-def run_migrate_command() -> None:
+@click.pass_obj
+def run_migrate_command(config: Config) -> None:
     """Bring the database schema up to date."""
-    migrate_database(load_config().database_url)
+    migrate_database(config.database_url)
 
 
 @cli.command("worker")
-def run_worker_command() -> None:
+@click.pass_obj
+def run_worker_command(config: Config) -> None:
     """Run background jobs, scheduled work and channel receivers."""
-    config = load_config()
     run_worker(create_app(config), config)

@@ -19,6 +19,8 @@ class Config(BaseSettings):
     trusted_proxy_count: int = 0
     access_token_ttl_seconds: int = 900
     metrics_token: str | None = Field(default=None, repr=False)
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    max_requests_per_minute: int = 1200
     worker_concurrency: int = 8
 
     storage_directory: Path = Path("attachments")

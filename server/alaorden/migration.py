@@ -8,6 +8,11 @@ from alembic.config import Config as AlembicConfig
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
+def is_model_table(name: str | None, object_type: str, parent_names: object) -> bool:
+    """Exclude the job queue's tables, which have no models, from schema comparisons."""
+    return not (object_type == "table" and name and name.startswith("procrastinate_"))
+
+
 def build_alembic_config(database_url: str) -> AlembicConfig:
     config = AlembicConfig(attributes={"database_url": database_url})
     config.set_main_option("script_location", str(MIGRATIONS_DIRECTORY))

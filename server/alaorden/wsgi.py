@@ -4,5 +4,6 @@ from alaorden.app import create_app
 from alaorden.config import load_config
 from alaorden.operations.logs import configure_logging
 
-configure_logging()
-app = create_app(load_config())
+config = load_config()
+configure_logging(config.log_level)
+app = create_app(config)

@@ -9,12 +9,9 @@ from sqlalchemy import Enum, NullPool, create_engine, func, select
 from alaorden.database import Base, build_engine_url
 from alaorden.discovery import import_feature_modules
 from alaorden.encryption import EncryptedJson
+from alaorden.migration import is_model_table
 
 MIGRATION_LOCK_ID = 1
-
-
-def is_model_table(name: str | None, object_type: str, parent_names: Any) -> bool:
-    return not (object_type == "table" and name and name.startswith("procrastinate_"))
 
 
 def render_stored_type(item_type: str, item: Any, autogen_context: Any) -> str | Literal[False]:

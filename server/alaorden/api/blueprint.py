@@ -12,7 +12,7 @@ from alaorden.api.schemas import ErrorSchema, convert_to_camel_case
 View = Callable[..., Any]
 
 
-class StrictBodyParser(FlaskParser):  # type: ignore[misc]
+class StrictBodyParser(FlaskParser):
     DEFAULT_UNKNOWN_BY_LOCATION = FlaskParser.DEFAULT_UNKNOWN_BY_LOCATION | {"json": RAISE}
 
 

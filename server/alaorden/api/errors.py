@@ -1,11 +1,15 @@
 """The API's error format: `{code, message, fieldErrors}`."""
 
+import logging
 import re
 from collections.abc import Iterator, Mapping
 from typing import Any
 
 from flask import Flask, Response, jsonify
+from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import HTTPException
+
+logger = logging.getLogger(__name__)
 
 FIELD_ERROR_CODE = re.compile(r"[a-z_]+(:\S+)?")
 CODES_BY_STATUS = {
@@ -83,6 +87,13 @@ def render_http_error(error: HTTPException) -> tuple[Response, int]:
     return render_api_error(ApiError(status, code, summary or error.name, field_errors))
 
 
+def render_database_outage(error: OperationalError) -> tuple[Response, int]:
+    """A lost connection or a deadlock rolled the request back, so the caller can repeat it."""
+    logger.warning("The database request failed with %s", type(error.orig).__name__)
+    return render_api_error(ApiError(503, "unavailable", "The database is unavailable; retry"))
+
+
 def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(OperationalError, render_database_outage)
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPException, render_http_error)

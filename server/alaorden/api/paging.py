@@ -21,6 +21,7 @@ DEFAULT_PAGE_SIZE = 40
 MAX_PAGE_SIZE = 100
 
 ItemT = TypeVar("ItemT")
+AnySelect = Select[*tuple[Any, ...]]
 SortKey = Sequence[InstrumentedAttribute[Any] | ColumnElement[Any]]
 
 
@@ -53,7 +54,8 @@ def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, 
 
 
 def decode_cursor(cursor: str, sort_key: SortKey) -> tuple[Any, ...]:
-    adapter = get_cursor_adapter(tuple(column.type.python_type for column in sort_key))
+    value_types: tuple[type, ...] = tuple(column.type.python_type for column in sort_key)
+    adapter = get_cursor_adapter(value_types)
     error = FieldError("cursor", "invalid", "cursor was not returned by this list")
     try:
         values = adapter.validate_json(base64.urlsafe_b64decode(cursor))
@@ -65,8 +67,8 @@ def decode_cursor(cursor: str, sort_key: SortKey) -> tuple[Any, ...]:
 
 
 def order_from_cursor(
-    statement: Select[Any], sort_key: SortKey, cursor: str | None, descending: bool
-) -> Select[Any]:
+    statement: AnySelect, sort_key: SortKey, cursor: str | None, descending: bool
+) -> AnySelect:
     """Order `statement` by `sort_key` and keep the rows that follow `cursor`."""
     if cursor is not None:
         key, values = tuple_(*sort_key), decode_cursor(cursor, sort_key)
@@ -75,8 +77,8 @@ def order_from_cursor(
 
 
 def fetch_page(
-    statement: Select[Any], sort_key: SortKey, cursor: str | None, limit: int, descending: bool
-) -> Page[Row[Any]]:
+    statement: AnySelect, sort_key: SortKey, cursor: str | None, limit: int, descending: bool
+) -> Page[Row[*tuple[Any, ...]]]:
     key_columns = [column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)]
     statement = order_from_cursor(statement, sort_key, cursor, descending)
     rows = db.session.execute(statement.add_columns(*key_columns).limit(limit + 1)).all()
@@ -99,7 +101,7 @@ def paginate_entities(
 
 
 def paginate_rows(
-    statement: Select[*tuple[Any, ...]],
+    statement: AnySelect,
     sort_key: SortKey,
     cursor: str | None,
     limit: int,

@@ -103,8 +103,8 @@ def define_job(
         name = f"{function.__module__}.{function.__name__}"
         parse_and_run = validate_call(function)
 
-        @job_queue.task(name=name, retry=backoff, pass_context=True)  # type: ignore[call-overload]
-        def run_job(context: procrastinate.JobContext, **arguments: Any) -> None:
+        @job_queue.task(name=name, retry=backoff, pass_context=True)
+        def run_job(context: procrastinate.JobContext, /, **arguments: Any) -> None:
             app = context.additional_context["app"]
             try:
                 run_in_transaction(app, parse_and_run, **arguments)

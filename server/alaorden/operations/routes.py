@@ -1,7 +1,16 @@
+import secrets
+
+from flask import Response, request
 from marshmallow import fields
+from prometheus_client import CONTENT_TYPE_LATEST
+from sqlalchemy import select
 
 from alaorden.api.blueprint import Blueprint
+from alaorden.api.errors import ApiError
 from alaorden.api.schemas import ResponseSchema
+from alaorden.config import get_config
+from alaorden.database import db
+from alaorden.operations.metrics import render_metrics
 
 blueprint = Blueprint("operations", __name__)
 
@@ -15,3 +24,22 @@ class HealthSchema(ResponseSchema):
 def get_health() -> dict[str, str]:
     """Report that the process is serving requests."""
     return {"status": "ok"}
+
+
+@blueprint.get("/ready")
+@blueprint.response(200, HealthSchema)
+def get_readiness() -> dict[str, str]:
+    """Report that PostgreSQL answers; the response is 503 while it does not."""
+    db.session.execute(select(1))
+    return {"status": "ok"}
+
+
+@blueprint.get("/metrics")
+@blueprint.response(200, {"type": "string"}, content_type="text/plain")
+def get_metrics() -> Response:
+    """Return Prometheus metrics to a caller whose Bearer token is `METRICS_TOKEN`."""
+    token = get_config().metrics_token
+    header = request.headers.get("Authorization", "")
+    if not token or not secrets.compare_digest(header.encode(), f"Bearer {token}".encode()):
+        raise ApiError(401, "unauthorized", "The Bearer token must equal METRICS_TOKEN")
+    return Response(render_metrics(), content_type=CONTENT_TYPE_LATEST)

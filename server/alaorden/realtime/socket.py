@@ -37,7 +37,7 @@ def parse_frame(text: str | bytes) -> dict[str, Any]:
 def read_client_frames(socket: Server, connection: Connection) -> None:
     try:
         while True:
-            connection.signals.put(ClientFrame(parse_frame(socket.receive())))
+            connection.signals.put(ClientFrame(parse_frame(socket.receive() or "")))
     except (ConnectionClosed, InvalidFrameError) as error:
         connection.signals.put(error)
 
