@@ -1,0 +1,3 @@
+export { BackgroundNotifications } from './BackgroundNotifications';
+export { NotificationSettings } from './NotificationSettings';
+export * from './schemas';
