@@ -22,6 +22,8 @@ module.exports = {
     '^.+\\.(js|mjs|ts|tsx)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  // Each worker loads React Native again, so more workers are no faster.
+  maxWorkers: 2,
   // The first render in a file transforms its lazily loaded React Native modules.
   testTimeout: 60_000,
 };

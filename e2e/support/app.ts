@@ -1,0 +1,76 @@
+import { expect, type Page } from '@playwright/test';
+import type { Session } from '@/state/sessionStore';
+import type {} from '../../dev/preview/native/handle';
+import type { TestAccount } from './accounts';
+
+const SESSION_STORAGE_KEY = 'secure:session';
+const ACCESS_TOKEN_TTL_MS = 15 * 60 * 1000;
+
+/** Starts the app signed in as `account`. `page.reload()` then acts as a restart. */
+export async function openApp(page: Page, account: TestAccount): Promise<void> {
+  const { member, workspace, accessToken, refreshToken } = account.session;
+  const session: Session = {
+    member,
+    workspace,
+    tokens: { accessToken, refreshToken, expiresAt: Date.now() + ACCESS_TOKEN_TTL_MS },
+  };
+  await page.addInitScript(
+    ([key, json]) => {
+      if (window === window.top && !sessionStorage.getItem('hasStarted')) {
+        sessionStorage.setItem('hasStarted', 'true');
+        localStorage.setItem(key, json);
+      }
+    },
+    [SESSION_STORAGE_KEY, JSON.stringify(session)] as const,
+  );
+  await page.goto('/');
+  await expect(page.getByRole('button').first()).toBeVisible();
+}
+
+/** Opens the screen whose deep link is `alaorden://<path>`. */
+export function openLink(page: Page, path: string): Promise<void> {
+  return page.evaluate(url => window.alaordenPreview.openDeepLink(url), `alaorden://${path}`);
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
+export async function openMoreEntry(page: Page, title: string): Promise<void> {
+  await openTab(page, 'Más');
+  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+}
+
+function matchApiPath(pathPrefix: string): (url: URL) => boolean {
+  return url => url.pathname.startsWith(`/api${pathPrefix}`);
+}
+
+/** Leaves API requests under `pathPrefix` unanswered, for loading states. */
+export async function stallRequests(page: Page, pathPrefix: string): Promise<void> {
+  await page.route(matchApiPath(pathPrefix), () => undefined);
+}
+
+/** Answers API requests under `pathPrefix` with 500, for error states. */
+export async function failRequests(page: Page, pathPrefix: string): Promise<void> {
+  await page.route(matchApiPath(pathPrefix), route =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Scripted failure' } }),
+  );
+}
+
+export function setOffline(page: Page, isOffline = true): Promise<void> {
+  return page.context().setOffline(isOffline);
+}
+
+/** Restarts the app without network. Unlike a phone, the preview has to download its own code. */
+export async function restartOffline(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, 'onLine', { value: false, configurable: true });
+    addEventListener('online', () => Reflect.deleteProperty(navigator, 'onLine'));
+  });
+  await page.route(matchApiPath('/'), route => route.abort());
+  await setOffline(page, false);
+  await page.reload();
+  await page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
+  await setOffline(page);
+  await page.unrouteAll();
+}
