@@ -7,6 +7,8 @@ const STORAGE_KEY = 'preferences';
 const preferencesSchema = z.object({
   themePreference: z.enum(['system', 'dark', 'light']).default('system'),
   notificationsEnabled: z.boolean().default(true),
+  /** Keeps the socket open in the background with an Android foreground service. */
+  backgroundNotificationsEnabled: z.boolean().default(false),
   /** Workspaces whose owner hid the first-steps checklist. */
   firstStepsHiddenFor: z.array(z.string()).default([]),
 });
