@@ -31,6 +31,8 @@ export function usePagedList<Item extends { id: string }>({
     enabled,
     structuralSharing,
     placeholderData: isSearch ? keepPreviousData : undefined,
+    // Nothing updates a search's results, so they are not reused later.
+    ...(isSearch && { gcTime: 0 }),
     meta: { persist: !isSearch },
   });
 

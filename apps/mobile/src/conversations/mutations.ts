@@ -11,8 +11,8 @@ interface MutationOptions {
 }
 
 /**
- * Shows the change at once and rolls it back on failure. The response is not stored: the socket
- * delivers the same state, in order with the other changes.
+ * Shows the change at once and rolls it back on failure. The response is normally not stored:
+ * the socket delivers the same state, in order with the other changes.
  */
 function useOptimisticMutation<Variables extends { id: string }>(
   mutationFn: (variables: Variables) => Promise<Conversation>,
@@ -29,6 +29,12 @@ function useOptimisticMutation<Variables extends { id: string }>(
         storeConversation(client, { ...previous, ...getChanges(variables) });
       }
       return previous;
+    },
+    // Only where the optimistic update had nothing to patch, such as undoing a removal from a list.
+    onSuccess(conversation, _variables, previous) {
+      if (!previous) {
+        storeConversation(client, conversation);
+      }
     },
     onError(error, _variables, previous) {
       if (previous) {

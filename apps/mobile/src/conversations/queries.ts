@@ -5,10 +5,11 @@ import { usePagedList } from '@/api/usePagedList';
 import { conversationKeys, findCachedConversation } from './conversationCache';
 import { shareItemsById } from './sortedPages';
 
-export function useConversations(filter: ConversationFilter) {
+export function useConversations(filter: ConversationFilter, { enabled = true } = {}) {
   return usePagedList({
     queryKey: conversationKeys.getListKey(filter),
     fetchPage: cursor => conversationsApi.list(filter, cursor),
+    enabled,
     structuralSharing: shareItemsById,
   });
 }

@@ -2,7 +2,7 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useMemo, useState } from 'react';
 import { OverlayProvider } from '@/design';
-import type { Account } from '@/state';
+import { hasIncompleteProfile, type Account } from '@/state';
 import { AccountContext } from '@/state/useSession';
 import { areas } from './areas';
 import { useLinkNavigation } from './deepLinks';
@@ -11,18 +11,17 @@ import { createRouteRegistry, RouteRegistryContext, useRouteRegistry } from './r
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 
-const PROFILE_STEP_COUNT = 4;
-
 const Stack = createNativeStackNavigator();
 
 function getInitialState(account: Account | null): InitialState {
   if (!account) {
     return { routes: [{ name: 'SignIn' }] };
   }
-  const hasIncompleteProfile =
-    account.member.role === 'owner' && account.workspace.profileStep < PROFILE_STEP_COUNT;
   return {
-    routes: [{ name: 'Tabs' }, ...(hasIncompleteProfile ? [{ name: 'ProfileWizard' }] : [])],
+    routes: [
+      { name: 'Tabs' },
+      ...(hasIncompleteProfile(account) ? [{ name: 'ProfileWizard' }] : []),
+    ],
   };
 }
 

@@ -4,4 +4,4 @@ export { updatePreferences, usePreferences, type Preferences } from './preferenc
 export { getSession, updateSession, type Account } from './sessionStore';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useIsOnline } from './useIsOnline';
-export { useSession } from './useSession';
+export { hasIncompleteProfile, useSession } from './useSession';

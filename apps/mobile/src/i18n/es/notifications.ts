@@ -1,1 +1,5 @@
-export const notifications = {} as const;
+export const notifications = {
+  assigned: 'Te asignaron este chat.',
+  handedOff: 'La IA te pasó este chat.',
+  email: '{{subject}}: {{text}}',
+} as const;

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '@/auth';
@@ -59,7 +60,7 @@ export function MoreScreen() {
                   icon={entry.icon}
                   title={entry.getTitle()}
                   subtitle={entry.getSubtitle()}
-                  onPress={() => navigation.navigate(entry.route)}
+                  onPress={() => navigation.dispatch(CommonActions.navigate(entry.route))}
                 />
               ))}
             </ListPanel>

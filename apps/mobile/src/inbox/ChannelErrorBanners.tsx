@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getChannelName } from '@/conversations';
+import { Banner, SCREEN_MARGIN, spacing } from '@/design';
+import { useAppNavigation } from '@/navigation';
+import { useChannels, useSession } from '@/state';
+
+export function ChannelErrorBanners() {
+  const { t } = useTranslation('inbox');
+  const navigation = useAppNavigation();
+  const isOwner = useSession().member.role === 'owner';
+  const { data: channels = [] } = useChannels();
+
+  return channels
+    .filter(channel => channel.status === 'error')
+    .map(({ id, kind }) => (
+      <Banner
+        key={id}
+        tone="danger"
+        message={t(isOwner ? 'channelError.message' : 'channelError.agentMessage', {
+          channel: getChannelName(kind),
+        })}
+        action={
+          isOwner
+            ? { label: t('channelError.reconnect'), onPress: () => navigation.navigate('Channels') }
+            : undefined
+        }
+        style={styles.banner}
+      />
+    ));
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SCREEN_MARGIN, marginVertical: spacing.xs },
+});

@@ -1,0 +1,40 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { conversationsApi } from '@/api/conversationsApi';
+import { getErrorMessage } from '@/api/errors';
+import { findCachedConversation, getConversationRoute } from '@/conversations';
+import { useToast } from '@/design';
+import { useNative, type PushPayload } from '@/native';
+
+/** Opens the conversation of a tapped notification, including the tap that started the app. */
+export function useNotificationTaps(): void {
+  const { push } = useNative();
+  const client = useQueryClient();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  // The restored cache tells Chat from Email without a request, so a cold start works offline.
+  const isRestoring = useIsRestoring();
+
+  useEffect(() => {
+    async function openConversation({ conversationId, messageId }: PushPayload) {
+      const conversation =
+        findCachedConversation(client, conversationId) ??
+        (await conversationsApi.get(conversationId));
+      // The latest page is cached; opening at a message would need a request.
+      const isLatest = conversation.lastMessage?.id === messageId;
+      const params = { conversationId, messageId: isLatest ? undefined : messageId };
+      // Pushed, so that a screen with unsaved input stays under it.
+      navigation.dispatch(StackActions.push(getConversationRoute(conversation), params));
+    }
+
+    if (isRestoring) {
+      return;
+    }
+    return push.onOpen(payload => {
+      openConversation(payload).catch(error =>
+        showToast({ tone: 'danger', message: getErrorMessage(error) }),
+      );
+    });
+  }, [client, isRestoring, navigation, push, showToast]);
+}
