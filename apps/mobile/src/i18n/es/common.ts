@@ -9,6 +9,7 @@ export const common = {
   retry: 'Reintentar',
   save: 'Guardar',
   search: 'Buscar',
+  showMore: 'Ver más',
   undo: 'Deshacer',
   crash: {
     title: 'Algo salió mal',

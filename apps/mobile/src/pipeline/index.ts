@@ -1,0 +1,2 @@
+export { ContactDealsSection } from './ContactDealsSection';
+export { OpenDealBar } from './OpenDealBar';
