@@ -22,8 +22,12 @@ class Ports:
     voice: int
 
 
-def get_ports() -> Ports:
-    offset = int(os.environ.get("DEV_PORT_OFFSET", 0))
+def get_port_offset() -> int:
+    return int(os.environ.get("DEV_PORT_OFFSET", 0))
+
+
+def get_ports(extra_offset: int = 0) -> Ports:
+    offset = get_port_offset() + extra_offset
     return Ports(*(port + offset for port in (8000, 8025, 8026, 2525, 9092)))
 
 

@@ -44,7 +44,8 @@ def enqueue_send(message: Message) -> None:
         fail_message(message, obstacle)
         return
     queue = QueueName.BULK if message.author is Author.CAMPAIGN else QueueName.INTERACTIVE
-    send_message.configure(lock=f"send:{message.conversation_id}", queue=queue).enqueue(message.id)
+    lock = f"send:{queue}:{message.conversation_id}"
+    send_message.configure(lock=lock, queue=queue).enqueue(message.id)
 
 
 def build_outbound_message(message: Message, open_files: ExitStack) -> OutboundMessage:
