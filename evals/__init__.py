@@ -1,0 +1,1 @@
+"""Measures the assistant's default engine on labelled conversations."""

@@ -1,0 +1,86 @@
+"""Phrase patterns of the data files; `data/README.md` describes their syntax."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from alaorden.assistant.engine.language.text import fold_text
+from alaorden.assistant.engine.language.words import Word
+
+MAX_GAP_WORDS = 4
+ANY_NUMBER = "#"
+
+
+@dataclass(frozen=True)
+class Slot:
+    alternatives: frozenset[str]
+    is_optional: bool
+    is_gap: bool
+
+
+@dataclass(frozen=True)
+class Pattern:
+    label: str
+    slots: tuple[Slot, ...]
+    is_anchored_at_start: bool
+    is_anchored_at_end: bool
+
+
+@dataclass(frozen=True)
+class PatternMatch:
+    """`indexes` excludes the words in gaps. `is_exact` is false if it relied on an inflection."""
+
+    label: str
+    indexes: tuple[int, ...]
+    is_exact: bool
+
+
+class PatternSet:
+    def __init__(self) -> None:
+        self.vocabulary: set[str] = set()
+        self._patterns_by_first_word: dict[str, list[Pattern]] = defaultdict(list)
+
+    def add_pattern(self, label: str, source: str) -> None:
+        slots = tuple(map(_parse_slot, fold_text(source).strip("^$").split()))
+        if slots[0].is_optional or slots[0].is_gap:
+            raise ValueError(f"Pattern {source!r} of {label!r} must start with a required word")
+        pattern = Pattern(label, slots, source.startswith("^"), source.endswith("$"))
+        for word in slots[0].alternatives:
+            self._patterns_by_first_word[word].append(pattern)
+        for slot in slots:
+            self.vocabulary.update(filter(str.isalpha, slot.alternatives))
+
+    def find_matches(self, words: Sequence[Word]) -> list[PatternMatch]:
+        """Return every match in `words`, including overlapping ones."""
+        matches = []
+        for start, word in enumerate(words):
+            for form in sorted({word.text, word.lemma, *word.inflected_from}):
+                for pattern in self._patterns_by_first_word.get(form, ()):
+                    if pattern.is_anchored_at_start and start > 0:
+                        continue
+                    if (indexes := _match_slots(pattern, 1, words, start + 1)) is not None:
+                        is_exact = form in (word.text, word.lemma)
+                        matches.append(PatternMatch(pattern.label, (start, *indexes), is_exact))
+        return matches
+
+
+def _parse_slot(source: str) -> Slot:
+    return Slot(frozenset(source.rstrip("?").split("/")), source.endswith("?"), source == "*")
+
+
+def _match_slots(
+    pattern: Pattern, slot_index: int, words: Sequence[Word], word_index: int
+) -> tuple[int, ...] | None:
+    if slot_index == len(pattern.slots):
+        return None if pattern.is_anchored_at_end and word_index < len(words) else ()
+    slot = pattern.slots[slot_index]
+    if slot.is_gap:
+        for next_index in range(word_index, min(word_index + MAX_GAP_WORDS, len(words)) + 1):
+            if (rest := _match_slots(pattern, slot_index + 1, words, next_index)) is not None:
+                return rest
+        return None
+    if word_index < len(words) and words[word_index].has_form(slot.alternatives):
+        rest = _match_slots(pattern, slot_index + 1, words, word_index + 1)
+        if rest is not None:
+            return (word_index, *rest)
+    return _match_slots(pattern, slot_index + 1, words, word_index) if slot.is_optional else None

@@ -1,0 +1,80 @@
+"""Groups the clauses of a message into questions, each with the statements around it."""
+
+from dataclasses import dataclass
+from datetime import date
+
+from alaorden.assistant.engine.language.analyzer import Clause, create_clause
+from alaorden.assistant.engine.language.terms import Term
+from alaorden.assistant.engine.language.words import Word
+
+ANSWER_TYPE_CUES = frozenset(
+    {"price", "duration", "clock_time", "when", "count", "contact_number", "person", "frequency"}
+)
+REQUEST_CUES = ANSWER_TYPE_CUES | {
+    *("stock", "order", "details", "catalog", "hours", "address", "question"),
+    *("book", "move_appointment", "cancel_appointment", "own_appointment", "identity"),
+}
+
+
+@dataclass(frozen=True)
+class Question:
+    """An answer must account for the terms of `clause`; those of `context` only support it."""
+
+    clause: Clause
+    context: tuple[Clause, ...] = ()
+
+    @property
+    def cues(self) -> frozenset[str]:
+        return self.clause.cues
+
+    @property
+    def subject_terms(self) -> list[Term]:
+        return [term for term in self.clause.terms if not term.is_generic]
+
+    @property
+    def is_tag(self) -> bool:
+        return not self.subject_terms and not self.cues & (REQUEST_CUES - {"question", "stock"})
+
+    @property
+    def context_terms(self) -> list[Term]:
+        return [term for clause in self.context for term in clause.terms]
+
+
+def group_questions(clauses: list[Clause], today: date) -> list[Question]:
+    merged: list[Clause] = []
+    for clause in clauses:
+        if not clause.words:
+            continue
+        if merged and _continues(merged[-1], clause):
+            merged[-1] = join_clauses([merged[-1], clause], today)
+        else:
+            merged.append(clause)
+    requests = [clause for clause in merged if is_request(clause)]
+    statements = tuple(clause for clause in merged if not is_request(clause) and clause.terms)
+    if not requests:
+        return [Question(join_clauses(list(statements), today))] if statements else []
+    return [Question(clause, statements) for clause in requests]
+
+
+def join_clauses(clauses: list[Clause], today: date) -> Clause:
+    words: list[Word] = []
+    for clause in clauses:
+        words += [Word(",", ","), *clause.words] if words else clause.words
+    return create_clause(words, today, any(clause.has_question_mark for clause in clauses))
+
+
+def is_request(clause: Clause) -> bool:
+    if "explanation" in clause.cues and not clause.cues & ANSWER_TYPE_CUES:
+        return clause.has_question_mark or "question" in clause.cues
+    return clause.has_question_mark or bool(clause.cues & REQUEST_CUES)
+
+
+def _continues(previous: Clause, clause: Clause) -> bool:
+    """Return whether `clause` is a noun phrase that completes or extends `previous`."""
+    if clause.cues & REQUEST_CUES or "explanation" in clause.cues or not clause.terms:
+        return False
+    is_noun_phrase = "noun_phrase" in clause.cues and not any(
+        word.is_verb_form for word in clause.words
+    )
+    is_new_question = clause.has_question_mark and previous.has_question_mark
+    return is_noun_phrase and not is_new_question and "explanation" not in previous.cues

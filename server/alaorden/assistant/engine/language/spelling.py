@@ -1,0 +1,105 @@
+"""Maps a token to a word of the lexicon or of the business's own texts."""
+
+from collections.abc import Iterable
+from functools import cache, lru_cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from alaorden.assistant.engine.language.lexicon import load_lexicon
+from alaorden.assistant.engine.language.morphology import (
+    find_infinitives,
+    get_singular,
+    get_sound_key,
+    list_diminutive_bases,
+)
+from alaorden.assistant.engine.language.words import Word
+
+MIN_LENGTH_FOR_ONE_EDIT = 5
+MIN_LENGTH_FOR_SUBSTITUTION = 7
+MIN_LENGTH_FOR_TWO_EDITS = 10
+
+
+class Speller:
+    def __init__(self, business_tokens: Iterable[str]) -> None:
+        self._business_lemmas = {get_singular(token) for token in set(business_tokens)}
+        self._business_sounds = _index_by_sound(self._business_lemmas)
+
+    def read_business_word(self, token: str) -> Word:
+        """Resolve inflections only: the business's spelling is the reference."""
+        return _find_lexicon_word(token) or self._find_diminutive(token) or _create_word(token)
+
+    def read_customer_word(self, token: str) -> Word:
+        if word := _find_lexicon_word(token) or self._find_diminutive(token):
+            return word
+        if get_singular(token) in self._business_lemmas:
+            return _create_word(token)
+        correction = self._find_correction(token)
+        return self.read_business_word(correction) if correction else _create_word(token)
+
+    def _find_diminutive(self, token: str) -> Word | None:
+        bases = list_diminutive_bases(get_singular(token))
+        for base in bases:
+            if base in self._business_lemmas:
+                return _find_lexicon_word(base) or _create_word(base)
+        words = filter(None, map(_find_lexicon_word, bases))
+        return next((word for word in words if not word.is_verb_form), None)
+
+    def _find_correction(self, token: str) -> str | None:
+        keys = [get_sound_key(token), get_sound_key(get_singular(token))]
+        for sounds in (self._business_sounds, _index_lexicon_by_sound()):
+            for key in keys:
+                if key in sounds:
+                    return sounds[key]
+        return _find_near_word(keys[1], self._business_sounds) or (
+            _find_near_word(keys[0], _index_lexicon_by_sound())
+            if len(token) > MIN_LENGTH_FOR_ONE_EDIT
+            else None
+        )
+
+
+def _create_word(token: str) -> Word:
+    return Word(token, get_singular(token))
+
+
+@lru_cache(maxsize=50_000)
+def _find_lexicon_word(token: str) -> Word | None:
+    lexicon = load_lexicon()
+    infinitives = find_infinitives(token, lexicon.infinitives)
+    if lexicon.irregular_forms.get(token) in lexicon.infinitives:
+        infinitives = {lexicon.irregular_forms[token]}
+    singular = get_singular(token)
+    for lemma in (singular, token.removesuffix("s"), token):
+        if lemma in lexicon.vocabulary:
+            return Word(token, lemma, frozenset(infinitives), token in infinitives)
+    if singular.endswith("a"):
+        for masculine in (f"{singular[:-1]}o", singular[:-1]):
+            if masculine in lexicon.vocabulary and masculine.endswith(("o", "or", "on")):
+                return Word(token, singular, frozenset({masculine, *infinitives}))
+    return Word(token, singular, frozenset(infinitives), True) if infinitives else None
+
+
+@cache
+def _index_lexicon_by_sound() -> dict[str, str]:
+    return _index_by_sound(load_lexicon().vocabulary)
+
+
+def _index_by_sound(words: Iterable[str]) -> dict[str, str]:
+    return {get_sound_key(word): word for word in sorted(words) if word.isalpha() and len(word) > 2}
+
+
+def _find_near_word(key: str, sounds: dict[str, str]) -> str | None:
+    if len(key) < MIN_LENGTH_FOR_ONE_EDIT:
+        return None
+    max_distance = 2 if len(key) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+    candidates = process.extract(key, sounds.keys(), scorer=OSA.distance, score_cutoff=max_distance)
+    return next((sounds[other] for other, _, _ in candidates if _is_typo(key, other)), None)
+
+
+def _is_typo(key: str, other: str) -> bool:
+    """Reject the edits that usually give another real word: "gorra" and "gorda"."""
+    if key[:2] != other[:2] and sorted(key) != sorted(other) and len(key) < 8:
+        return False
+    if len(key) >= MIN_LENGTH_FOR_SUBSTITUTION:
+        return key[0] == other[0]
+    return sorted(key) == sorted(other) or (len(key) != len(other) and len(other) >= 5)

@@ -1,0 +1,40 @@
+"""Which kinds of question a text can answer: a price question needs a text that has a price."""
+
+import re
+
+from alaorden.assistant.engine.language.text import fold_text
+
+_NUMBER = r"(?:\d+|una?|dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez|doce|quince|veinte|treinta|media)"
+_PERIOD = r"(?:min(?:uto)?s?|h|horas?|dias?|noches?|semanas?|mes(?:es)?|años?|sesion(?:es)?)\b"
+_DURATION = (
+    rf"(?<!cada )\b{_NUMBER} ?{_PERIOD}|mismo dia|dia (?:habil )?siguiente|otro dia|inmediat"
+    r"|de por vida|al instante|hora y media"
+)
+_CLOCK_TIME = r"\d:\d\d|\d ?[ap]\.? ?m\b|\blas? \d|mediodia|medianoche|24 horas"
+_CALENDAR = (
+    r"lunes|martes|miercoles|jueves|viernes|sabado|domingo|festivo|enero|febrero|marzo|abril|mayo\b"
+    r"|junio|julio|agosto|septiembre|octubre|noviembre|diciembre|\bcada\b|\bdiari|todos los|\bantes\b"
+    r"|\bdespues\b|apenas|\bcuando\b|primeros|\bal (?:recibir|final|terminar|momento)"
+)
+_PATTERNS = {
+    "price": (
+        r"\$ ?\d|\d ?%|\d mil\b|\d\.\d{3}|pesos|gratis|gratuit|sin (?:ningun )?(?:costo|recargo)"
+        r"|no (?:se |te |le )?(?:cobra|tiene (?:ningun )?(?:costo|recargo)|cuesta|paga)|incluid"
+        r"|cortesia|por cuenta de|la mitad|mismo precio"
+    ),
+    "duration": _DURATION,
+    "clock_time": _CLOCK_TIME,
+    "when": f"{_DURATION}|{_CLOCK_TIME}|{_CALENDAR}",
+    "frequency": r"\bcada\b|\bveces\b|\bvez\b|diari|semanal|quincenal|mensual|anual|todos los",
+    "count": rf"\b{_NUMBER}\b|\d|ilimitad|sin limite",
+    "contact_number": r"\d(?:[ -]?\d){6}",
+}
+_COMPILED_PATTERNS = {cue: re.compile(pattern) for cue, pattern in _PATTERNS.items()}
+_PROPER_NAME = re.compile(r"(?<=[a-záéíóú,.] )[A-ZÁÉÍÓÚ][a-záéíóúñ]+|\b[Ll][ao]s? (?:hace|dicta)")
+
+
+def find_answer_types(text: str) -> frozenset[str]:
+    """Return the members of `ANSWER_TYPE_CUES` that `text` can answer."""
+    folded = fold_text(text)
+    types = {cue for cue, pattern in _COMPILED_PATTERNS.items() if pattern.search(folded)}
+    return frozenset(types | {"person"} if _PROPER_NAME.search(text) else types)

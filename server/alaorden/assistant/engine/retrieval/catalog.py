@@ -1,0 +1,103 @@
+"""The product index: which products a term describes."""
+
+from dataclasses import dataclass
+
+from alaorden.assistant.engine.language.analyzer import Analyzer
+from alaorden.assistant.engine.language.morphology import get_stem
+from alaorden.assistant.engine.language.terms import COUNT_DIMENSION, Term, extract_terms
+from alaorden.assistant.engine.language.words import Word
+from alaorden.assistant.engine.retrieval.term_index import TermIndex
+from alaorden.assistant.engine.types import Product
+
+DESCRIPTION_WEIGHT = 0.7
+
+
+@dataclass(frozen=True)
+class MeasureRange:
+    dimension: str
+    minimum: float
+    maximum: float
+
+
+@dataclass(frozen=True)
+class CatalogEntry:
+    """`head` is the noun that says what the product is: "torta" in "Torta de chocolate"."""
+
+    product: Product
+    name_terms: list[Term]
+    description_terms: list[Term]
+    name_stems: frozenset[str]
+    head: Term | None
+
+    @property
+    def is_pack(self) -> bool:
+        measures = (term.measure for term in self.name_terms + self.description_terms)
+        return any(
+            measure[0] == COUNT_DIMENSION and measure[1] > 1 for measure in measures if measure
+        )
+
+
+class Catalog:
+    def __init__(self, products: tuple[Product, ...], analyzer: Analyzer) -> None:
+        self.entries: list[CatalogEntry] = []
+        self.indexes_by_id = {product.id: index for index, product in enumerate(products)}
+        self.heads = TermIndex()
+        self.names = TermIndex()
+        self._texts = TermIndex()
+        self._negated_texts = TermIndex()
+        self._ranges: list[tuple[int, MeasureRange]] = []
+        for product in products:
+            self._add_product(product, analyzer)
+
+    def find_products(self, term: Term) -> dict[int, float]:
+        """Return the strength with which each product's name or description satisfies `term`."""
+        strengths = (self._negated_texts if term.is_negated else self._texts).find_documents(term)
+        if term.measure:
+            dimension, value = term.measure
+            for index, bounds in self._ranges:
+                if bounds.dimension == dimension and bounds.minimum <= value <= bounds.maximum:
+                    strengths.setdefault(index, DESCRIPTION_WEIGHT)
+        return strengths
+
+    def find_product(self, product_id: str) -> Product | None:
+        index = self.indexes_by_id.get(product_id)
+        return None if index is None else self.entries[index].product
+
+    def _add_product(self, product: Product, analyzer: Analyzer) -> None:
+        index = len(self.entries)
+        name_words = analyzer.read_business_words(product.name)
+        description_words = analyzer.read_business_words(product.description)
+        name_terms, description_terms = extract_terms(name_words), extract_terms(description_words)
+        nouns = [term for term in name_terms if not term.is_generic and term.word.number is None]
+        nouns = [term for term in nouns if not term.has_flag("modifier")] or nouns
+        head = next(iter(nouns or name_terms), None)
+        stems = frozenset(get_stem(term.lemma) for term in name_terms)
+        self.entries.append(CatalogEntry(product, name_terms, description_terms, stems, head))
+        self.heads.add_terms(index, [head] if head else [])
+        self.names.add_terms(index, name_terms)
+        for words, terms, weight in (
+            (name_words, name_terms, 1.0),
+            (description_words, description_terms, DESCRIPTION_WEIGHT),
+        ):
+            self._texts.add_terms(index, (term for term in terms if not term.is_negated), weight)
+            self._negated_texts.add_terms(index, (t for t in terms if t.is_negated), weight)
+            self._ranges += [(index, bounds) for bounds in _find_ranges(words, terms)]
+
+
+def _find_ranges(words: list[Word], terms: list[Term]) -> list[MeasureRange]:
+    """Read "hasta 10 kg", "de 10 a 25 kg" and "más de 25 kg"."""
+    ranges = []
+    for term in terms:
+        if not term.measure or not term.word.number:
+            continue
+        dimension, value = term.measure
+        before = words[max(term.index - 2, 0) : term.index]
+        texts = {word.text for word in before}
+        if len(before) == 2 and before[0].number is not None and before[1].text in ("a", "y"):
+            minimum = before[0].number * value / term.word.number
+            ranges.append(MeasureRange(dimension, minimum, value))
+        elif texts & {"hasta", "menos", "maximo", "menor", "menores"}:
+            ranges.append(MeasureRange(dimension, 0, value))
+        elif texts & {"mas", "desde", "mayor", "mayores"}:
+            ranges.append(MeasureRange(dimension, value, float("inf")))
+    return ranges

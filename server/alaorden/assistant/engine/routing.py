@@ -1,0 +1,192 @@
+"""Decides which skill answers a question. A skill answers only if it accounts for every term."""
+
+from alaorden.assistant.engine.language.analyzer import create_clause
+from alaorden.assistant.engine.language.questions import (
+    ANSWER_TYPE_CUES,
+    Question,
+    is_request,
+    join_clauses,
+)
+from alaorden.assistant.engine.retrieval.mentions import Mention, find_mentions
+from alaorden.assistant.engine.retrieval.passages import PassageMatch
+from alaorden.assistant.engine.skills.booking import BOOKING_CUES, start_booking
+from alaorden.assistant.engine.skills.branches import (
+    BRANCH_CUES,
+    answer_branches,
+    find_named_branches,
+    list_unexplained_terms,
+)
+from alaorden.assistant.engine.skills.products import (
+    PRODUCT_CUES,
+    answer_catalog,
+    answer_products,
+    resolve_products,
+)
+from alaorden.assistant.engine.turn import NO_ANSWER, Answer, Turn
+
+MAX_TOPIC_LENGTH = 300
+
+
+def answer_question(turn: Turn, question: Question) -> Answer:
+    if "identity" in question.cues:
+        return Answer(turn.render("identity", business=turn.index.business.name))
+    cues = question.cues | _get_inherited_cues(turn, question)
+    passages = _find_passages(turn, question, cues)
+    if cues & BOOKING_CUES and not _asks_about_booking_policy(turn, question, passages):
+        return _route_booking(turn, question)
+    return (
+        _route_branches(turn, question, cues, passages)
+        or _route_products(turn, question, cues, passages)
+        or _answer_passages(turn, question, passages)
+        or answer_catalog(turn, question)
+        or _route_branches_leniently(turn, question, cues)
+        or NO_ANSWER
+    )
+
+
+def _get_inherited_cues(turn: Turn, question: Question) -> frozenset[str]:
+    """Return what the previous question asked, if this one names only a new subject."""
+    state = turn.state
+    own_cues = question.cues & (PRODUCT_CUES | ANSWER_TYPE_CUES | BRANCH_CUES | BOOKING_CUES)
+    has_verb = any(word.is_verb_form for word in question.clause.words)
+    if own_cues or (has_verb and not state.is_choosing_product):
+        return frozenset()
+    if state.topic == "branch":
+        names_branch = bool(find_named_branches(turn, question.clause.terms))
+        has_day = question.clause.time_reference.days or "holiday_mention" in question.cues
+        if has_day:
+            return frozenset({"hours"})
+        return frozenset(state.cues if names_branch or "other_one" in question.cues else ())
+    is_follow_up = state.is_choosing_product or bool(
+        question.cues & {"continuation", "noun_phrase"}
+    )
+    return frozenset(state.cues if is_follow_up else ()) - {"take_it"}
+
+
+def _find_passages(turn: Turn, question: Question, cues: frozenset[str]) -> list[PassageMatch]:
+    """Search with the previous topic as context when the question leans on it."""
+    clause, context = question.clause.add_cues(cues), question.context
+    leans_on_topic = not question.subject_terms or bool(cues & {"continuation", "pronoun"})
+    if leans_on_topic and turn.state.topic_text:
+        words = turn.index.analyzer.read_customer_words(turn.state.topic_text)
+        context = (*context, create_clause(words, turn.today, has_question_mark=False))
+    passages = turn.index.passages.find_answers(Question(clause, context))
+    if not is_request(clause):
+        return [match for match in passages if not match.has_miss]
+    return passages
+
+
+def _route_branches(
+    turn: Turn, question: Question, cues: frozenset[str], passages: list[PassageMatch]
+) -> Answer | None:
+    if not question.subject_terms or not list_unexplained_terms(turn, question):
+        has_day = bool(question.clause.time_reference.days)
+        names_branch = bool(find_named_branches(turn, question.clause.terms))
+        if "clock_time" in cues and (turn.state.topic != "passage" or has_day or names_branch):
+            cues |= {"hours"}
+        if (has_day or "holiday_mention" in cues) and cues & {"visit", "stock"} and not passages:
+            cues |= {"hours"} if turn.state.topic != "product" or "visit" in cues else set()
+        # The business's own sentence about holidays is more exact than the weekly schedule.
+        prefers_passage = bool(passages) and "holiday_mention" in cues
+        if cues & BRANCH_CUES and not prefers_passage and not cues & {"price", "duration"}:
+            return answer_branches(turn, question, cues)
+    return None
+
+
+def _route_branches_leniently(
+    turn: Turn, question: Question, cues: frozenset[str]
+) -> Answer | None:
+    """Answer a plain hours or address question that also says what the visit is for."""
+    unexplained = list_unexplained_terms(turn, question)
+    is_plain = "opening_or_closing" in cues or "plain_address" in cues
+    is_incidental = all(
+        not term.has_flag("strict")
+        and (term.is_purpose or turn.index.catalog.names.find_documents(term))
+        for term in unexplained
+    )
+    is_named = bool(find_named_branches(turn, question.clause.terms)) and not any(
+        term.has_flag("strict") for term in unexplained
+    )
+    if is_plain and unexplained and (is_incidental or is_named) and "price" not in cues:
+        return answer_branches(turn, question, cues)
+    return None
+
+
+def _route_products(
+    turn: Turn, question: Question, cues: frozenset[str], passages: list[PassageMatch]
+) -> Answer | None:
+    mentions = resolve_products(turn, question)
+    if not mentions or "haggling" in cues or cues & BRANCH_CUES:
+        return None
+    has_verb = any(word.is_verb_form for word in question.clause.words)
+    is_product_question = bool(cues & (PRODUCT_CUES | ANSWER_TYPE_CUES)) or not has_verb
+    if not is_product_question or (passages and _prefers_passage(cues, mentions, passages[0])):
+        return None
+    if cues & {"how", "permission"} and not cues & {"price", "order", "take_it", "details"}:
+        return None
+    return answer_products(turn, cues, mentions)
+
+
+def _prefers_passage(cues: frozenset[str], mentions: list[Mention], match: PassageMatch) -> bool:
+    """Choose between a product and a passage that both fit the question."""
+    is_exact = all(item.names_head and len(item.candidates) == 1 for item in mentions)
+    if cues & (ANSWER_TYPE_CUES - {"price"}):
+        return not is_exact or match.is_same_question or "duration" in cues
+    if "price" in cues:
+        return not match.has_miss and all(
+            item.uses_description and not item.names_head for item in mentions
+        )
+    if match.is_same_question:
+        return not is_exact
+    return (
+        not match.has_miss
+        and not any(item.names_head for item in mentions)
+        and (any(item.uses_description or len(item.candidates) > 1 for item in mentions))
+    )
+
+
+def _answer_passages(turn: Turn, question: Question, passages: list[PassageMatch]) -> Answer | None:
+    if not passages:
+        return None
+    state = turn.state
+    own_text = " , ".join(clause.text for clause in (question.clause, *question.context))
+    if question.subject_terms or not state.topic_text:
+        state.topic_text = own_text[:MAX_TOPIC_LENGTH]
+    state.topic, state.is_choosing_product = "passage", False
+    state.cues = sorted(question.cues & ANSWER_TYPE_CUES)
+    text = "\n".join(match.passage.text for match in passages)
+    return Answer(text, tuple(match.passage.source for match in passages))
+
+
+def _asks_about_booking_policy(
+    turn: Turn, question: Question, passages: list[PassageMatch]
+) -> bool:
+    """Tell "¿hay que pedir cita?" from "quiero una cita"."""
+    if question.cues & {"price", "duration", "obligation", "hypothesis"}:
+        return True
+    if not passages:
+        return False
+    is_general = bool(question.cues & {"how", "permission"}) or passages[0].is_same_question
+    return turn.scheduler is None or (is_general and not question.clause.time_reference.days)
+
+
+def _route_booking(turn: Turn, question: Question) -> Answer:
+    message = join_clauses([question.clause, *question.context], turn.today)
+    terms = [
+        term
+        for term in list_unexplained_terms(turn, question)
+        if not term.concepts & {"appointment", "cancel", "reschedule", "exchange", "layaway"}
+    ]
+    catalog = turn.index.catalog
+    mentions = find_mentions(catalog, terms, question.context_terms, [])
+    is_new_booking = not question.cues & (BOOKING_CUES - {"book"})
+    # A request for something that the business may not offer goes to a person.
+    if terms and not mentions and is_new_booking:
+        return NO_ANSWER
+    products = [
+        catalog.entries[m.candidates[0]].product for m in mentions if len(m.candidates) == 1
+    ]
+    if any(not product.in_stock for product in products):
+        return answer_products(turn, frozenset({"stock"}), mentions) or NO_ANSWER
+    turn.state.order = None
+    return start_booking(turn, message, ", ".join(product.name for product in products) or None)

@@ -1,0 +1,23 @@
+"""Messages that go to a person whatever the business's data says."""
+
+from alaorden.assistant.engine.language.analyzer import Clause
+from alaorden.assistant.engine.language.questions import is_request
+from alaorden.assistant.engine.types import HandoffReason
+
+
+def detect_escalation(clauses: list[Clause]) -> HandoffReason | None:
+    cues = {cue for clause in clauses for cue in clause.cues}
+    # "Si llega dañado, ¿lo cambian?" asks about a policy and reports nothing.
+    facts = {cue for clause in clauses if "hypothesis" not in clause.cues for cue in clause.cues}
+    if "human_request" in cues:
+        return HandoffReason.HUMAN_REQUESTED
+    if "emergency" in facts:
+        return HandoffReason.URGENT
+    if "anger" in cues or "grievance" in facts:
+        return HandoffReason.COMPLAINT
+    # A fault alone is an ordinary enquiry for a repair shop or a clinic.
+    if "fault" in facts and ("past_purchase" in facts or not any(map(is_request, clauses))):
+        return HandoffReason.COMPLAINT
+    if "own_case" in facts:
+        return HandoffReason.LOW_CONFIDENCE
+    return None

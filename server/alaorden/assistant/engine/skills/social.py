@@ -1,0 +1,57 @@
+"""Greetings, thanks and other messages that ask for no fact."""
+
+from alaorden.assistant.engine.language.analyzer import SOCIAL_CUES, Clause
+from alaorden.assistant.engine.language.questions import REQUEST_CUES
+from alaorden.assistant.engine.turn import Answer, Turn
+
+_CONVERSATIONAL_CUES = SOCIAL_CUES | {"affirmation", "negation", "acknowledgement", "help"}
+
+
+def is_small_talk(turn: Turn, message: Clause) -> bool:
+    """One word that means nothing to the business may accompany it, such as a person's name."""
+    if message.cues & (REQUEST_CUES - {"question", "order", "details"}):
+        return False
+    if message.cues & REQUEST_CUES and "help" not in message.cues:
+        return False
+    if not message.cues & _CONVERSATIONAL_CUES:
+        return not message.words
+    subjects = [term for term in message.terms if not term.is_generic]
+    is_follow_up = message.has_question_mark or "continuation" in message.cues
+    if is_follow_up and message.terms and "help" not in message.cues:
+        return False
+    if any(turn.index.catalog.heads.find_documents(term) for term in message.terms):
+        return False
+    if any(term.concepts or term.word.number is not None for term in subjects):
+        return False
+    if any(map(turn.index.catalog.find_products, subjects)):
+        return False
+    return not subjects or (len(subjects) == len(message.terms) == 1 and "help" not in message.cues)
+
+
+def answer_small_talk(turn: Turn, message: Clause) -> Answer:
+    if "help" in message.cues or ("greeting" in message.cues and "thanks" not in message.cues):
+        template_name = "offer_help" if turn.state.has_greeted else "welcome"
+    elif "thanks" in message.cues:
+        template_name = "acknowledge_thanks"
+    elif "farewell" in message.cues:
+        template_name = "farewell"
+    else:
+        template_name = "acknowledge" if turn.state.has_greeted else "welcome"
+    return Answer(turn.render(template_name, business=turn.index.business.name))
+
+
+def is_confirmation(message: Clause) -> bool:
+    """Return whether `message` says yes and adds no condition, change or question."""
+    has_details = bool(message.time_reference.word_indexes) or any(
+        not term.is_generic for term in message.terms
+    )
+    has_doubt = message.cues & ((REQUEST_CUES - {"order", "book"}) | {"negation", "reservation"})
+    is_plain = not (has_details or has_doubt or message.has_question_mark)
+    return is_plain and bool(message.cues & {"affirmation", "take_it"})
+
+
+def is_refusal(message: Clause) -> bool:
+    has_details = bool(message.time_reference.word_indexes) or any(
+        not term.is_generic and "cancel" not in term.concepts for term in message.terms
+    )
+    return "negation" in message.cues and not has_details and not message.has_question_mark
