@@ -1,0 +1,1 @@
+"""The assistant: what it is taught, and how it answers customers."""

@@ -76,6 +76,7 @@ class Business:
     city: str = ""
     timezone: str = "America/Bogota"
     knowledge: str = ""
+    catalog_summary: str = ""
     faqs: tuple[Faq, ...] = ()
     products: tuple[Product, ...] = ()
     branches: tuple[Branch, ...] = ()

@@ -66,7 +66,7 @@ class Analyzer:
 
 
 def find_cues(words: list[Word]) -> frozenset[str]:
-    """Return the cues in `words`. A match of `not_X` cancels the matches of `X` that it overlaps."""
+    """Return the cues in `words`. A `not_X` match cancels the `X` matches that it overlaps."""
     matches = load_lexicon().cue_patterns.find_matches(words)
     cancelled = {
         (match.label.removeprefix("not_"), index)

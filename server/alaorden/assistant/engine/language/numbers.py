@@ -38,7 +38,7 @@ def find_unit(word: Word) -> Unit | None:
 
 
 def merge_numbers(words: list[Word]) -> list[Word]:
-    """Replace each number in `words`, in digits or spelled out, with one word that has its value."""
+    """Replace each number in `words`, in digits or spelled out, with one word of its value."""
     merged: list[Word] = []
     index = 0
     while index < len(words):

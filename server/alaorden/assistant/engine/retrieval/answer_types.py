@@ -4,7 +4,10 @@ import re
 
 from alaorden.assistant.engine.language.text import fold_text
 
-_NUMBER = r"(?:\d+|una?|dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez|doce|quince|veinte|treinta|media)"
+_NUMBER = (
+    r"(?:\d+|una?|dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez|doce|quince|veinte|treinta"
+    r"|media)"
+)
 _PERIOD = r"(?:min(?:uto)?s?|h|horas?|dias?|noches?|semanas?|mes(?:es)?|años?|sesion(?:es)?)\b"
 _DURATION = (
     rf"(?<!cada )\b{_NUMBER} ?{_PERIOD}|mismo dia|dia (?:habil )?siguiente|otro dia|inmediat"
@@ -12,9 +15,9 @@ _DURATION = (
 )
 _CLOCK_TIME = r"\d:\d\d|\d ?[ap]\.? ?m\b|\blas? \d|mediodia|medianoche|24 horas"
 _CALENDAR = (
-    r"lunes|martes|miercoles|jueves|viernes|sabado|domingo|festivo|enero|febrero|marzo|abril|mayo\b"
-    r"|junio|julio|agosto|septiembre|octubre|noviembre|diciembre|\bcada\b|\bdiari|todos los|\bantes\b"
-    r"|\bdespues\b|apenas|\bcuando\b|primeros|\bal (?:recibir|final|terminar|momento)"
+    r"lunes|martes|miercoles|jueves|viernes|sabado|domingo|festivo|enero|febrero|marzo|abril"
+    r"|mayo\b|junio|julio|agosto|septiembre|octubre|noviembre|diciembre|\bcada\b|\bdiari|todos los"
+    r"|\bantes\b|\bdespues\b|apenas|\bcuando\b|primeros|\bal (?:recibir|final|terminar|momento)"
 )
 _PATTERNS = {
     "price": (

@@ -104,7 +104,7 @@ def _has_measure(catalog: Catalog, mention: Mention, number: Term) -> bool:
 def _can_count(catalog: Catalog, mention: Mention, count: Term, others: list[Term]) -> bool:
     """Return whether `count` is a whole number of the unit in which the products are priced."""
     value = count.word.number or 0
-    if not value.is_integer() or not 1 <= value <= MAX_QUANTITY:
+    if value != int(value) or not 1 <= value <= MAX_QUANTITY:
         return False
     counted = next((term for term in others if term.index > count.index), None)
     for index in mention.candidates:
@@ -149,9 +149,9 @@ def _resolve_terms(catalog: Catalog, terms: list[Term], hints: _Hints) -> Mentio
     if not best:
         return None
     has_ignored_term = any(not t.is_generic and not t.is_negated and not f for t, f in hits)
-    if (has_ignored_term or not required) and names_head:
-        if len(best) > 1 and has_ignored_term or not _is_fully_named(catalog, best[0], terms):
-            return None
+    is_certain = _is_fully_named(catalog, best[0], terms) and not (has_ignored_term and best[1:])
+    if (has_ignored_term or (names_head and not required)) and not is_certain:
+        return None
     uses_description = any(best[0] not in catalog.names.find_documents(t) for t, _ in required)
     return Mention(best, names_head=names_head, uses_description=uses_description)
 

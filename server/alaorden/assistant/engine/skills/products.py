@@ -10,7 +10,7 @@ from alaorden.assistant.engine.skills.orders import (
     propose_order,
 )
 from alaorden.assistant.engine.turn import Answer, Turn
-from alaorden.assistant.engine.types import OrderLine, PlaceOrder, Product
+from alaorden.assistant.engine.types import OrderLine, PlaceOrder, Product, Source, SourceKind
 
 PRODUCT_CUES = frozenset({"price", "stock", "order", "take_it", "details", "catalog"})
 MAX_LISTED_PRODUCTS = 6
@@ -84,7 +84,11 @@ def answer_catalog(turn: Turn, question: Question) -> Answer | None:
     subjects = [term for term in question.subject_terms if not term.word.is_money]
     if subjects or not (has_budget or "catalog" in question.cues):
         return None
-    products = [product for product in turn.index.business.products if product.in_stock]
+    business = turn.index.business
+    if business.catalog_summary and not has_budget and "price" not in question.cues:
+        source = Source(SourceKind.KNOWLEDGE, None, business.catalog_summary)
+        return Answer(f"{business.catalog_summary}\n{turn.render('ask_for_product')}", (source,))
+    products = [product for product in business.products if product.in_stock]
     if has_budget:
         affordable = (product for product in products if product.price_cop <= amounts[0])
         products = sorted(affordable, key=lambda product: -product.price_cop)

@@ -1,0 +1,1 @@
+"""The optional self-hosted language model, behind an OpenAI-compatible API."""
