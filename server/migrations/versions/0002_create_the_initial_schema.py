@@ -65,6 +65,95 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workspaces")),
     )
     op.create_table(
+        "assistant_activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_assistant_activities_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_activities")),
+    )
+    op.create_index(
+        op.f("ix_assistant_activities_workspace_id_created_at"),
+        "assistant_activities",
+        ["workspace_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "assistant_configs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("tone", sa.String(length=32), nullable=False),
+        sa.Column("address_form", sa.String(length=32), nullable=False),
+        sa.Column("knowledge", sa.Text(), nullable=False),
+        sa.Column("active_always", sa.Boolean(), nullable=False),
+        sa.Column("active_from", sa.Time(), nullable=True),
+        sa.Column("active_until", sa.Time(), nullable=True),
+        sa.Column("handoff_keywords", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("synonyms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("booking_enabled", sa.Boolean(), nullable=False),
+        sa.Column("appointment_duration_min", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_assistant_configs_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_configs")),
+        sa.UniqueConstraint("workspace_id", name=op.f("uq_assistant_configs_workspace_id")),
+    )
+    op.create_table(
+        "assistant_faqs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_assistant_faqs_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_faqs")),
+    )
+    op.create_index(
+        op.f("ix_assistant_faqs_workspace_id_id"),
+        "assistant_faqs",
+        ["workspace_id", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "assistant_products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("price_cop", sa.BigInteger(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("in_stock", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("price_cop >= 0", name=op.f("ck_assistant_products_price")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_assistant_products_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_products")),
+        sa.UniqueConstraint(
+            "workspace_id", "name_key", name=op.f("uq_assistant_products_workspace_id_name_key")
+        ),
+    )
+    op.create_table(
         "branches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -791,6 +880,54 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stage_changes_deal_id"), "stage_changes", ["deal_id"], unique=False)
     op.create_table(
+        "assistant_dialogues",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("state", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_assistant_dialogues_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", name=op.f("pk_assistant_dialogues")),
+    )
+    op.create_table(
+        "assistant_suggested_faqs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_assistant_suggested_faqs_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_assistant_suggested_faqs_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_suggested_faqs")),
+    )
+    op.create_index(
+        op.f("ix_assistant_suggested_faqs_conversation_id"),
+        "assistant_suggested_faqs",
+        ["conversation_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assistant_suggested_faqs_workspace_id_id"),
+        "assistant_suggested_faqs",
+        ["workspace_id", "id"],
+        unique=False,
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -900,6 +1037,26 @@ def upgrade() -> None:
         ["workspace_id", "client_id"],
         unique=True,
         postgresql_where=sa.text("client_id IS NOT NULL"),
+    )
+    op.create_table(
+        "assistant_pending_messages",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_assistant_pending_messages_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_assistant_pending_messages")),
+    )
+    op.create_index(
+        op.f("ix_assistant_pending_messages_conversation_id"),
+        "assistant_pending_messages",
+        ["conversation_id"],
+        unique=False,
     )
     op.create_table(
         "attachments",

@@ -48,7 +48,9 @@ def during_generation(monkeypatch):
 
 
 def store_message(channel_id, body, **fields):
-    store_inbound_message(db.session.get(Channel, channel_id), build_inbound_message(body, **fields))
+    store_inbound_message(
+        db.session.get(Channel, channel_id), build_inbound_message(body, **fields)
+    )
 
 
 def test_price_question_is_answered_by_the_ai(chat):

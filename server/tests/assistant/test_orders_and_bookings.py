@@ -26,7 +26,9 @@ def list_starts(conversation):
 
 @pytest.fixture
 def book_other_customer(assistant, workspace, owner, branch):
-    return lambda: book_free_slot(create_contact(workspace, "Luis"), owner, branch, WEDNESDAY_3_PM, 30)
+    return lambda: book_free_slot(
+        create_contact(workspace, "Luis"), owner, branch, WEDNESDAY_3_PM, 30
+    )
 
 
 def test_confirmed_order_opens_a_deal(chat):

@@ -73,7 +73,9 @@ class Catalog:
         head = next(iter(nouns or name_terms), None)
         stems = frozenset(get_stem(term.lemma) for term in name_terms)
         self.entries.append(CatalogEntry(product, name_terms, description_terms, stems, head))
-        self.heads.add_terms(index, [head] if head else [])
+        # "Combo" in "Combo familiar" is generic, but it also says what the product is.
+        containers = [term for term in name_terms[:1] if term.is_generic and term.concepts]
+        self.heads.add_terms(index, [head, *containers] if head else [])
         self.names.add_terms(index, name_terms)
         for words, terms, weight in (
             (name_words, name_terms, 1.0),

@@ -85,7 +85,7 @@ def _find_leading_number(catalog: Catalog, terms: list[Term]) -> Term | None:
     for term in terms:
         if term.word.number is not None and not term.is_generic and not term.word.is_money:
             return term
-        if not term.is_generic and catalog.find_products(term):
+        if (catalog.heads.find_documents if term.is_generic else catalog.find_products)(term):
             break
     return None
 
@@ -150,7 +150,8 @@ def _resolve_terms(catalog: Catalog, terms: list[Term], hints: _Hints) -> Mentio
         return None
     has_ignored_term = any(not t.is_generic and not t.is_negated and not f for t, f in hits)
     is_certain = _is_fully_named(catalog, best[0], terms) and not (has_ignored_term and best[1:])
-    if (has_ignored_term or (names_head and not required)) and not is_certain:
+    is_vague = names_head and not required and not any(term.concepts for term in terms)
+    if (has_ignored_term or is_vague) and not is_certain:
         return None
     uses_description = any(best[0] not in catalog.names.find_documents(t) for t, _ in required)
     return Mention(best, names_head=names_head, uses_description=uses_description)
