@@ -10,6 +10,7 @@ from alaorden.attachments.models import Attachment
 from alaorden.channels.connection import disconnect_channel, fetch_channels
 from alaorden.database import db
 from alaorden.jobs.queue import QueueName, define_job
+from alaorden.realtime.models import Event, EventCounter
 
 
 @define_job(queue=QueueName.BULK)
@@ -20,8 +21,10 @@ def erase_workspace(workspace_id: UUID) -> None:
     owner_id = workspace.owner_id
     for channel in fetch_channels(workspace_id):
         disconnect_channel(channel)
-    # The status events are written at commit, which needs the workspace row.
+    # Events are written at commit, so this precedes their deletion.
     db.session.commit()
     delete_attachments(Attachment.workspace_id == workspace_id)
+    db.session.execute(delete(Event).where(Event.workspace_id == workspace_id))
+    db.session.execute(delete(EventCounter).where(EventCounter.workspace_id == workspace_id))
     db.session.execute(delete(Workspace).where(Workspace.id == workspace_id))
     db.session.execute(delete(User).where(User.id == owner_id))

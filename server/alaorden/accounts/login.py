@@ -7,7 +7,7 @@ from functools import cache
 from sqlalchemy import select
 from werkzeug.security import check_password_hash, generate_password_hash
 
-from alaorden.accounts.models import Member
+from alaorden.accounts.models import Member, User
 from alaorden.accounts.rate_limits import count_attempt, reset_attempts
 from alaorden.accounts.registration import find_user
 from alaorden.api.errors import ApiError
@@ -37,8 +37,8 @@ def verify_credentials(email: str, password: str) -> Member:
     count_attempt(throttle_key, MAX_ATTEMPTS_PER_EMAIL, THROTTLE_WINDOW)
     user = find_user(email)
     is_match = check_password_hash(user.password_hash if user else get_decoy_hash(), password)
-    member = user and db.session.scalar(
-        select(Member).where(Member.user_id == user.id, Member.removed_at.is_(None))
+    member = db.session.scalar(
+        select(Member).join(Member.user).where(User.email == email, Member.removed_at.is_(None))
     )
     if not is_match or member is None:
         raise ApiError(401, "invalid_credentials", "The email or the password is incorrect")

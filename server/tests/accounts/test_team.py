@@ -82,7 +82,7 @@ def test_removal_closes_the_socket(api, agent, agent_api, api_url):
         api.delete(f"/members/{agent.id}")
 
         with pytest.raises(ConnectionClosed, match="4401"):
-            socket.receive_frame()
+            socket.receive_frame("resource.changed")
 
 
 def test_removal_reassigns_open_conversations(api, owner, agent, conversation):
