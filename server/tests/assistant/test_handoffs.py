@@ -45,11 +45,11 @@ def test_handoff_tells_the_customer(chat, sends):
     assert sends.bodies == ["Con gusto. Ya te paso con una persona del equipo."]
 
 
-def test_handoff_notice_names_the_member_to_notify(chat, owner):
+def test_handoff_notice_names_the_assignee(chat, owner):
     chat("asesor")
 
     [notice] = fetch_all(Message, Message.kind == MessageKind.NOTICE)
-    assert notice.details["notice"]["values"]["memberId"] == str(owner.id)
+    assert notice.details["notice"]["values"]["agent"] == owner.display_name
 
 
 @pytest.mark.parametrize(

@@ -37,9 +37,7 @@ def hand_off(
     update_conversation(conversation, assignee_id=assignee.id, ai_enabled=False)
     if customer_text:
         send_automatic_text(conversation, customer_text)
-    create_notice(
-        conversation, f"handoff_{reason}", agent=assignee.display_name, memberId=str(assignee.id)
-    )
+    create_notice(conversation, f"handoff_{reason}", agent=assignee.display_name)
     clear_dialogue_state(conversation.id)
     replace_unanswered_question(conversation, question)
     record_activity(workspace.id, ActivityKind.HANDOFF)

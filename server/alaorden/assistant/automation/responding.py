@@ -128,10 +128,5 @@ def _announce_order(conversation: Conversation, config: AssistantConfig, order: 
         conversation.assignee_id or find_handoff_assignee(conversation, config.workspace).id
     )
     update_conversation(conversation, assignee_id=assignee_id)
-    create_notice(
-        conversation,
-        "assistant_order",
-        order=describe_order(order),
-        total=format_pesos(order.total_cop),
-        memberId=str(assignee_id),
-    )
+    total = format_pesos(order.total_cop)
+    create_notice(conversation, "handoff_order", order=describe_order(order), total=total)
