@@ -45,10 +45,12 @@ def fill_missing_name(contact: Contact, customer: Customer) -> None:
 
 
 def create_identity(workspace_id: UUID, kind: ChannelKind, customer: Customer) -> ContactIdentity:
-    contact = find_contact(workspace_id, customer) or insert_row(
-        Contact(workspace_id=workspace_id, phone=customer.phone, email=customer.email)
-    )
-    publish_change(workspace_id, "contacts", contact.id)
+    contact = find_contact(workspace_id, customer)
+    if contact is None:
+        contact = insert_row(
+            Contact(workspace_id=workspace_id, phone=customer.phone, email=customer.email)
+        )
+        publish_change(workspace_id, "contacts", contact.id)
     return insert_row(
         ContactIdentity(
             workspace_id=workspace_id,

@@ -1,22 +1,22 @@
 from alaorden.campaigns.placeholders import (
     find_unknown_placeholders,
     render_parameter,
-    render_template,
+    render_placeholders,
 )
 
 
 def test_placeholders_take_their_values():
     values = {"name": "Laura", "business": "La Espiga"}
-    assert render_template("{{name}}, ven a {{ business }}", values) == "Laura, ven a La Espiga"
+    assert render_placeholders("{{name}}, ven a {{ business }}", values) == "Laura, ven a La Espiga"
 
 
 def test_missing_value_renders_empty():
-    assert render_template("Hola {{name}}", {}) == "Hola "
+    assert render_placeholders("Hola {{name}}", {}) == "Hola "
 
 
 def test_value_that_looks_like_a_placeholder_stays_text():
     values = {"name": r"{{business}} \1", "business": "La Espiga"}
-    assert render_template("Hola {{name}}", values) == r"Hola {{business}} \1"
+    assert render_placeholders("Hola {{name}}", values) == r"Hola {{business}} \1"
 
 
 def test_unknown_placeholders_are_listed():

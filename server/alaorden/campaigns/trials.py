@@ -1,0 +1,48 @@
+"""Sends a campaign to the owner's own address, at any hour and outside its metrics."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from alaorden.accounts.rate_limits import count_attempt
+from alaorden.api.errors import FieldError
+from alaorden.campaigns.content import prepare_content, queue_messages
+from alaorden.campaigns.lifecycle import check_channel
+from alaorden.campaigns.models import Campaign
+from alaorden.channels.types import ChannelKind
+from alaorden.channels.updates import Customer
+from alaorden.contacts.identities import resolve_identity
+from alaorden.contacts.models import Contact
+from alaorden.conversations.models import Message
+from alaorden.database import get_in_workspace
+
+MAX_TRIALS_PER_HOUR = 20
+
+
+def resolve_trial_contact(
+    campaign: Campaign, contact_id: UUID | None, phone: str | None, email: str | None
+) -> Contact:
+    kind = campaign.channel.kind
+    if contact_id:
+        return get_in_workspace(Contact, campaign.workspace_id, contact_id)
+    if phone and kind is ChannelKind.WHATSAPP:
+        customer = Customer(external_id=phone, phone=phone)
+    elif email and kind is ChannelKind.EMAIL:
+        customer = Customer(external_id=email, email=email)
+    else:
+        raise FieldError("contactId", "required", f"A trial on {kind} needs a contact or an address")
+    return resolve_identity(campaign.workspace_id, kind, customer).contact
+
+
+def send_trial(
+    campaign: Campaign,
+    contact_id: UUID | None = None,
+    phone: str | None = None,
+    email: str | None = None,
+) -> Message:
+    count_attempt(f"campaign-trial:{campaign.workspace_id}", MAX_TRIALS_PER_HOUR, timedelta(hours=1))
+    check_channel(campaign)
+    prepare_content(campaign)
+    contact = resolve_trial_contact(campaign, contact_id, phone, email)
+    if contact.opt_out:
+        raise FieldError("contactId", "opted_out", "The contact opted out of campaigns")
+    return queue_messages(campaign, contact)[-1]
