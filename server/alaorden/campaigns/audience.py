@@ -105,7 +105,9 @@ def estimate_audience(
     )
     rows = db.session.execute(select(contacts.c.reason, func.count()).group_by(contacts.c.reason))
     counts = {row[0]: row[1] for row in rows}
-    exclusions = [Exclusion(reason, counts[reason]) for reason in ExclusionReason if reason in counts]
+    exclusions = [
+        Exclusion(reason, counts[reason]) for reason in ExclusionReason if reason in counts
+    ]
     return Audience(counts.get(None, 0), exclusions, sends_at, sends_at > requested_at)
 
 
@@ -136,4 +138,6 @@ def insert_recipients(campaign: Campaign) -> None:
             else_=RecipientState.EXCLUDED.value,
         ),
     }
-    db.session.execute(insert(CampaignRecipient).from_select(list(columns), select(*columns.values())))
+    db.session.execute(
+        insert(CampaignRecipient).from_select(list(columns), select(*columns.values()))
+    )

@@ -73,7 +73,9 @@ def prepare_approved_template(campaign: Campaign) -> None:
     values = {name: campaign.template_values.get(name, "") for name in template.variables}
     for variable, text in values.items():
         check_placeholders(f"templateValues.{variable}", text)
-    if not campaign.fallback_name and any(uses_placeholder(text, "name") for text in values.values()):
+    if not campaign.fallback_name and any(
+        uses_placeholder(text, "name") for text in values.values()
+    ):
         raise FieldError("fallbackName", "required", "WhatsApp refuses an empty {{name}}")
     check_header_file(template, campaign.attachment)
     campaign.template = render_template(template, values).body

@@ -52,7 +52,9 @@ def get_default_daily_limit(channel: Channel) -> int | None:
         .order_by(Campaign.created_at.desc())
         .limit(1)
     )
-    return latest_campaign.daily_limit if latest_campaign else DEFAULT_DAILY_LIMITS.get(channel.kind)
+    return (
+        latest_campaign.daily_limit if latest_campaign else DEFAULT_DAILY_LIMITS.get(channel.kind)
+    )
 
 
 def check_schedule(scheduled_at: datetime) -> None:
@@ -85,7 +87,9 @@ def update_campaign(member: Member, campaign: Campaign, values: dict[str, Any]) 
         changes["channel"] = channel
     if "attachment_id" in changes:
         attachment_id = changes.pop("attachment_id")
-        replace_attachment(campaign, attachment_id and get_visible_attachment(member, attachment_id))
+        replace_attachment(
+            campaign, attachment_id and get_visible_attachment(member, attachment_id)
+        )
     apply_changes(campaign, changes)
 
     if "scheduled_at" in changes and campaign.scheduled_at is None:

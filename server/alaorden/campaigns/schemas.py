@@ -97,7 +97,9 @@ class CampaignPageSchema(PageSchema):
 class AudienceQuerySchema(ApiSchema):
     channel_id = fields.UUID(required=True)
     segment_tags = TagList(load_default=list)
-    scheduled_at = fields.AwareDateTime(load_default=None, allow_none=False, validate=PLAUSIBLE_TIME)
+    scheduled_at = fields.AwareDateTime(
+        load_default=None, allow_none=False, validate=PLAUSIBLE_TIME
+    )
 
 
 class CampaignExclusionSchema(ResponseSchema):

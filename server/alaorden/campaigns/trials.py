@@ -29,7 +29,9 @@ def resolve_trial_contact(
     elif email and kind is ChannelKind.EMAIL:
         customer = Customer(external_id=email, email=email)
     else:
-        raise FieldError("contactId", "required", f"A trial on {kind} needs a contact or an address")
+        raise FieldError(
+            "contactId", "required", f"A trial on {kind} needs a contact or an address"
+        )
     return resolve_identity(campaign.workspace_id, kind, customer).contact
 
 
@@ -39,7 +41,9 @@ def send_trial(
     phone: str | None = None,
     email: str | None = None,
 ) -> Message:
-    count_attempt(f"campaign-trial:{campaign.workspace_id}", MAX_TRIALS_PER_HOUR, timedelta(hours=1))
+    count_attempt(
+        f"campaign-trial:{campaign.workspace_id}", MAX_TRIALS_PER_HOUR, timedelta(hours=1)
+    )
     check_channel(campaign)
     prepare_content(campaign)
     contact = resolve_trial_contact(campaign, contact_id, phone, email)

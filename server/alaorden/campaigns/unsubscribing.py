@@ -22,7 +22,9 @@ def build_unsubscribe_url(identity: ContactIdentity) -> str | None:
 
 def build_unsubscribe_footer(business_name: str, unsubscribe_url: str | None) -> str:
     instruction = f"Para no recibir más promociones de {business_name}, responde BAJA"
-    return f"{instruction} o abre este enlace: {unsubscribe_url}" if unsubscribe_url else instruction
+    return (
+        f"{instruction} o abre este enlace: {unsubscribe_url}" if unsubscribe_url else instruction
+    )
 
 
 def find_token_contact(token: str) -> Contact | None:

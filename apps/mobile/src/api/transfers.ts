@@ -49,6 +49,7 @@ export async function downloadFile(
   path: string,
   options: DownloadOptions,
 ): Promise<LocalFile> {
-  const headers = await getAuthorizationHeaders();
+  // Offline, the token cannot be refreshed, but a cached file needs none.
+  const headers = await getAuthorizationHeaders().catch(() => ({}));
   return files.download({ ...options, url: getApiUrl(path), headers }).catch(throwTransferError);
 }
