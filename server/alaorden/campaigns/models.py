@@ -103,7 +103,8 @@ class Campaign(WorkspaceEntity):
 class CampaignRecipient(Entity):
     """One contact of a started campaign. Erasing the contact leaves the row for the counts.
 
-    `file_message_id` is set where the channel needs the file in a message of its own.
+    `file_message_id` is set where the channel needs the file in a message of its own. Neither
+    message ID is a foreign key: erasure would then update the row twice in one cascade and fail.
     """
 
     __tablename__ = "campaign_recipients"
@@ -117,12 +118,8 @@ class CampaignRecipient(Entity):
     campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"))
     channel_id: Mapped[UUID]
     contact_id: Mapped[UUID | None] = mapped_column(ForeignKey("contacts.id", ondelete="SET NULL"))
-    message_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("messages.id", ondelete="SET NULL"), index=True
-    )
-    file_message_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("messages.id", ondelete="SET NULL")
-    )
+    message_id: Mapped[UUID | None] = mapped_column(index=True)
+    file_message_id: Mapped[UUID | None]
     state: Mapped[RecipientState]
     exclusion_reason: Mapped[ExclusionReason | None]
     failure_reason: Mapped[FailureReason | None]

@@ -1198,3 +1198,123 @@ def upgrade() -> None:
         ["header_attachment_id"],
         unique=False,
     )
+    op.create_table(
+        "campaigns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("segment_tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("template", sa.Text(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=True),
+        sa.Column("template_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("fallback_name", sa.Text(), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("daily_limit", sa.Integer(), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("hold_reason", sa.String(length=32), nullable=True),
+        sa.Column("next_batch_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resumed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"],
+            ["attachments.id"],
+            name=op.f("fk_campaigns_attachment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_campaigns_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"],
+            ["message_templates.id"],
+            name=op.f("fk_campaigns_template_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_campaigns_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
+    )
+    op.create_index(
+        op.f("ix_campaigns_attachment_id"), "campaigns", ["attachment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_campaigns_next_batch_at"),
+        "campaigns",
+        ["next_batch_at"],
+        unique=False,
+        postgresql_where=sa.text("next_batch_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_campaigns_workspace_id_created_at_id"),
+        "campaigns",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "campaign_recipients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("file_message_id", sa.Uuid(), nullable=True),
+        sa.Column("state", sa.String(length=32), nullable=False),
+        sa.Column("exclusion_reason", sa.String(length=32), nullable=True),
+        sa.Column("failure_reason", sa.String(length=32), nullable=True),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("replied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["campaign_id"],
+            ["campaigns.id"],
+            name=op.f("fk_campaign_recipients_campaign_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_campaign_recipients_contact_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campaign_recipients")),
+        sa.UniqueConstraint(
+            "contact_id", "campaign_id", name=op.f("uq_campaign_recipients_contact_id_campaign_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_campaign_id_state_id"),
+        "campaign_recipients",
+        ["campaign_id", "state", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_channel_id_queued_at"),
+        "campaign_recipients",
+        ["channel_id", "queued_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_file_message_id"),
+        "campaign_recipients",
+        ["file_message_id"],
+        unique=False,
+        postgresql_where=sa.text("file_message_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_message_id"),
+        "campaign_recipients",
+        ["message_id"],
+        unique=False,
+    )
