@@ -44,9 +44,10 @@ def list_emails() -> ResponseReturnValue:
 
 @blueprint.post("/emails")
 def send_email() -> ResponseReturnValue:
-    """Write as a customer: {from, to, subject, body, cc?, html?, parentId?, files?}.
+    """Write as a customer: {from, to, subject, body, cc?, html?, parentId?, files?, inlineImages?}.
 
-    `files` maps file names to base64 content. The email follows the recipients' forwarding rules.
+    `files` maps file names, and `inlineImages` Content-IDs, to base64 content. The email follows
+    its recipients' forwarding rules.
     """
     data = request.get_json()
     message = build_email(
@@ -57,7 +58,8 @@ def send_email() -> ResponseReturnValue:
         body=data["body"],
         html=data.get("html", ""),
         parent=_get_email(data["parentId"]).message if data.get("parentId") else None,
-        files={name: base64.b64decode(content) for name, content in data.get("files", {}).items()},
+        files=_decode_files(data.get("files", {})),
+        inline_images=_decode_files(data.get("inlineImages", {})),
     )
     fields = [data["to"], data.get("cc", "")]
     recipients = tuple(address for _, address in getaddresses(fields) if address)
@@ -85,6 +87,10 @@ def add_forwarding_rule() -> ResponseReturnValue:
     confirmation = build_forwarding_confirmation(address, forwarding_address)
     _post_webhook(forwarding_address, confirmation.as_bytes())
     return "", 204
+
+
+def _decode_files(files: dict[str, str]) -> dict[str, bytes]:
+    return {name: base64.b64decode(content) for name, content in files.items()}
 
 
 def _get_email(email_id: str) -> StoredEmail:

@@ -13,6 +13,10 @@ export function saveEmailAccount(input: EmailAccountInput) {
   return api.put('/channels/email', input, zEmailSetup, { timeout: SAVE_ACCOUNT_TIMEOUT_MS });
 }
 
+export function disconnectEmail(channelId: string) {
+  return api.delete(`/channels/${channelId}/connection`);
+}
+
 export function sendEmail(input: EmailInput) {
   return api.post('/emails', input, zMessage);
 }

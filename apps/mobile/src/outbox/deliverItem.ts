@@ -1,4 +1,5 @@
 import { attachmentsApi } from '@/api/attachmentsApi';
+import { sendEmail } from '@/api/emailsApi';
 import type { Message } from '@/api/generated';
 import { messagesApi } from '@/api/messagesApi';
 import type { Files } from '@/native';
@@ -40,6 +41,15 @@ export async function deliverItem(
   const attachmentIds = await uploadFiles(item, files, signal);
   if (signal.aborted) {
     throw new Error(`The delivery of item ${clientId} was aborted`);
+  }
+  if (item.email) {
+    const { forwardedAttachmentIds, ...fields } = item.email;
+    return sendEmail({
+      ...fields,
+      clientId,
+      body,
+      attachmentIds: [...forwardedAttachmentIds, ...attachmentIds],
+    });
   }
   if (conversationId === null) {
     throw new Error(`Item ${clientId} has no conversationId`);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { EmailAccount } from '@/api/generated/types.gen';
+import { useOpenLink } from '@/chat';
 import {
   Button,
   Chip,
@@ -21,7 +22,6 @@ import {
 import { applyApiError } from '@/forms';
 import { useSession } from '@/state';
 
-import { useOpenLink } from '../useOpenLink';
 import {
   createAccountFormSchema,
   getInitialValues,
@@ -35,7 +35,7 @@ const LITERAL_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 interface EmailAccountFormProps {
   account: EmailAccount | null;
-  onSaved?: () => void;
+  onSaved: () => void;
 }
 
 export function EmailAccountForm({ account, onSaved }: EmailAccountFormProps) {
@@ -52,7 +52,7 @@ export function EmailAccountForm({ account, onSaved }: EmailAccountFormProps) {
   const providerId = useWatch({ control, name: 'providerId' });
   const preset = getPreset(providerId);
   const appPasswordUrl = preset?.appPasswordUrl;
-  const allowLeave = useDiscardPrompt(formState.isDirty);
+  useDiscardPrompt(formState.isDirty);
 
   function selectProvider(id: ProviderId) {
     if (id !== providerId) {
@@ -70,8 +70,7 @@ export function EmailAccountForm({ account, onSaved }: EmailAccountFormProps) {
   const submit = form.handleSubmit(async values => {
     try {
       await saveAccount.mutateAsync(toAccountInput(values));
-      allowLeave();
-      onSaved?.();
+      onSaved();
     } catch (error) {
       applyApiError(form, error, 'email');
     }

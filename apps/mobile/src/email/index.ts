@@ -1,0 +1,13 @@
+export { EmailAccountForm } from './channel/EmailAccountForm';
+export { EmailAccountStatus } from './channel/EmailAccountStatus';
+export { useEmailSetup } from './channel/useEmailSetup';
+export { ComposeForm } from './compose/ComposeForm';
+export type { ComposeSource } from './compose/composeSchema';
+export { EmailThread } from './thread/EmailThread';
+export { isEmail } from './thread/groupThread';
+export { ReplyActions } from './thread/ReplyActions';
+export { ThreadActions } from './thread/ThreadActions';
+export { ThreadHeading } from './thread/ThreadHeading';
+export { useTargetMessage } from './thread/useTargetMessage';
+export { UnsentEmailsBanner } from './UnsentEmailsBanner';
+export { useEmailChannel } from './useEmailChannel';
