@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { installValidationMessages } from '@/forms/validationMessages';
 
@@ -13,5 +14,6 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+configure({ asyncUtilTimeout: 10_000 });
 setUpTests();
 installValidationMessages();

@@ -14,7 +14,12 @@ export function MessageMatchRow({ match, query }: MessageMatchRowProps) {
   const timeZone = useTimeZone();
   const openConversation = useOpenConversation();
   const { conversation } = match;
-  const segments = splitByMatches(match.excerpt.replace(/\s+/g, ' '), query);
+  const excerptSegments = splitByMatches(match.excerpt.replace(/\s+/g, ' '), query);
+  // An email also matches by its subject.
+  const segments =
+    conversation.subject && !excerptSegments.some(segment => segment.isMatch)
+      ? splitByMatches(conversation.subject, query)
+      : excerptSegments;
 
   return (
     <Touchable onPress={() => openConversation(conversation, match.messageId)} style={styles.row}>

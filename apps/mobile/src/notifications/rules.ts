@@ -65,7 +65,9 @@ export function buildNotification(
     return createNotification(conversation, lastMessage, i18n.t('notifications:handedOff'));
   }
   if (lastMessage && isNewAssignment(change, recipient)) {
-    return createNotification(conversation, lastMessage, i18n.t('notifications:assigned'));
+    const isFromAssistant = change.previous?.aiEnabled && !conversation.aiEnabled;
+    const body = i18n.t(isFromAssistant ? 'notifications:handedOff' : 'notifications:assigned');
+    return createNotification(conversation, lastMessage, body);
   }
   return undefined;
 }

@@ -1,12 +1,13 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import type { ServerFrame } from '@/api/generated';
 import { findCachedConversation, useConversations } from '@/conversations';
-import { useNative } from '@/native';
+import { useNative, type PushNotification } from '@/native';
 import { subscribeToFrames } from '@/realtime';
 import { usePreferences, useSession } from '@/state';
+import { getCurrentConversationId } from './currentConversation';
 import { buildNotification, shouldDismiss } from './rules';
 
 function logFailure(error: unknown): void {
@@ -23,13 +24,19 @@ export function useNotificationDisplay(): void {
   const assignments = useConversations({ status: 'open', assignee: 'mine' }).query;
   const hasAllAssignments = assignments.data !== undefined && !assignments.hasNextPage;
 
-  const getVisibleConversationId = useEffectEvent(() => {
-    const route = navigation?.getCurrentRoute();
-    const isConversation = route?.name === 'Chat' || route?.name === 'Email';
-    return isConversation && AppState.currentState !== 'background'
-      ? (route.params as { conversationId: string }).conversationId
-      : undefined;
-  });
+  const getVisibleConversationId = useEffectEvent(() =>
+    AppState.currentState === 'background' ? undefined : getCurrentConversationId(navigation),
+  );
+
+  // A handoff arrives as both an assignment and a notice, which yield the same notification.
+  const lastShownRef = useRef<string>(null);
+  function showOnce(notification: PushNotification) {
+    const fingerprint = JSON.stringify(notification);
+    if (fingerprint !== lastShownRef.current) {
+      lastShownRef.current = fingerprint;
+      push.show(notification).catch(logFailure);
+    }
+  }
 
   const handleFrame = useEffectEvent((frame: ServerFrame) => {
     if (frame.type === 'conversation.removed') {
@@ -42,7 +49,7 @@ export function useNotificationDisplay(): void {
     const change = { ...frame, previous: findCachedConversation(client, id) };
     const notification = buildNotification(change, { memberId, hasAllAssignments });
     if (notification && isEnabled && id !== getVisibleConversationId()) {
-      push.show(notification).catch(logFailure);
+      showOnce(notification);
     } else if (shouldDismiss(change, memberId)) {
       push.dismiss(id).catch(logFailure);
     }

@@ -1,23 +1,27 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { conversationsApi } from '@/api/conversationsApi';
 import { getErrorMessage } from '@/api/errors';
 import { findCachedConversation, getConversationRoute } from '@/conversations';
 import { useToast } from '@/design';
 import { useNative, type PushPayload } from '@/native';
+import { getCurrentConversationId } from './currentConversation';
 
 /** Opens the conversation of a tapped notification, including the tap that started the app. */
 export function useNotificationTaps(): void {
   const { push } = useNative();
   const client = useQueryClient();
-  const navigation = useNavigation();
+  const navigation = useContext(NavigationContainerRefContext);
   const showToast = useToast();
   // The restored cache tells Chat from Email without a request, so a cold start works offline.
   const isRestoring = useIsRestoring();
 
   useEffect(() => {
     async function openConversation({ conversationId, messageId }: PushPayload) {
+      if (getCurrentConversationId(navigation) === conversationId) {
+        return;
+      }
       const conversation =
         findCachedConversation(client, conversationId) ??
         (await conversationsApi.get(conversationId));
@@ -25,7 +29,7 @@ export function useNotificationTaps(): void {
       const isLatest = conversation.lastMessage?.id === messageId;
       const params = { conversationId, messageId: isLatest ? undefined : messageId };
       // Pushed, so that a screen with unsaved input stays under it.
-      navigation.dispatch(StackActions.push(getConversationRoute(conversation), params));
+      navigation?.dispatch(StackActions.push(getConversationRoute(conversation), params));
     }
 
     if (isRestoring) {

@@ -58,6 +58,8 @@ export const inbox = {
     windowRemaining_other: 'Quedan {{time}}',
     windowRemaining_one: 'Queda {{time}}',
     failed: 'No se envió',
+    queued: 'En cola',
+    draft: 'Borrador',
     starred: 'Destacado',
     assignedTo: 'Asignado a {{name}}',
     unread_one: '{{count}} sin leer',

@@ -5,7 +5,8 @@ export const more = {
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
-    message:
-      'Dejarás de recibir avisos en este celular, y se borrarán de él los borradores y los mensajes que sigan en cola.',
+    message: 'Dejarás de recibir avisos en este celular y se borrarán tus borradores.',
+    unsent_one: 'Tienes un mensaje sin enviar. Si cierras sesión, se perderá.',
+    unsent_other: 'Tienes {{count}} mensajes sin enviar. Si cierras sesión, se perderán.',
   },
 } as const;

@@ -18,6 +18,7 @@ import {
   useConfirm,
 } from '@/design';
 import { useAppNavigation, useRouteRegistry, type MoreEntry } from '@/navigation';
+import { useOutboxCount } from '@/outbox';
 import { useSession } from '@/state';
 
 const SECTIONS: MoreEntry['section'][] = ['automation', 'business', 'account'];
@@ -27,12 +28,13 @@ export function MoreScreen() {
   const navigation = useAppNavigation();
   const { moreEntries } = useRouteRegistry();
   const confirm = useConfirm();
+  const unsentCount = useOutboxCount();
   const signOut = useSignOut();
 
   async function confirmSignOut() {
     const isConfirmed = await confirm({
       title: t('signOut.title'),
-      message: t('signOut.message'),
+      message: unsentCount > 0 ? t('signOut.unsent', { count: unsentCount }) : t('signOut.message'),
       confirmLabel: t('signOut.action'),
       isDestructive: true,
     });
