@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '@/App';
+import { preventScrollAfterLongPress } from './longPressDrag';
 import { createPreviewNativeModules } from './native';
 
 const MAX_PHONE_WIDTH = 500;
@@ -8,6 +9,8 @@ const rootElement = document.getElementById('root');
 if (!rootElement) {
   throw new Error('index.html has no #root element');
 }
+
+preventScrollAfterLongPress();
 
 // In a wide window the app runs in a phone-sized iframe, so that it measures a phone's dimensions.
 createRoot(rootElement).render(

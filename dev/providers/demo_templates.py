@@ -34,7 +34,7 @@ DEMO_TEMPLATES = [
     build_template(
         "800001",
         "appointment_reminder",
-        "Hola {{name}}, te recordamos tu cita con {{business}} el {{date}} a las {{time}}. "
+        "Hola {{name}}, te recordamos tu cita del {{date}} a las {{time}} con {{business}}. "
         "Si necesitas cambiarla, responde este mensaje.",
         {"name": "Ana", "business": "La Espiga", "date": "lunes 15 de marzo", "time": "3:30 p. m."},
     ),

@@ -24,6 +24,13 @@ class AppointmentType(StrEnum):
     FOLLOWUP = auto()
 
 
+TYPE_NAMES = {
+    AppointmentType.MEETING: "Reunión",
+    AppointmentType.CALL: "Llamada",
+    AppointmentType.FOLLOWUP: "Seguimiento",
+}
+
+
 class AppointmentStatus(StrEnum):
     SCHEDULED = auto()
     CANCELLED = auto()
@@ -79,6 +86,10 @@ class Appointment(WorkspaceEntity):
     reminders: Mapped[list["Reminder"]] = relationship(
         lazy="selectin", order_by="Reminder.due_at", cascade="all, delete-orphan"
     )
+
+    @property
+    def subject(self) -> str:
+        return self.title or TYPE_NAMES[self.type]
 
     @property
     def interval(self) -> Interval:

@@ -2,11 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 
 from alaorden.appointments.models import Appointment, Reminder, ReminderProblem
-from alaorden.appointments.reminder_text import REMINDER_TEXT, build_reminder_values
+from alaorden.appointments.reminder_text import build_reminder_values
 from alaorden.appointments.reminders import get_future_due_times, is_obsolete
 from alaorden.channels.connection import get_channel
 from alaorden.channels.models import Channel
@@ -17,8 +18,12 @@ from alaorden.contacts.models import Contact
 from alaorden.conversations.lifecycle import resolve_chat
 from alaorden.conversations.models import Author, Conversation
 from alaorden.conversations.outbound import Draft, create_outbound_message
-from alaorden.conversations.windows import get_window_end
+from alaorden.conversations.windows import get_window_end, is_window_open
 from alaorden.database import db
+from alaorden.message_templates.defaults import APPOINTMENT_REMINDER
+from alaorden.message_templates.models import MessageTemplate
+from alaorden.message_templates.rendering import find_approved_template, render_template
+from alaorden.message_templates.variables import VARIABLE
 
 
 @dataclass(frozen=True)
@@ -59,9 +64,9 @@ def _find_problem(channel: Channel, contact: Contact, send_at: datetime) -> Remi
     )
     if chat is None and contact.phone is None:
         return ReminderProblem.NO_WHATSAPP_NUMBER
-    if chat is None or not _is_window_open_at(chat, send_at):
-        return ReminderProblem.NO_TEMPLATE
-    return None
+    if (chat and _is_window_open_at(chat, send_at)) or _find_template(contact.workspace_id):
+        return None
+    return ReminderProblem.NO_TEMPLATE
 
 
 def _is_window_open_at(chat: Conversation, instant: datetime) -> bool:
@@ -71,8 +76,21 @@ def _is_window_open_at(chat: Conversation, instant: datetime) -> bool:
     return window_end is None or instant < window_end
 
 
+def _find_template(workspace_id: UUID) -> MessageTemplate | None:
+    """Return the approved template, unless it was edited to need a file or another value."""
+    template = find_approved_template(workspace_id, APPOINTMENT_REMINDER.name)
+    if template is None or template.header_media_kind:
+        return None
+    return template if set(template.variables) <= APPOINTMENT_REMINDER.examples.keys() else None
+
+
 def _build_draft(conversation: Conversation, appointment: Appointment) -> Draft:
-    values = build_reminder_values(
-        appointment.member.workspace, appointment.contact, appointment.start
-    )
-    return Draft(author=Author.REMINDER, body=REMINDER_TEXT.format_map(values))
+    """Use free text while the customer's window is open, and the template after it closes."""
+    workspace = appointment.member.workspace
+    values = build_reminder_values(workspace, appointment.contact, appointment.start)
+    template = _find_template(workspace.id)
+    if template is None or is_window_open(conversation, Author.REMINDER):
+        body = VARIABLE.sub(lambda match: values[match[1]], APPOINTMENT_REMINDER.body)
+        return Draft(author=Author.REMINDER, body=body)
+    rendered = render_template(template, values)
+    return Draft(author=Author.REMINDER, body=rendered.body, details=rendered.details)

@@ -1,4 +1,4 @@
-"""The wording of a reminder. Its values are also the parameters of the WhatsApp template."""
+"""The values that fill the reminder's template, in Colombian Spanish."""
 
 from datetime import datetime
 from zoneinfo import ZoneInfo
@@ -6,11 +6,6 @@ from zoneinfo import ZoneInfo
 from alaorden.accounts.models import Workspace
 from alaorden.contacts.models import Contact
 
-TEMPLATE_NAME = "appointment_reminder"
-REMINDER_TEXT = (
-    "Hola {name}, te recordamos tu cita con {business} el {date} a las {time} "
-    "Si necesitas cambiarla, responde este mensaje."
-)
 # WhatsApp rejects an empty template parameter.
 GREETING_WITHOUT_NAME = "de nuevo"
 WEEKDAY_NAMES = ["lunes", "martes", "miércoles", "jueves", "viernes", "sábado", "domingo"]

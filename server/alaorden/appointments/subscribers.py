@@ -1,9 +1,10 @@
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from alaorden.accounts.hooks import member_removed
-from alaorden.appointments.models import Appointment
+from alaorden.appointments.models import Appointment, AppointmentStatus
 from alaorden.appointments.scheduling import lock_calendar, reassign_future_appointments
-from alaorden.contacts.hooks import contact_erasing, contacts_merging
+from alaorden.contacts.archive import ContactArchive
+from alaorden.contacts.hooks import contact_erasing, contact_exported, contacts_merging
 from alaorden.contacts.models import Contact
 from alaorden.conversations.hooks import send_state_changed
 from alaorden.conversations.models import Author, Message
@@ -27,6 +28,24 @@ def transfer_appointments(contact: Contact, duplicate: Contact) -> None:
 @contact_erasing.subscribe
 def announce_erased_appointments(contact: Contact) -> None:
     publish_change(contact.workspace_id, "appointments")
+
+
+@contact_exported.subscribe
+def export_appointments(contact: Contact, archive: ContactArchive) -> None:
+    appointments = db.session.scalars(
+        select(Appointment).where(Appointment.contact_id == contact.id).order_by(Appointment.start)
+    )
+    rows = [
+        [
+            appointment.subject,
+            archive.format_time(appointment.start),
+            archive.format_time(appointment.end),
+            "Sí" if appointment.status is AppointmentStatus.CANCELLED else "No",
+            appointment.notes,
+        ]
+        for appointment in appointments
+    ]
+    archive.add_table("citas.csv", ["Asunto", "Inicio", "Fin", "Cancelada", "Notas"], rows)
 
 
 @send_state_changed.subscribe

@@ -6,7 +6,7 @@ from alaorden.message_templates.models import TemplateCategory
 APPOINTMENT_REMINDER = TemplateDraft(
     name="appointment_reminder",
     category=TemplateCategory.UTILITY,
-    body="Hola {{name}}, te recordamos tu cita con {{business}} el {{date}} a las {{time}}. "
+    body="Hola {{name}}, te recordamos tu cita del {{date}} a las {{time}} con {{business}}. "
     "Si necesitas cambiarla, responde este mensaje.",
     examples={
         "name": "Ana",

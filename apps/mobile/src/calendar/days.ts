@@ -6,16 +6,11 @@ export type Day = string;
 
 export const MINUTES_PER_DAY = 24 * 60;
 
-/** Reads the date fields of `date` in its own zone: the device's, unless it is a TZDate. */
-export function toDay(date: Date): Day {
+function toDay(date: Date): Day {
   return format(date, 'yyyy-MM-dd');
 }
 
-export function getDayInZone(instant: Date | string, timeZone: string): Day {
-  return toDay(new TZDate(new Date(instant), timeZone));
-}
-
-export function getMinuteInZone(instant: Date | string, timeZone: string): number {
+export function getMinuteInZone(instant: number | string, timeZone: string): number {
   const date = new TZDate(new Date(instant), timeZone);
   return date.getHours() * 60 + date.getMinutes();
 }

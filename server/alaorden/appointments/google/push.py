@@ -15,16 +15,10 @@ from alaorden.appointments.google.client import CalendarClient
 from alaorden.appointments.google.errors import RequestRejectedError
 from alaorden.appointments.google.events import build_schedule_fields
 from alaorden.appointments.google.models import BusyTime, EventLink
-from alaorden.appointments.models import Appointment, AppointmentStatus, AppointmentType
+from alaorden.appointments.models import Appointment, AppointmentStatus
 from alaorden.clock import get_now
 from alaorden.database import db
 from alaorden.realtime.events import publish_change
-
-TYPE_NAMES = {
-    AppointmentType.MEETING: "Reunión",
-    AppointmentType.CALL: "Llamada",
-    AppointmentType.FOLLOWUP: "Seguimiento",
-}
 
 
 def push_changes(member: Member, client: CalendarClient) -> None:
@@ -108,7 +102,7 @@ def _send_event(client: CalendarClient, appointment: Appointment, event_id: str 
     # An event that was created in Google keeps its title and location.
     if event_id and event_id != own_event_id and client.patch_event(event_id, schedule):
         return event_id
-    title_parts = [appointment.title or TYPE_NAMES[appointment.type], appointment.contact.name]
+    title_parts = [appointment.subject, appointment.contact.name]
     content = {
         "summary": " · ".join(part for part in title_parts if part),
         "location": appointment.branch.address if appointment.branch else "",

@@ -4,6 +4,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/errors';
 import type { ContactDetail } from '@/api/generated/types.gen';
+import { ContactAppointmentsSection } from '@/calendar';
 import { ContactActions } from '@/contacts/ContactActions';
 import { ContactChannels } from '@/contacts/ContactChannels';
 import { ContactMenu } from '@/contacts/ContactMenu';
@@ -24,6 +25,7 @@ import {
 } from '@/design';
 import { formatDate, useTimeZone } from '@/format';
 import type { ScreenProps } from '@/navigation';
+import { ContactDealsSection } from '@/pipeline';
 
 export function ContactDetailScreen({ route, navigation }: ScreenProps<'ContactDetail'>) {
   const { t } = useTranslation(['contacts', 'common']);
@@ -77,6 +79,8 @@ function ContactSections({ contact }: { contact: ContactDetail }) {
       <ContactActions contact={contact} />
       {contact.optOut && <Banner tone="warning" icon={BellOff} message={optOutMessage} />}
       <ContactChannels contact={contact} />
+      <ContactDealsSection contactId={contact.id} />
+      <ContactAppointmentsSection contactId={contact.id} />
       {contact.notes ? (
         <>
           <SectionLabel>{t('fields.notes')}</SectionLabel>

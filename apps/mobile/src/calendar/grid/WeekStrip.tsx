@@ -1,0 +1,113 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Agenda } from '@/api/generated';
+import { fixedColors, radius, spacing, Text, Touchable, useTheme, type ColorName } from '@/design';
+import { formatWithPattern, useTimeZone } from '@/format';
+import { findHoliday } from '../agenda';
+import { getEventsOfDay } from '../dayLayout';
+import { getWeekDays, shiftDay, type Day } from '../days';
+import { formatLongDay } from '../labels';
+import { GUTTER_WIDTH } from './metrics';
+import { SwipePager } from './SwipePager';
+
+interface WeekStripProps {
+  day: Day;
+  today: Day;
+  agenda: Agenda;
+  /** Aligns the days with the week view's columns, and highlights today instead of `day`. */
+  isColumnHeader: boolean;
+  onSelectDay: (day: Day) => void;
+  onShiftWeek: (day: Day) => void;
+}
+
+export function WeekStrip({
+  day,
+  today,
+  agenda,
+  isColumnHeader,
+  onSelectDay,
+  onShiftWeek,
+}: WeekStripProps) {
+  return (
+    <SwipePager
+      onSwipe={direction => onShiftWeek(shiftDay(day, 7 * direction))}
+      style={[styles.strip, isColumnHeader && styles.columnHeader]}
+    >
+      {getWeekDays(day).map(weekDay => (
+        <DayButton
+          key={weekDay}
+          day={weekDay}
+          agenda={agenda}
+          isToday={weekDay === today}
+          isHighlighted={weekDay === (isColumnHeader ? today : day)}
+          onPress={() => onSelectDay(weekDay)}
+        />
+      ))}
+    </SwipePager>
+  );
+}
+
+interface DayButtonProps {
+  day: Day;
+  agenda: Agenda;
+  isToday: boolean;
+  isHighlighted: boolean;
+  onPress: () => void;
+}
+
+function DayButton({ day, agenda, isToday, isHighlighted, onPress }: DayButtonProps) {
+  const { t } = useTranslation('calendar');
+  const { colors } = useTheme();
+  const timeZone = useTimeZone();
+  const holiday = findHoliday(agenda, day);
+  const count = getEventsOfDay(agenda.appointments, day, timeZone).length;
+  const label = [
+    formatLongDay(day, timeZone),
+    holiday && t('holiday', { name: holiday.name }),
+    t('appointmentCount', { count }),
+  ];
+
+  function getColor(defaultColor: ColorName): ColorName {
+    if (isHighlighted) {
+      return 'onAccent';
+    }
+    if (holiday) {
+      return 'danger';
+    }
+    return isToday ? 'accent' : defaultColor;
+  }
+
+  const dotColor = count > 0 ? colors[getColor('accent')] : fixedColors.transparent;
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      aria-selected={isHighlighted}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.day, isHighlighted && { backgroundColor: colors.accent }]}>
+        <Text variant="caption" color={getColor('textMuted')} maxFontSizeMultiplier={1.3}>
+          {formatWithPattern(day, 'EEEEE', timeZone).toUpperCase()}
+        </Text>
+        <Text variant="rowTitle" weight="bold" color={getColor('text')} maxFontSizeMultiplier={1.3}>
+          {formatWithPattern(day, 'd', timeZone)}
+        </Text>
+        <View style={[styles.dot, { backgroundColor: dotColor }]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: 6, paddingVertical: spacing.sm },
+  columnHeader: { paddingLeft: GUTTER_WIDTH, paddingRight: 0 },
+  target: { flex: 1, alignItems: 'center' },
+  day: {
+    width: '88%',
+    maxWidth: 44,
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderRadius: radius.control,
+  },
+  dot: { width: 4, height: 4, marginTop: 1, borderRadius: radius.full },
+});

@@ -1,0 +1,1 @@
+export { ContactAppointmentsSection } from './ContactAppointmentsSection';
