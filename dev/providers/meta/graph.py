@@ -133,7 +133,8 @@ def start_upload() -> JsonObject:
 @blueprint.post("/upload:<session>")
 def finish_upload(session: str) -> JsonObject:
     authenticate_request()
-    if request.headers.get("file_offset") != "0" or "sig" not in request.args:
-        raise GraphError(100, "The file_offset header and the upload signature are required")
+    # Werkzeug's server drops headers with an underscore, so `file_offset` cannot be checked.
+    if "sig" not in request.args:
+        raise GraphError(100, "The upload signature is required")
     name, mime_type = json.loads(bytes.fromhex(session))
     return {"h": get_state().store_file(name, mime_type, request.get_data()).id}

@@ -30,7 +30,6 @@ from dev.providers.webhooks import http_client
 from tests.support.channels import CUSTOMER_ID
 
 
-
 class Provider:
     """An adapter with an account at its fake provider."""
 

@@ -31,6 +31,7 @@ from alaorden.channels.wire import (
     parse_model,
     parse_timestamp,
 )
+from alaorden.contacts.phones import normalize_whatsapp_id
 
 logger = logging.getLogger(__name__)
 
@@ -66,8 +67,7 @@ def build_customer(
         or (phone_digits and sender.wa_id == phone_digits)
     )
     sender = next(matches, wire.Sender())
-    digits = phone_digits or sender.wa_id
-    phone = f"+{digits.removeprefix('+')}" if digits else None
+    phone = normalize_whatsapp_id(phone_digits or sender.wa_id or "")
     external_id = user_id or sender.user_id or phone
     if external_id is None:
         return None

@@ -1,1 +1,106 @@
-export const templates = {} as const;
+export const templates = {
+  title: 'Plantillas de WhatsApp',
+  subtitle: 'Para escribir después de 24 horas',
+  create: 'Crear plantilla',
+  sync: 'Actualizar desde Meta',
+  synced: 'Tus plantillas están al día.',
+  empty: {
+    title: 'Aún no tienes plantillas',
+    message: 'Son mensajes que Meta aprueba para que puedas escribirle primero a un cliente.',
+  },
+  notConnected: {
+    title: 'Conecta tu WhatsApp',
+    message: 'Las plantillas se guardan en tu cuenta de WhatsApp Business.',
+    action: 'Ir a WhatsApp',
+  },
+  names: {
+    appointment_reminder: 'Recordatorio de cita',
+    retomar_conversacion: 'Retomar conversación',
+  },
+  variables: {
+    name: 'Nombre del cliente',
+    business: 'Nombre del negocio',
+    date: 'Fecha',
+    time: 'Hora',
+  },
+  numberedVariable: 'Dato {{number}}',
+  categories: { utility: 'Servicio', marketing: 'Promoción' },
+  categoryHints: {
+    utility: 'Avisos sobre un pedido, una cita o un pago del cliente. Sin ofertas.',
+    marketing: 'Ofertas, novedades y saludos. Meta las cobra más caras.',
+  },
+  headers: { image: 'Imagen', video: 'Video', document: 'Documento' },
+  statuses: {
+    approved: 'Aprobada',
+    pending: 'En revisión',
+    rejected: 'Rechazada',
+    paused: 'En pausa',
+    disabled: 'Desactivada',
+    unsupported: 'No disponible',
+  },
+  explanations: {
+    approved: 'Puedes usarla en chats y campañas.',
+    pending: 'Meta la está revisando. Suele tardar unos minutos y, como máximo, 24 horas.',
+    rejected: 'Meta no aprobó este texto. Crea otra plantilla con un mensaje más claro.',
+    paused: 'Meta la pausó porque varios clientes la reportaron o te bloquearon.',
+    disabled: 'Meta la desactivó y ya no se puede enviar.',
+    unsupported:
+      'Tiene partes que Alaorden no puede llenar, como un carrusel o un enlace variable.',
+    wrongCategory:
+      'Meta la rechazó porque el tipo no coincide con el texto. Créala como promoción.',
+  },
+  delete: {
+    action: 'Eliminar plantilla',
+    title: '¿Eliminar «{{name}}»?',
+    message:
+      'Se elimina también en Meta. Las campañas y los recordatorios que la usan no podrán salir, y su nombre no se puede repetir durante 30 días.',
+    done: 'Plantilla eliminada.',
+  },
+  form: {
+    title: 'Nueva plantilla',
+    name: 'Nombre',
+    namePlaceholder: 'Pedido listo',
+    nameHint: 'Solo lo ve tu equipo.',
+    category: 'Tipo',
+    body: 'Mensaje',
+    bodyPlaceholder: 'Hola, tu pedido ya está listo.',
+    bodyHint: 'Toca un dato para agregarlo. Se llena al enviar.',
+    insertOther: 'Otro dato',
+    insert: 'Agregar {{variable}}',
+    example: 'Ejemplo de {{variable}}',
+    exampleName: 'Ana',
+    examplesHint: 'Meta ve los ejemplos al revisarla; tus clientes no.',
+    footer: 'Pie de mensaje (opcional)',
+    footerPlaceholder: 'Responde BAJA para no recibir más',
+    preview: 'Así lo verá tu cliente',
+    submit: 'Enviar a revisión',
+    created: 'La enviamos a revisión de Meta.',
+  },
+  file: {
+    optional: 'Imagen, video o PDF (opcional)',
+    choose: 'Elegir archivo',
+    remove: 'Quitar archivo',
+  },
+  picker: {
+    title: 'Enviar una plantilla',
+    message: 'Cuando el cliente responda, podrás escribirle libremente.',
+    emptyTitle: 'No hay plantillas aprobadas',
+    emptyForOwner: 'Crea una. Meta suele aprobarla en unos minutos.',
+    emptyForAgent: 'Pídele a quien administra el negocio que cree una.',
+    manage: 'Ver plantillas',
+    chooseAnother: 'Elegir otra',
+    send: 'Enviar plantilla',
+  },
+  errors: {
+    whatsapp_not_connected: 'Tu WhatsApp no está conectado. Revísalo en Canales.',
+    template_refused:
+      'Meta no aceptó el cambio. Si la estás creando, prueba con otro nombre o un texto más largo.',
+  },
+  fieldErrors: {
+    invalid_variable: 'Hay un dato mal escrito. Bórralo y agrégalo con los botones de abajo.',
+    misplaced_variable:
+      'Meta pide palabras antes del primer dato, después del último y entre dos datos.',
+    template_not_approved: 'Esta plantilla ya no está aprobada. Elige otra.',
+    header_mismatch: 'Esta plantilla necesita un archivo de otro tipo.',
+  },
+} as const;

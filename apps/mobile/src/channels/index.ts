@@ -1,0 +1,13 @@
+export { AuthorizationPage } from './AuthorizationPage';
+export { ChannelFacts } from './ChannelFacts';
+export { ChannelRow } from './ChannelRow';
+export { ChannelSummary } from './ChannelSummary';
+export { ConnectedActions } from './ConnectedActions';
+export { ConnectionSteps } from './ConnectionSteps';
+export * from './kinds';
+export { NumberedSteps } from './NumberedSteps';
+export * from './queries';
+export * from './tokenForm';
+export { useAuthorization, type Authorization } from './useAuthorization';
+export { WaitingPanel } from './WaitingPanel';
+export { WebhookPanel } from './WebhookPanel';

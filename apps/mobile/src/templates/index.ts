@@ -1,0 +1,10 @@
+export { BodyField } from './BodyField';
+export { HeaderFileField } from './HeaderFileField';
+export { formatTemplateName, getVariableLabel } from './labels';
+export * from './queries';
+export { TemplateCard } from './TemplateCard';
+export { TemplateDetailSheet } from './TemplateDetailSheet';
+export * from './templateForm';
+export { TemplatePickerSheet } from './TemplatePickerSheet';
+export { TemplatePreview } from './TemplatePreview';
+export { listVariables } from './variables';
