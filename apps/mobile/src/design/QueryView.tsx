@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '@/state/useIsOnline';
+
 import { InlineError } from './Banner';
 import { EmptyState } from './EmptyState';
 import { ListSkeleton } from './Skeleton';
@@ -13,7 +15,6 @@ import { SCREEN_MARGIN, spacing } from './tokens';
 interface QueryState<Data> {
   data: Data | undefined;
   isError: boolean;
-  isPaused: boolean;
   isFetching: boolean;
   refetch: () => unknown;
 }
@@ -37,12 +38,13 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   const { t } = useTranslation('design');
+  const isOnline = useIsOnline();
   const refetch = () => void query.refetch();
 
   if (query.data !== undefined) {
     return (
       <>
-        {query.isError && !query.isPaused && (
+        {query.isError && isOnline && (
           <InlineError
             message={errorMessage ?? t('refreshFailed')}
             onRetry={refetch}
@@ -53,7 +55,7 @@ export function QueryView<Data>({
       </>
     );
   }
-  if (query.isPaused) {
+  if (query.isError && !isOnline) {
     return (
       <EmptyState
         isCompact

@@ -31,7 +31,7 @@ export function useOutbox() {
         });
       },
       /** Uploads again too, since the server deletes an unused upload after a time. */
-      retry(item: OutboxItem): void {
+      retry: (item: OutboxItem): void => {
         updateOutboxItem(item.clientId, {
           errorCode: null,
           files: item.files.map(({ file, voice }) => ({ file, voice })),

@@ -1,0 +1,130 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { renderHookWithProviders, renderWithProviders } from '@test/render';
+import {
+  Button,
+  FormMoneyField,
+  palettes,
+  QueryView,
+  TagsField,
+  Text,
+  useConfirm,
+  useToast,
+} from '.';
+
+const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
+
+function getLuminance(hexColor: string): number {
+  return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
+    const channel = parseInt(hexColor.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
+    return (
+      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
+    );
+  }, 0);
+}
+
+function getContrastRatio(...hexColors: [string, string]): number {
+  const luminances = hexColors.map(getLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+it.each(Object.entries(palettes))('keeps %s text at 4.5:1 on every surface', (_name, colors) => {
+  const surfaces = [colors.background, colors.surface, colors.surfaceRaised, colors.bubbleOutbound];
+  const textColors = [
+    colors.text,
+    colors.textMuted,
+    colors.accent,
+    colors.assistantAccent,
+    colors.success,
+    colors.warning,
+    colors.danger,
+  ];
+
+  const ratios = surfaces.flatMap(surface =>
+    textColors.map(text => getContrastRatio(surface, text)),
+  );
+
+  expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+});
+
+describe('Button', () => {
+  it('ignores a press while busy', async () => {
+    const onPress = jest.fn();
+    renderWithProviders(<Button label="Guardar" isBusy onPress={onPress} />);
+
+    await pressButton('Guardar');
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
+  it('gives the reason instead of acting when it needs a network that is missing', async () => {
+    const onPress = jest.fn();
+    const { native } = renderWithProviders(
+      <Button label="Guardar" requiresNetwork onPress={onPress} />,
+    );
+    act(() => native.device.setOnline(false));
+
+    await pressButton('Guardar');
+
+    expect(screen.getByText(/Necesitas conexión/)).toBeOnTheScreen();
+    expect(onPress).not.toHaveBeenCalled();
+  });
+});
+
+it.each([
+  ['1250000', 1250000],
+  ['$ 45.000,50', 45000],
+  ['', null],
+])('reads the typed amount "%s" as %j', (text, expected) => {
+  let form: UseFormReturn<{ amount: number | null }> | undefined;
+  function AmountForm() {
+    form = useForm<{ amount: number | null }>({ defaultValues: { amount: 1 } });
+    return <FormMoneyField control={form.control} name="amount" label="Valor" />;
+  }
+  renderWithProviders(<AmountForm />);
+
+  fireEvent.changeText(screen.getByLabelText('Valor'), text);
+
+  expect(form?.getValues('amount')).toBe(expected);
+});
+
+it('adds pasted tags without repeating one', () => {
+  const onChange = jest.fn();
+  renderWithProviders(<TagsField label="Etiquetas" value={['Usaquén']} onChange={onChange} />);
+
+  fireEvent.changeText(screen.getByLabelText('Etiquetas'), 'usaquen, Frecuente,');
+
+  expect(onChange).toHaveBeenCalledWith(['Usaquén', 'Frecuente']);
+});
+
+it.each([
+  ['Eliminar', true],
+  ['Cancelar', false],
+])('resolves a confirmation answered with %s to %s', async (label, expected) => {
+  const { result } = renderHookWithProviders(useConfirm);
+  const onAnswer = jest.fn();
+  act(() => void result.current({ title: '¿Eliminar?', confirmLabel: 'Eliminar' }).then(onAnswer));
+
+  await pressButton(label);
+
+  expect(onAnswer).toHaveBeenCalledWith(expected);
+});
+
+it("runs a toast's undo action", async () => {
+  const { result } = renderHookWithProviders(useToast);
+  const onUndo = jest.fn();
+  act(() => result.current({ message: 'Chat cerrado', onUndo }));
+
+  await pressButton('Deshacer');
+
+  expect(onUndo).toHaveBeenCalled();
+});
+
+it('keeps cached data beside the error of a failed refresh', () => {
+  const query = { data: 'Laura', isError: true, isFetching: false, refetch: jest.fn() };
+
+  renderWithProviders(<QueryView query={query}>{name => <Text>{name}</Text>}</QueryView>);
+
+  expect(screen.getByText('Laura')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Reintentar' })).toBeOnTheScreen();
+});
