@@ -171,6 +171,22 @@ test('a forwarded photo reaches the chosen chat', async ({ page, chat }) => {
     .toMatchObject([{ customerId: '573005550101', type: 'image' }]);
 });
 
+test('swiping a message quotes it in the reply', async ({ page, chat }) => {
+  await chat.sendAsCustomer({ text: '¿Y el domicilio?' });
+  await getBubble(page, '¿Y el domicilio?').hover();
+  const box = await getBubble(page, '¿Y el domicilio?').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(300, (box?.y ?? 0) + (box?.height ?? 0) / 2, { steps: 10 });
+  await page.mouse.up();
+  await expect(getButton(page, 'Quitar la cita')).toBeVisible();
+
+  await sendText(page, 'Vale $ 7.000');
+
+  await expect(getBubble(page, 'Vale $ 7.000').getByRole('button')).toContainText(
+    '¿Y el domicilio?',
+  );
+});
+
 test('a draft survives a restart', async ({ page, chat }) => {
   await getMessageInput(page).fill('Te confirmo en un');
 

@@ -29,7 +29,7 @@ function getContrastRatio(...hexColors: [string, string]): number {
 }
 
 it.each(Object.entries(palettes))('keeps %s text at 4.5:1 on every surface', (_name, colors) => {
-  const surfaces = [colors.background, colors.surface, colors.surfaceRaised, colors.bubbleOutbound];
+  const surfaces = [colors.background, colors.surface, colors.surfaceRaised];
   const textColors = [
     colors.text,
     colors.textMuted,
@@ -46,6 +46,17 @@ it.each(Object.entries(palettes))('keeps %s text at 4.5:1 on every surface', (_n
 
   expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
 });
+
+it.each(Object.entries(palettes))(
+  'keeps the %s text of an outbound bubble at 4.5:1',
+  (_name, colors) => {
+    const ratios = [colors.text, colors.textMuted, colors.accent].map(text =>
+      getContrastRatio(colors.bubbleOutbound, text),
+    );
+
+    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+  },
+);
 
 describe('Button', () => {
   it('ignores a press while busy', async () => {

@@ -1,4 +1,4 @@
-import { tz } from '@date-fns/tz';
+import { tz, tzOffset } from '@date-fns/tz';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
@@ -15,9 +15,21 @@ import { capitalize } from './text';
 export type DateInput = Date | number | string;
 
 const DAYS_PER_WEEK = 7;
+const OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 
 export function toZonedDate(date: DateInput, timeZone: string): Date {
   return typeof date === 'string' ? parseISO(date, { in: tz(timeZone) }) : tz(timeZone)(date);
+}
+
+/**
+ * `2027-02-18T15:30`. Every chat row needs it, so an instant takes one offset lookup rather than
+ * the several of a zoned date.
+ */
+function formatLocalDateTime(date: DateInput, timeZone: string): string {
+  const isLocalText = typeof date === 'string' && !OFFSET_PATTERN.test(date);
+  const instant = isLocalText ? toZonedDate(date, timeZone) : new Date(date);
+  const localMs = instant.getTime() + tzOffset(timeZone, instant) * 60_000;
+  return new Date(localMs).toISOString().slice(0, 16);
 }
 
 /** Formats with a date-fns `pattern` and Spanish names. */
@@ -26,12 +38,15 @@ export function formatWithPattern(date: DateInput, pattern: string, timeZone: st
 }
 
 function getDaysAgo(date: DateInput, timeZone: string, now: DateInput): number {
-  return differenceInCalendarDays(toZonedDate(now, timeZone), toZonedDate(date, timeZone));
+  return differenceInCalendarDays(
+    parseISO(formatIsoDate(now, timeZone)),
+    parseISO(formatIsoDate(date, timeZone)),
+  );
 }
 
 /** `2027-02-18` */
 export function formatIsoDate(date: DateInput, timeZone: string): string {
-  return formatWithPattern(date, 'yyyy-MM-dd', timeZone);
+  return formatLocalDateTime(date, timeZone).slice(0, 10);
 }
 
 /** `3:30 p. m.` for a `clockTime` of `15:30`. */
@@ -43,7 +58,7 @@ export function formatClockTime(clockTime: string): string {
 
 /** `3:30 p. m.` */
 export function formatTime(date: DateInput, timeZone: string): string {
-  return formatClockTime(formatWithPattern(date, 'HH:mm', timeZone));
+  return formatClockTime(formatLocalDateTime(date, timeZone).slice(11));
 }
 
 /** `18 feb`, with the year when it is not the current one. */

@@ -29,13 +29,17 @@ export function createAccountStore<State>({
   merge,
 }: AccountStoreOptions<State>) {
   const detachedStorage = createJSONStorage<State>(() => DETACHED_STORAGE);
+  let isAttached = false;
   const useStore = create<State>()(
     persist(() => initialState, {
       name,
       storage: detachedStorage,
       skipHydration: true,
       merge: (storedState, currentState) =>
-        storedState === undefined ? currentState : merge(schema.parse(storedState), currentState),
+        // A load that ends after sign-out must not leave its data for the next member.
+        storedState === undefined || !isAttached
+          ? currentState
+          : merge(schema.parse(storedState), currentState),
       onRehydrateStorage: () => (_state, error) => {
         if (error) {
           console.warn(`The stored state of "${name}" is unreadable`, error);
@@ -45,6 +49,7 @@ export function createAccountStore<State>({
   );
 
   async function attachAccount(storage: KeyValueStorage, memberId: string): Promise<void> {
+    isAttached = true;
     useStore.persist.setOptions({
       name: `${name}:${memberId}`,
       storage: createJSONStorage<State>(() => storage),
@@ -56,6 +61,7 @@ export function createAccountStore<State>({
 
   /** Empties the store without touching what is stored. */
   function detachAccount(): void {
+    isAttached = false;
     useStore.persist.setOptions({ storage: detachedStorage });
     useStore.setState(initialState, true);
   }

@@ -3,8 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { IconButton, Row, useTheme } from '@/design';
+import { Column, IconButton, Row, useTheme } from '@/design';
 
 import { RecordButton } from '../voice/RecordButton';
 import { RecordingBar } from '../voice/RecordingBar';
@@ -31,6 +32,7 @@ export function ComposerRow({
 }: ComposerRowProps) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
+  const isRecording = recorder.status !== 'idle';
   const hasText = draft.text.trim() !== '';
 
   function renderPrimaryButton() {
@@ -72,8 +74,9 @@ export function ComposerRow({
 
   return (
     <Row align="flex-end">
-      {recorder.status === 'idle' ? (
-        <>
+      <Column fill>
+        {/* The field stays mounted while recording, so that the keyboard and the button stay put. */}
+        <Row align="flex-end" aria-hidden={isRecording} style={isRecording && styles.hidden}>
           <IconButton
             variant="raised"
             icon={Plus}
@@ -81,11 +84,18 @@ export function ComposerRow({
             onPress={onAttach}
           />
           {input}
-        </>
-      ) : (
-        <RecordingBar recorder={recorder} />
-      )}
+        </Row>
+        {isRecording && (
+          <Row style={StyleSheet.absoluteFill}>
+            <RecordingBar recorder={recorder} />
+          </Row>
+        )}
+      </Column>
       {renderPrimaryButton()}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

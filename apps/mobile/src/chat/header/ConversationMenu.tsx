@@ -1,7 +1,9 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +52,16 @@ export function ConversationMenu({ conversation, onAssign, ...sheetProps }: Conv
           icon: User,
           label: t('menu.contact'),
           onPress: () => navigation.navigate('ContactDetail', { contactId }),
+        },
+        {
+          icon: SquareKanban,
+          label: t('menu.createDeal'),
+          onPress: () => navigation.push('DealForm', { contactId }),
+        },
+        {
+          icon: CalendarPlus,
+          label: t('menu.bookAppointment'),
+          onPress: () => navigation.push('AppointmentForm', { contactId }),
         },
         { icon: UserPlus, label: t('menu.assign'), onPress: onAssign },
         { icon: MessageSquareDot, label: t('menu.markUnread'), onPress: leaveAsUnread },

@@ -19,6 +19,8 @@ import { MessageMeta, type DeliveryState } from './MessageMeta';
 import { MessageText } from './MessageText';
 import { QuoteBlock } from './QuoteBlock';
 import { SendFailure } from './SendFailure';
+import { SwipeToQuote } from './SwipeToQuote';
+import { canQuote, useQuoteMessage } from './useQuoteMessage';
 import { useRetryMessage } from './useRetryMessage';
 
 export const MEDIA_BUBBLE_WIDTH = 264;
@@ -114,12 +116,13 @@ export function MessageBubble({ message }: MessageProps) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const { openMenu } = useChatContext();
+  const quoteMessage = useQuoteMessage(message);
   const { direction, reaction, deletedAt } = message;
   const side = direction === 'in' ? 'left' : 'right';
   const audio = deletedAt ? undefined : message.attachments.find(isPlayable);
   const openOwnMenu = deletedAt ? undefined : () => openMenu(message, message.attachments[0]?.id);
   return (
-    <>
+    <SwipeToQuote isEnabled={canQuote(message)} onQuote={quoteMessage}>
       <Bubble
         testID="message-bubble"
         tone={getTone(message)}
@@ -149,7 +152,7 @@ export function MessageBubble({ message }: MessageProps) {
         </View>
       ) : null}
       {message.sendState === 'failed' && <DeliveryFailure key={message.id} message={message} />}
-    </>
+    </SwipeToQuote>
   );
 }
 

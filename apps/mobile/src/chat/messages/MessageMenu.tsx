@@ -7,11 +7,11 @@ import { AttachmentMenu } from '@/attachments';
 import { describeMessage, summarizeMessage } from '@/conversations';
 import { ActionSheet } from '@/design';
 
-import { updateDraft } from '../composer/drafts';
 import { useChatContext } from './ChatContext';
 import { QuoteText } from './QuoteBlock';
 import { useAuthorName } from './useAuthorName';
 import { useCopyText } from './useCopyText';
+import { canQuote, useQuoteMessage } from './useQuoteMessage';
 
 export interface MenuTarget {
   message: Message;
@@ -25,6 +25,7 @@ interface MessageMenuProps extends MenuTarget {
 export function MessageMenu({ message, attachmentId, onClose }: MessageMenuProps) {
   const { t } = useTranslation('chat');
   const authorName = useAuthorName(message, useChatContext().contactTitle);
+  const quoteMessage = useQuoteMessage(message);
   const copyText = useCopyText();
   const attachment = message.attachments.find(
     ({ id, state }) => id === attachmentId && state === 'ready',
@@ -32,15 +33,7 @@ export function MessageMenu({ message, attachmentId, onClose }: MessageMenuProps
   const summary = describeMessage(summarizeMessage(message));
   const copiedText = message.body || attachment?.transcript;
   const actions = [
-    // A quoted note would reach the customer.
-    message.kind !== 'note' && {
-      icon: Reply,
-      label: t('message.quote'),
-      onPress: () =>
-        updateDraft(message.conversationId, {
-          quote: { messageId: message.id, authorName, text: summary },
-        }),
-    },
+    canQuote(message) && { icon: Reply, label: t('message.quote'), onPress: quoteMessage },
     copiedText
       ? { icon: Copy, label: t('message.copy'), onPress: () => copyText(copiedText) }
       : false,

@@ -18,6 +18,8 @@ export const chat = {
   },
   menu: {
     contact: 'Ver contacto',
+    createDeal: 'Crear negocio',
+    bookAppointment: 'Agendar cita',
     assign: 'Asignar',
     markUnread: 'Marcar como no leído',
     setStatus: { open: 'Reabrir chat', pending: 'Dejar pendiente', closed: 'Cerrar chat' },

@@ -18,6 +18,7 @@ import {
 import { useConversation } from '@/conversations';
 import { EmptyState, QueryView, Screen, StackHeader, useTheme } from '@/design';
 import type { ScreenProps } from '@/navigation';
+import { OpenDealBar } from '@/pipeline';
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
   const { t } = useTranslation('chat');
@@ -69,6 +70,7 @@ function Chat({ conversation, messageId }: ChatProps) {
       style={[styles.frame, { backgroundColor: colors.surface }]}
     >
       <Screen header={<ChatHeader conversation={conversation} />} hasBottomInset={false}>
+        <OpenDealBar contactId={conversation.contactId} />
         <StatusBanners conversation={conversation} />
         <MessageHistory key={messageId} conversation={conversation} messageId={messageId} />
         <TypingIndicator conversationId={conversation.id} />
