@@ -133,7 +133,9 @@ test('reconnecting after a token error sends the waiting reply', async ({
   await page.getByLabel('Clave secreta de la app').fill(account.appSecret);
   await getButton(page, 'Conectar').click();
 
-  await expect.poll(() => simulator.listSentMessages(account)).toMatchObject([{ text: 'Con gusto' }]);
+  await expect
+    .poll(() => simulator.listSentMessages(account))
+    .toMatchObject([{ text: 'Con gusto' }]);
 });
 
 test('an owner disconnects a channel after confirming', async ({ page, owner, connectChannel }) => {

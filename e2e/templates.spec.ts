@@ -3,7 +3,11 @@ import { getBubble, getButton, openChat } from './support/chat';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-test('an owner creates a template and sees it approved', async ({ page, owner, connectChannel }) => {
+test('an owner creates a template and sees it approved', async ({
+  page,
+  owner,
+  connectChannel,
+}) => {
   await connectChannel('whatsapp');
   await openApp(page, owner);
   await openLink(page, 'templates');

@@ -21,6 +21,7 @@ from dev.providers.meta.whatsapp_templates import review_template
 from dev.providers.simulator import inbound
 from dev.providers.simulator.samples import create_sample
 from dev.providers.state import get_state
+from dev.providers.telegram.updates import wake_polls
 
 # Longer than the server's default PROVIDER_TIMEOUT_SECONDS.
 DEFAULT_TIMEOUT_DELAY_SECONDS = 25
@@ -160,6 +161,7 @@ def revoke_token(account_id: str) -> JsonObject:
     """Invalidate the current token; the response has the new one."""
     account = find_account(account_id)
     account.token_version += 1
+    wake_polls()
     return serialize_account(account)
 
 

@@ -47,8 +47,8 @@ def send_request(
 
 def download_file(
     url: str, target: IO[bytes], *, timeout: float, headers: dict[str, str] | None = None
-) -> str | None:
-    """Stream `url` into `target`, or return the location of a redirect without following it."""
+) -> httpx.Response:
+    """Stream `url` into `target`. A redirect is not followed: its response has `next_request`."""
     client = get_http_client()
     request = client.build_request("GET", url, headers=headers, timeout=timeout)
     with (
@@ -56,7 +56,7 @@ def download_file(
         closing(client.send(request, stream=True)) as response,
     ):
         if response.next_request:
-            return str(response.next_request.url)
+            return response
         description = f"Media download returned HTTP {response.status_code}"
         if is_transient_failure(response):
             raise RetryableError(description)
@@ -69,7 +69,7 @@ def download_file(
                 raise PermanentError(
                     f"Media exceeds {MAX_DOWNLOAD_BYTES} bytes", FailureReason.MEDIA_REJECTED
                 )
-    return None
+    return response
 
 
 def is_transient_failure(response: httpx.Response) -> bool:

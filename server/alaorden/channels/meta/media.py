@@ -31,15 +31,17 @@ def is_content_url(url: str, graph_url: str) -> bool:
 
 def download_content(
     client: GraphClient, url: str, target: IO[bytes], *, sends_token: bool
-) -> None:
+) -> str | None:
+    """Write the file to `target` and return its MIME type."""
     headers = client.build_headers() if sends_token else None
     for _ in range(MAX_REQUEST_COUNT):
         if not is_content_url(url, client.base_url):
             raise PermanentError("Media URL is not on a Meta host", FailureReason.MEDIA_REJECTED)
-        location = download_file(url, target, timeout=client.timeout_seconds, headers=headers)
-        if location is None:
-            return
-        url = location
+        response = download_file(url, target, timeout=client.timeout_seconds, headers=headers)
+        if response.next_request is None:
+            mime_type: str | None = response.headers.get("Content-Type")
+            return mime_type
+        url = str(response.next_request.url)
     raise PermanentError(
         f"Media URL redirected {MAX_REQUEST_COUNT} times", FailureReason.MEDIA_REJECTED
     )

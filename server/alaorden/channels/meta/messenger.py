@@ -51,9 +51,11 @@ class MessengerAdapter(ChannelAdapter):
         options = self.build_send_options(message)
         return client.request("POST", path, SendResult, is_repeatable=False, **options).message_id
 
-    def download_media(self, account: ChannelAccount, reference: str, target: IO[bytes]) -> None:
+    def download_media(
+        self, account: ChannelAccount, reference: str, target: IO[bytes]
+    ) -> str | None:
         client = self.create_client(account.credentials["access_token"])
-        download_content(client, reference, target, sends_token=False)
+        return download_content(client, reference, target, sends_token=False)
 
     def fetch_customer(self, account: ChannelAccount, external_id: str) -> Customer | None:
         if not external_id.isdecimal():

@@ -57,7 +57,7 @@ class BotClient:
 
     def download_file(self, file_path: str, target: IO[bytes]) -> None:
         url = f"{self.config.telegram_api_url}/file/bot{self.bot_token}/{file_path}"
-        if download_file(url, target, timeout=self.config.provider_timeout_seconds):
+        if download_file(url, target, timeout=self.config.provider_timeout_seconds).next_request:
             raise RetryableError("Telegram redirected a file download")
 
 
