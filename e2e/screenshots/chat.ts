@@ -126,6 +126,9 @@ test('chat-message-kinds', async ({ page, owner, simulator, connectChannel }) =>
 test('chat-window-closed', async ({ page }) => {
   await openChat(page, await logInToDemo(), 'Colegio Andino del Norte');
   await captureScreen(page, 'chat-window-closed');
+  await getButton(page, 'Elegir plantilla').click();
+  await captureScreen(page, 'chat-templates');
+  await page.mouse.click(10, 10);
   await getButton(page, 'Nota interna').click();
   await page.getByRole('textbox').fill('El comité decide el viernes.');
   await captureScreen(page, 'chat-note');

@@ -11,6 +11,7 @@ import type { LocalFile } from '@/native';
 import { useOutbox } from '@/outbox';
 import { sendTyping } from '@/realtime';
 import { useChannel } from '@/state';
+import { TemplatePickerSheet } from '@/templates';
 
 import { QuickReplySuggestions } from '../quickReplies/QuickReplySuggestions';
 import { findShortcutQuery, insertQuickReply } from '../quickReplies/shortcuts';
@@ -165,6 +166,11 @@ export function Composer({ conversation }: { conversation: Conversation }) {
           onChangeFiles={setPickedFiles}
         />
       )}
+      <TemplatePickerSheet
+        isOpen={openSheet === 'template'}
+        onClose={closeSheet}
+        conversation={conversation}
+      />
     </View>
   );
 }

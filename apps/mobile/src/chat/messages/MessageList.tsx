@@ -2,22 +2,16 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import { useCallback, useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  View,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton, spacing, useTheme } from '@/design';
 
 import type { ListRow } from './listRows';
 import { MessageRow } from './MessageRow';
+import { useFollowEnd } from './useFollowEnd';
 
-const NEAR_END_DISTANCE = 200;
 const HIGHLIGHT_DURATION_MS = 2500;
-const FOLLOW_LATEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const BOTTOM_ALIGNMENT = { startRenderingFromBottom: true };
 
 export interface MessageListHandle {
   /** Returns false when the message is not loaded. */
@@ -60,7 +54,11 @@ export function MessageList({
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const [initialIndex] = useState(() => findMessageIndex(rows, initialMessageId));
   const [highlightedId, setHighlightedId] = useState(initialMessageId);
-  const [isNearEnd, setIsNearEnd] = useState(true);
+  const { isFarFromEnd, trackScroll, keepAtEnd, startFollowing, stopFollowing } = useFollowEnd({
+    startsAtEnd: initialIndex === -1,
+    hasNewer,
+    scrollToEnd: () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+  });
 
   useEffect(() => {
     if (highlightedId) {
@@ -73,12 +71,13 @@ export function MessageList({
     scrollToMessage(messageId) {
       const index = findMessageIndex(rows, messageId);
       if (index !== -1) {
+        stopFollowing();
         void listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
         setHighlightedId(messageId);
       }
       return index !== -1;
     },
-    scrollToEnd: () => listRef.current?.scrollToEnd({ animated: true }),
+    scrollToEnd: startFollowing,
   }));
 
   const renderRow = useCallback(
@@ -91,24 +90,8 @@ export function MessageList({
     [highlightedId],
   );
 
-  function trackPosition({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    setIsNearEnd(
-      contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END_DISTANCE,
-    );
-  }
-
-  // The keyboard and a growing composer shrink the list; the latest message must stay visible.
-  const previousHeightRef = useRef(0);
-  function keepEndVisible(height: number) {
-    if (height < previousHeightRef.current && isNearEnd && !hasNewer) {
-      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    }
-    previousHeightRef.current = height;
-  }
-
   return (
-    <View style={styles.frame} onLayout={event => keepEndVisible(event.nativeEvent.layout.height)}>
+    <View style={styles.frame} onLayout={keepAtEnd}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -117,17 +100,18 @@ export function MessageList({
         keyExtractor={getRowKey}
         getItemType={getRowType}
         initialScrollIndex={initialIndex === -1 ? undefined : Math.max(0, initialIndex - 2)}
-        maintainVisibleContentPosition={hasNewer ? undefined : FOLLOW_LATEST}
+        maintainVisibleContentPosition={BOTTOM_ALIGNMENT}
         onStartReached={onLoadOlder}
         onStartReachedThreshold={1}
         onEndReached={onLoadNewer}
-        onScroll={trackPosition}
+        onScroll={trackScroll}
+        onContentSizeChange={keepAtEnd}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
       {isLoadingOlder && <ActivityIndicator color={colors.textMuted} style={styles.spinner} />}
-      {(hasNewer || !isNearEnd) && (
+      {(hasNewer || isFarFromEnd) && (
         <IconButton
           icon={ChevronsDown}
           variant="raised"
