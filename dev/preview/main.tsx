@@ -5,6 +5,9 @@ import { createPreviewNativeModules } from './native';
 
 const MAX_PHONE_WIDTH = 500;
 
+// A phone has its fonts bundled; a browser would fetch each on first use, perhaps offline.
+document.fonts.forEach(font => void font.load());
+
 const rootElement = document.getElementById('root');
 if (!rootElement) {
   throw new Error('index.html has no #root element');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { SessionTokens, Workspace } from '@/api/generated';
+import type { Invitation, SessionTokens, Workspace } from '@/api/generated';
 import { API_URL } from './environment';
 
 /** The password of the seeded members, and of every account that the tests create. */
@@ -88,4 +88,17 @@ export async function createOwner(): Promise<TestAccount> {
 /** A member of the bakery that dev/server seeds. Tests that change data use `createOwner`. */
 export function logInToDemo(role: 'owner' | 'agent' = 'owner'): Promise<TestAccount> {
   return logIn(role === 'owner' ? 'camila@laespiga.example' : 'andres@laespiga.example', PASSWORD);
+}
+
+/** Invites and signs in an agent of the workspace of `owner`. */
+export async function createAgent(
+  owner: TestAccount,
+  displayName = 'Mateo Gil',
+): Promise<TestAccount> {
+  const { code } = await owner.post<Invitation>('/invitations', {
+    name: displayName,
+    role: 'agent',
+  });
+  const email = createEmailAddress();
+  return authenticate('/auth/join', { code, email, password: PASSWORD, displayName });
 }

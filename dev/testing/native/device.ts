@@ -12,6 +12,8 @@ import {
 /** What the app asked of the device. */
 export interface FakeDeviceState {
   notifications: PushNotification[];
+  /** Includes those that were replaced or dismissed. */
+  shownNotifications: PushNotification[];
   sharedTexts: string[];
   sharedFiles: LocalFile[];
   openedFiles: LocalFile[];
@@ -57,6 +59,7 @@ export function createFakeDevice(): { device: FakeDevice; modules: ScriptedModul
 
   const device: FakeDevice = {
     notifications: [],
+    shownNotifications: [],
     sharedTexts: [],
     sharedFiles: [],
     openedFiles: [],
@@ -71,6 +74,7 @@ export function createFakeDevice(): { device: FakeDevice; modules: ScriptedModul
     emitNotification(notification) {
       removeNotification(notification.payload.conversationId);
       device.notifications.push(notification);
+      device.shownNotifications.push(notification);
     },
     openNotification(payload) {
       removeNotification(payload.conversationId);

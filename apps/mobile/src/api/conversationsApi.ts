@@ -14,6 +14,8 @@ export interface ConversationFilter {
 export const conversationsApi = {
   list: (filter: ConversationFilter, cursor?: string, signal?: AbortSignal) =>
     api.get('/conversations', zConversationPage, { params: { ...filter, cursor }, signal }),
+  search: (q: string, cursor?: string, signal?: AbortSignal) =>
+    api.get('/conversations', zConversationPage, { params: { q, cursor }, signal }),
   count: (status: Conversation['status']) =>
     api.get('/conversations/counts', zConversationCounts, { params: { status } }),
   get: (id: string) => api.get(`/conversations/${encodeURIComponent(id)}`, zConversation),

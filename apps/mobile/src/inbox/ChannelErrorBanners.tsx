@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Channel } from '@/api/generated';
 import { getChannelName } from '@/conversations';
 import { Banner, SCREEN_MARGIN, spacing } from '@/design';
 import { useAppNavigation } from '@/navigation';
@@ -10,6 +11,16 @@ export function ChannelErrorBanners() {
   const navigation = useAppNavigation();
   const isOwner = useSession().member.role === 'owner';
   const { data: channels = [] } = useChannels();
+
+  function openChannel(kind: Channel['kind']) {
+    if (kind === 'email') {
+      navigation.navigate('EmailChannel');
+    } else if (kind === 'phone') {
+      navigation.navigate('Calls');
+    } else {
+      navigation.navigate('ChannelDetail', { kind });
+    }
+  }
 
   return channels
     .filter(channel => channel.status === 'error')
@@ -22,7 +33,7 @@ export function ChannelErrorBanners() {
         })}
         action={
           isOwner
-            ? { label: t('channelError.reconnect'), onPress: () => navigation.navigate('Channels') }
+            ? { label: t('channelError.reconnect'), onPress: () => openChannel(kind) }
             : undefined
         }
         style={styles.banner}

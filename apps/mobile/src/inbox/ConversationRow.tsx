@@ -44,22 +44,26 @@ export const ConversationRow = memo(function ConversationRow({
         onTrigger: () => actions.setStatus(conversation, isClosed ? 'open' : 'closed'),
       }}
     >
-      <Row gap="none" align="stretch">
-        <Touchable
-          aria-label={t('row.options')}
-          accessibilityHint={getConversationTitle(conversation)}
-          onPress={() => onOpenMenu(conversation)}
-          style={styles.avatar}
-        >
-          <Avatar name={conversation.contactName} channel={conversation.channelKind} />
-        </Touchable>
-        <RowSummary
-          conversation={conversation}
-          now={now}
-          onPress={() => actions.open(conversation)}
-          onLongPress={() => onOpenMenu(conversation)}
-        />
-      </Row>
+      {isSwiping => (
+        <Row gap="none" align="stretch">
+          <Touchable
+            aria-label={t('row.options')}
+            accessibilityHint={getConversationTitle(conversation)}
+            disabled={isSwiping}
+            onPress={() => onOpenMenu(conversation)}
+            style={styles.avatar}
+          >
+            <Avatar name={conversation.contactName} channel={conversation.channelKind} />
+          </Touchable>
+          <RowSummary
+            conversation={conversation}
+            now={now}
+            disabled={isSwiping}
+            onPress={() => actions.open(conversation)}
+            onLongPress={() => onOpenMenu(conversation)}
+          />
+        </Row>
+      )}
     </SwipeRow>
   );
 });

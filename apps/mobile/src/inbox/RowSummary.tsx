@@ -25,11 +25,12 @@ import { getWindowWarning } from './windowWarning';
 interface RowSummaryProps {
   conversation: Conversation;
   now: number;
+  disabled: boolean;
   onPress: () => void;
   onLongPress: () => void;
 }
 
-export function RowSummary({ conversation, now, onPress, onLongPress }: RowSummaryProps) {
+export function RowSummary({ conversation, now, ...touchableProps }: RowSummaryProps) {
   const { t } = useTranslation('inbox');
   const { colors } = useTheme();
   const { lastMessage, unread, aiEnabled, starred, channelKind } = conversation;
@@ -58,8 +59,7 @@ export function RowSummary({ conversation, now, onPress, onLongPress }: RowSumma
   return (
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
-      onPress={onPress}
-      onLongPress={onLongPress}
+      {...touchableProps}
       style={[styles.summary, { borderColor: colors.border }]}
     >
       <Row>

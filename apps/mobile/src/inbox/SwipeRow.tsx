@@ -27,7 +27,8 @@ interface SwipeRowProps {
   /** Triggered by a swipe to the right. */
   leadingAction: SwipeAction;
   trailingAction: SwipeAction;
-  children: ReactNode;
+  /** Disable the content's buttons while `isSwiping`, so that the release is not also a press. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** Triggers an action when released past `TRIGGER_DISTANCE`. It never stays open, so it recycles. */
@@ -86,7 +87,7 @@ export function SwipeRow({ leadingAction, trailingAction, children }: SwipeRowPr
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[{ backgroundColor: colors.background }, translation]}>
-          {children}
+          {children(revealedSide !== null)}
         </Animated.View>
       </GestureDetector>
     </View>

@@ -1,7 +1,17 @@
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
-import { IconButton, LargeHeader, ListSkeleton, QueryView, Screen } from '@/design';
+import { StyleSheet } from 'react-native';
+import {
+  IconButton,
+  LargeHeader,
+  ListSkeleton,
+  QueryView,
+  Screen,
+  SCREEN_MARGIN,
+  spacing,
+} from '@/design';
+import { UnsentEmailsBanner } from '@/email';
 import {
   ChannelErrorBanners,
   ConversationList,
@@ -50,6 +60,7 @@ export function InboxScreen() {
     <Screen header={<LargeHeader title={t('title')} actions={actions} />}>
       {!inbox.isNewWorkspace && <FilterBar filters={filters} onChange={inbox.changeFilters} />}
       <ChannelErrorBanners />
+      <UnsentEmailsBanner style={styles.banner} />
       <FirstSteps />
       {/* The key starts each filter's list at its top. */}
       <QueryView key={JSON.stringify(filters)} query={list.query}>
@@ -58,3 +69,7 @@ export function InboxScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SCREEN_MARGIN, marginVertical: spacing.xs },
+});
