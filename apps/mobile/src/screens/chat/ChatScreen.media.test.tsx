@@ -1,0 +1,77 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { createAttachment, createChatMessage, MEGABYTE, pressButton, renderChat } from '@test/chat';
+
+describe('attachments', () => {
+  async function pickFile(mimeType: string, sizeBytes: number) {
+    const { native } = await renderChat();
+    native.device.filesToPick.push({ uri: 'file:///tmp/1', name: 'archivo', mimeType, sizeBytes });
+    await pressButton('Adjuntar y más');
+    await pressButton(/Documento/);
+  }
+
+  it('refuses a file over 25 MB before uploading', async () => {
+    await pickFile('application/pdf', 26 * MEGABYTE);
+
+    expect(await screen.findByText(/Pesa 26 MB y el máximo es 25 MB/)).toBeOnTheScreen();
+  });
+
+  it("explains the channel's own size limit before sending", async () => {
+    await pickFile('image/jpeg', 6 * MEGABYTE);
+
+    expect(await screen.findByText(/WhatsApp recibe hasta 5 MB/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Enviar' })).toBeDisabled();
+  });
+
+  it('shows an error when the storage permission is denied', async () => {
+    const { native } = await renderChat({
+      messages: [createChatMessage({ attachments: [createAttachment()] })],
+    });
+    native.device.setPermission('storage', 'blocked');
+    fireEvent(screen.getByText('Catálogo.pdf'), 'longPress');
+
+    await pressButton('Descargar');
+
+    expect(await screen.findByText(/falta el permiso de almacenamiento/)).toBeOnTheScreen();
+  });
+});
+
+describe('voice notes', () => {
+  const voiceNote = createAttachment({
+    kind: 'voice',
+    mimeType: 'audio/ogg',
+    hasPreview: true,
+    durationSec: 8,
+    waveform: [10, 100],
+  });
+  const messages = [createChatMessage({ body: '', attachments: [voiceNote] })];
+
+  it('shows the duration', async () => {
+    await renderChat({ messages });
+
+    expect(screen.getByText(/^0:08/)).toBeOnTheScreen();
+  });
+
+  it('plays the AAC version of an Ogg voice note', async () => {
+    const { native } = await renderChat({ messages });
+    const download = jest.spyOn(native.files, 'download');
+    const play = jest.spyOn(native.player, 'play');
+
+    await pressButton('Reproducir');
+
+    expect(download.mock.calls[0]?.[0].url).toContain(`/attachments/${voiceNote.id}/preview`);
+    expect(play).toHaveBeenCalledWith(expect.stringMatching(/\.m4a$/), expect.anything());
+  });
+
+  it('offers the settings instead of recording when the microphone is denied', async () => {
+    const { native } = await renderChat();
+    native.device.setPermission('microphone', 'blocked');
+    const start = jest.spyOn(native.recorder, 'start');
+    const openSettings = jest.spyOn(native.permissions, 'openSettings');
+
+    fireEvent(screen.getByLabelText('Grabar nota de voz'), 'accessibilityAction');
+    await userEvent.press(await screen.findByRole('button', { name: 'Abrir ajustes' }));
+
+    expect(openSettings).toHaveBeenCalled();
+    expect(start).not.toHaveBeenCalled();
+  });
+});
