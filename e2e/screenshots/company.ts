@@ -62,13 +62,14 @@ test('company', async ({ page }) => {
   await openApp(page, await logInToDemo());
   await openLink(page, 'company');
   await captureWhenVisible(page, 'Calle 57 # 9-24', 'company-loaded');
-  await setOffline(page);
-  await captureScreen(page, 'company-offline');
   await pressButton(page, 'Editar Chapinero');
-  await setOffline(page, false);
   await captureWhenVisible(page, 'Eliminar sede', 'branch-form');
   await pressButton(page, 'Eliminar sede');
   await captureWhenVisible(page, '¿Eliminar Chapinero?', 'branch-deletion');
+  await pressButton(page, 'Cancelar');
+  await pressButton(page, 'Volver');
+  await setOffline(page);
+  await captureScreen(page, 'company-offline');
 });
 
 test('team', async ({ page }) => {

@@ -1,4 +1,5 @@
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { ApiError } from '@/api/errors';
 import { applyApiError } from '@/forms';
 
 /** Returns a function that validates and submits `form`, and resolves to whether it was saved. */
@@ -14,6 +15,11 @@ export function createFormSaver<Values extends FieldValues, Output>(
         isSaved = true;
       } catch (error) {
         applyApiError(form, error, 'company');
+        // Focusing scrolls the field, and so its error, into view.
+        const [refusedField] = Object.keys(error instanceof ApiError ? error.fieldErrors : {});
+        if (refusedField) {
+          form.setFocus(refusedField as FieldPath<Values>);
+        }
       }
     })();
     return isSaved;

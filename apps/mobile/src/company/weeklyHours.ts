@@ -93,6 +93,19 @@ function formatInterval(interval: Interval): string {
     : `${formatClockTime(interval.opens)} – ${formatClockTime(interval.closes)}`;
 }
 
+function formatDayRange(first: Weekday, last: Weekday): string {
+  if (first === last) {
+    return formatWeekday(first);
+  }
+  if (first === WEEKDAYS[0] && last === WEEKDAYS[6]) {
+    return i18n.t('company:hours.everyDay');
+  }
+  return i18n.t('company:hours.dayRange', {
+    first: formatWeekday(first, 'abbreviated'),
+    last: formatWeekday(last, 'abbreviated'),
+  });
+}
+
 /** One line for each run of consecutive days with the same hours. Closed days are left out. */
 export function summarizeHours(hours: OpeningHours[]): { days: string; times: string }[] {
   const runs: { first: Weekday; last: Weekday; times: string }[] = [];
@@ -107,12 +120,5 @@ export function summarizeHours(hours: OpeningHours[]): { days: string; times: st
   }
   return runs
     .filter(({ times }) => times !== '')
-    .map(({ first, last, times }) => {
-      const range = {
-        first: formatWeekday(first, 'abbreviated'),
-        last: formatWeekday(last, 'abbreviated'),
-      };
-      const days = first === last ? formatWeekday(first) : i18n.t('company:hours.dayRange', range);
-      return { days: capitalize(days), times };
-    });
+    .map(({ first, last, times }) => ({ days: capitalize(formatDayRange(first, last)), times }));
 }

@@ -69,7 +69,7 @@ function BusinessForm({ profile, renderFrame }: SectionProps & { profile: Compan
             name="nit"
             label={t('business.nit')}
             hint={t('business.nitHint')}
-            placeholder="900123456"
+            placeholder={t('business.nitPlaceholder')}
             keyboardType="number-pad"
             containerStyle={styles.nit}
           />
@@ -77,7 +77,6 @@ function BusinessForm({ profile, renderFrame }: SectionProps & { profile: Compan
             control={control}
             name="checkDigit"
             label={t('business.checkDigit')}
-            placeholder="8"
             keyboardType="number-pad"
             maxLength={1}
             containerStyle={styles.checkDigit}
