@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+import orjson
 from flask import Flask, Response, make_response
 from flask_jwt_extended import JWTManager
 from sqlalchemy.exc import OperationalError
@@ -9,7 +10,8 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from alaorden.api.blueprint import Api
 from alaorden.api.errors import register_error_handlers, render_database_outage
-from alaorden.api.request_rate import register_request_rate_limit
+from alaorden.api.json_provider import OrjsonProvider
+from alaorden.api.request_rate import RequestRateLimit
 from alaorden.config import Config
 from alaorden.database import build_engine_url, db
 from alaorden.discovery import import_feature_modules
@@ -38,6 +40,7 @@ def add_security_headers(response: Response) -> Response:
 
 def create_app(config: Config) -> Flask:
     app = Flask("alaorden", static_folder=None)
+    app.json = OrjsonProvider(app)
     app.extensions["alaorden.config"] = config
     app.config.update(
         SECRET_KEY=config.secret_key,
@@ -47,6 +50,7 @@ def create_app(config: Config) -> Flask:
             "pool_size": config.database_pool_size,
             "pool_pre_ping": True,
             "hide_parameters": True,
+            "json_deserializer": orjson.loads,
             "connect_args": {"options": "-c timezone=UTC -c jit=off"},
         },
         JWT_ACCESS_TOKEN_EXPIRES=timedelta(seconds=config.access_token_ttl_seconds),
@@ -73,7 +77,7 @@ def create_app(config: Config) -> Flask:
 
     register_error_handlers(app)
     register_request_log(app)
-    register_request_rate_limit(app)
+    app.before_request(RequestRateLimit().count_request)
     app.after_request(commit_successful_request)
     app.after_request(add_security_headers)
     return app

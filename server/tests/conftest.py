@@ -4,7 +4,6 @@ import os
 from functools import partial
 
 import pytest
-from sqlalchemy import text
 from werkzeug.security import generate_password_hash
 
 from alaorden.accounts.models import Role
@@ -12,12 +11,12 @@ from alaorden.app import create_app
 from alaorden.channels.registry import load_adapter_classes
 from alaorden.channels.types import ChannelKind
 from alaorden.config import Config
-from alaorden.database import Base, db
 from dev.providers import create_providers_app
 from dev.server.databases import add_name_suffix, drop_database, prepare_database
 from dev.server.settings import Ports, build_settings, get_database_url
 from tests.support import factories
 from tests.support.api_client import ApiClient
+from tests.support.database import delete_all_rows
 from tests.support.sends import SendRecorder
 from tests.support.servers import find_free_port, serve_in_thread
 
@@ -39,15 +38,6 @@ def base_app(ports, tmp_path_factory):
     app.testing = True
     yield app
     drop_database(database_url)
-
-
-def delete_all_rows():
-    table_names = [table.name for table in reversed(Base.metadata.sorted_tables)]
-    db.session.rollback()
-    db.session.execute(
-        text(";".join(f"DELETE FROM {name}" for name in [*table_names, "procrastinate_jobs"]))
-    )
-    db.session.commit()
 
 
 @pytest.fixture

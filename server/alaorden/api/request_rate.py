@@ -1,24 +1,28 @@
 """Limits the request rate of each access token, in the memory of each process."""
 
-from flask import Flask, request
-from limits import RateLimitItemPerMinute
-from limits.storage import MemoryStorage
-from limits.strategies import FixedWindowRateLimiter
+import time
+from collections import Counter
+
+from flask import request
 
 from alaorden.api.errors import ApiError
 from alaorden.config import get_config
 
-SIGNATURE_LENGTH = 43
 
+class RequestRateLimit:
+    """Webhooks and sign-in are exempt: they have signatures and throttles of their own."""
 
-def register_request_rate_limit(app: Flask) -> None:
-    limiter = FixedWindowRateLimiter(MemoryStorage())
+    def __init__(self) -> None:
+        self.minute = 0
+        self.request_counts = Counter[int]()
 
-    @app.before_request
-    def limit_request_rate() -> None:
-        """Webhooks and sign-in carry no token; they have signatures and throttles of their own."""
-        token_signature = request.headers.get("Authorization", "")[-SIGNATURE_LENGTH:]
-        is_webhook = request.path.startswith("/webhooks/")
-        limit = RateLimitItemPerMinute(get_config().max_requests_per_minute)
-        if token_signature and not is_webhook and not limiter.hit(limit, token_signature):
-            raise ApiError(429, "too_many_attempts", f"The limit is {limit}")
+    def count_request(self) -> None:
+        authorization = request.headers.get("Authorization")
+        if not authorization or request.path.startswith("/webhooks/"):
+            return
+        if (minute := int(time.time() // 60)) != self.minute:
+            self.minute, self.request_counts = minute, Counter()
+        self.request_counts[hash(authorization)] += 1
+        limit = get_config().max_requests_per_minute
+        if self.request_counts[hash(authorization)] > limit:
+            raise ApiError(429, "too_many_attempts", f"The limit is {limit} requests per minute")

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from enum import StrEnum
+from functools import partial
 from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, validate
@@ -23,14 +24,6 @@ class ApiSchema(Schema):
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
-
-
-class ResponseSchema(ApiSchema):
-    """A response body. Every field is present; one that can be null says `allow_none=True`."""
-
-    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
-        super().on_bind_field(field_name, field_obj)
-        field_obj.required = True
 
 
 class Text(fields.String):
@@ -71,6 +64,38 @@ class Choice(fields.Enum[StrEnum]):
 
     def __init__(self, enum: type[StrEnum], **kwargs: Any) -> None:
         super().__init__(enum, by_value=fields.String, **kwargs)
+
+
+ENCODABLE_FIELD_TYPES = (fields.String, fields.Boolean, fields.UUID, fields.AwareDateTime, Choice)
+
+
+class ResponseSchema(ApiSchema):
+    """A response body. Every field is present; one that can be null says `allow_none=True`."""
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(**options)
+        self.copied_names = {
+            name: field.data_key
+            for name, field in self.dump_fields.items()
+            if type(field) in ENCODABLE_FIELD_TYPES and field.attribute is None
+        }
+        self.converted_fields = {
+            name: field for name, field in self.dump_fields.items() if name not in self.copied_names
+        }
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field_obj)
+        field_obj.required = True
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        """Copy the values that the JSON encoder can write as they are, which is much faster."""
+        if many or self.many:
+            return super().dump(obj, many=True)
+        get_value = obj.__getitem__ if isinstance(obj, Mapping) else partial(getattr, obj)
+        body = {key: get_value(name) for name, key in self.copied_names.items()}
+        for name, field in self.converted_fields.items():
+            body[field.data_key] = field.serialize(name, obj, self.get_attribute)
+        return body
 
 
 class ErrorSchema(ResponseSchema):

@@ -1,58 +1,102 @@
-"""Reads a conversation's messages in a fixed number of queries."""
+"""Reads messages with their attachments and quotes, each page in one query."""
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy import RowMapping, func, select, text
+from sqlalchemy.dialects.postgresql import JSON
+from sqlalchemy.orm import aliased
 
 from alaorden.api.errors import NotFoundError
-from alaorden.api.paging import encode_cursor, paginate_entities
+from alaorden.api.paging import AnySelect, encode_cursor, paginate_rows
+from alaorden.attachments.models import Attachment
 from alaorden.conversations.models import Conversation, Message
 from alaorden.database import db
 
-MESSAGES = select(Message).options(selectinload(Message.attachments), joinedload(Message.reply_to))
 SORT_KEY = (Message.created_at, Message.id)
+
+attachment_rows = (
+    select(Attachment.__table__, Attachment.preview_storage_id.is_not(None).label("has_preview"))
+    .where(Attachment.message_id == Message.id)
+    .order_by(Attachment.id)
+    .correlate(Message)
+    .subquery()
+)
+ATTACHMENTS = select(
+    func.coalesce(func.json_agg(attachment_rows.table_valued()), text("'[]'"), type_=JSON)
+).scalar_subquery()
+
+quoted = aliased(Message)
+quoted_row = (
+    select(quoted.id, quoted.direction, quoted.author, quoted.author_id, quoted.kind, quoted.body)
+    .where(quoted.id == Message.reply_to_id)
+    .correlate(Message)
+    .subquery()
+)
+REPLY_TO = select(func.to_json(quoted_row.table_valued(), type_=JSON)).scalar_subquery()
+
+MESSAGES = select(
+    Message.id,
+    Message.conversation_id,
+    Message.created_at,
+    Message.client_id,
+    Message.direction,
+    Message.author,
+    Message.author_id,
+    Message.kind,
+    Message.body,
+    Message.details,
+    Message.reaction,
+    Message.to_list,
+    Message.cc_list,
+    Message.starred,
+    Message.read,
+    Message.send_state,
+    Message.failure_reason,
+    Message.edited_at,
+    Message.deleted_at,
+    ATTACHMENTS.label("attachments"),
+    REPLY_TO.label("reply_to"),
+)
 
 
 @dataclass(frozen=True)
 class HistoryPage:
     """`items` run from newest to oldest. `next_cursor` leads to older messages."""
 
-    items: Sequence[Message]
+    items: Sequence[RowMapping]
     next_cursor: str | None
     newer_cursor: str | None
 
 
-def select_history(conversation: Conversation) -> Select[Message]:
+def select_history(conversation: Conversation) -> AnySelect:
     return MESSAGES.where(Message.conversation_id == conversation.id)
 
 
 def fetch_older_messages(conversation: Conversation, cursor: str | None, limit: int) -> HistoryPage:
-    page = paginate_entities(select_history(conversation), SORT_KEY, cursor, limit, descending=True)
+    page = paginate_rows(select_history(conversation), SORT_KEY, cursor, limit, descending=True)
     return HistoryPage(page.items, page.next_cursor, None)
 
 
 def fetch_newer_messages(conversation: Conversation, cursor: str, limit: int) -> HistoryPage:
-    page = paginate_entities(select_history(conversation), SORT_KEY, cursor, limit)
+    page = paginate_rows(select_history(conversation), SORT_KEY, cursor, limit)
     return HistoryPage(page.items[::-1], None, page.next_cursor)
 
 
 def fetch_messages_around(conversation: Conversation, message_id: UUID, limit: int) -> HistoryPage:
     """Return the message with up to `limit` others on each side."""
-    message = db.session.scalar(select_history(conversation).where(Message.id == message_id))
-    if message is None:
+    message = fetch_messages_by_id([message_id]).get(message_id)
+    if message is None or message["conversation_id"] != conversation.id:
         raise NotFoundError("Message", message_id)
-    cursor = encode_cursor((message.created_at, message.id))
+    cursor = encode_cursor((message["created_at"], message_id))
     newer = fetch_newer_messages(conversation, cursor, limit)
     older = fetch_older_messages(conversation, cursor, limit)
     return HistoryPage([*newer.items, message, *older.items], older.next_cursor, newer.newer_cursor)
 
 
-def fetch_messages_by_id(ids: Collection[UUID]) -> dict[UUID, Message]:
+def fetch_messages_by_id(ids: Collection[UUID]) -> dict[UUID, RowMapping]:
     if not ids:
         return {}
-    return {
-        message.id: message for message in db.session.scalars(MESSAGES.where(Message.id.in_(ids)))
-    }
+    rows = db.session.execute(MESSAGES.where(Message.id.in_(ids))).mappings()
+    return {row["id"]: row for row in rows}

@@ -3,14 +3,16 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
+from sqlalchemy.orm import contains_eager
 
 from alaorden.attachments.intake import create_inbound_attachment
 from alaorden.channels.models import Channel
 from alaorden.channels.types import FailureReason, SendState
-from alaorden.channels.updates import InboundMessage
+from alaorden.channels.updates import Customer, InboundMessage
 from alaorden.clock import get_now
-from alaorden.contacts.identities import resolve_identity
+from alaorden.contacts.identities import resolve_identity, update_identity
+from alaorden.contacts.models import ContactIdentity
 from alaorden.conversations.delivery import advance_send_state
 from alaorden.conversations.hooks import (
     conversation_opened,
@@ -32,13 +34,40 @@ from alaorden.realtime.models import EventType
 
 PROVIDER_CLOCK_RESOLUTION = timedelta(seconds=1)
 
+# Every webhook runs these, so they are built once.
+MESSAGE_BY_EXTERNAL_ID = select(Message).filter_by(
+    channel_id=bindparam("channel_id"), external_id=bindparam("external_id")
+)
+CHAT_BY_CUSTOMER = (
+    select(Conversation)
+    .where(Conversation.subject.is_(None))
+    .join(Conversation.identity)
+    .where(
+        ContactIdentity.workspace_id == bindparam("workspace_id"),
+        ContactIdentity.kind == bindparam("kind"),
+        ContactIdentity.external_id == bindparam("external_id"),
+    )
+    .options(contains_eager(Conversation.identity).joinedload(ContactIdentity.contact))
+    .with_for_update(of=Conversation, key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 def find_message(channel: Channel, external_id: str | None) -> Message | None:
     if external_id is None:
         return None
-    return db.session.scalar(
-        select(Message).where(Message.channel_id == channel.id, Message.external_id == external_id)
-    )
+    parameters = {"channel_id": channel.id, "external_id": external_id}
+    return db.session.scalar(MESSAGE_BY_EXTERNAL_ID, parameters)
+
+
+def lock_known_chat(channel: Channel, customer: Customer) -> Conversation | None:
+    """Load a returning customer's chat, identity and contact in one query."""
+    parameters = {
+        "workspace_id": channel.workspace_id,
+        "kind": channel.kind,
+        "external_id": customer.external_id,
+    }
+    return db.session.scalar(CHAT_BY_CUSTOMER, parameters)
 
 
 def resolve_thread(channel: Channel, inbound: InboundMessage) -> Conversation:
@@ -61,6 +90,9 @@ def resolve_thread(channel: Channel, inbound: InboundMessage) -> Conversation:
 def resolve_conversation(channel: Channel, inbound: InboundMessage) -> Conversation:
     if inbound.thread_references is not None:
         return resolve_thread(channel, inbound)
+    if conversation := lock_known_chat(channel, inbound.customer):
+        update_identity(conversation.identity, inbound.customer)
+        return conversation
     identity = resolve_identity(channel.workspace_id, channel.kind, inbound.customer)
     conversation = resolve_chat(channel, identity)
     if conversation.last_message_id is None and not identity.contact.name:

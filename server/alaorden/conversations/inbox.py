@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, func, select, true
+from sqlalchemy import ColumnElement, RowMapping, false, func, select, true
 from sqlalchemy.orm import aliased
 
 from alaorden.accounts.models import Member
@@ -14,6 +14,7 @@ from alaorden.attachments.models import Attachment
 from alaorden.channels.models import Channel
 from alaorden.channels.types import ChannelKind
 from alaorden.contacts.models import Contact
+from alaorden.contacts.search import build_search_conditions
 from alaorden.conversations.models import Author, Conversation, ConversationStatus, Message
 from alaorden.conversations.visibility import build_visibility_filter
 from alaorden.conversations.windows import get_window_end
@@ -84,6 +85,7 @@ class InboxFilter:
     ai_enabled: bool | None = None
     starred: bool = False
     contact_id: UUID | None = None
+    q: str = ""
 
 
 def build_conditions(member: Member, inbox_filter: InboxFilter) -> Iterator[ColumnElement[bool]]:
@@ -100,11 +102,14 @@ def build_conditions(member: Member, inbox_filter: InboxFilter) -> Iterator[Colu
     if inbox_filter.assignee:
         yield Conversation.assignee_id == (member.id if inbox_filter.assignee == "mine" else None)
     if inbox_filter.ai_enabled is not None:
-        yield Conversation.ai_enabled == inbox_filter.ai_enabled
+        yield Conversation.ai_enabled == (true() if inbox_filter.ai_enabled else false())
     if inbox_filter.starred:
         yield IS_STARRED
     if inbox_filter.contact_id:
         yield Conversation.contact_id == inbox_filter.contact_id
+    if inbox_filter.q:
+        yield Contact.workspace_id == member.workspace_id
+        yield from build_search_conditions(inbox_filter.q)
 
 
 def build_summary(row: RowMapping) -> Summary:

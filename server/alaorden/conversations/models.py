@@ -56,6 +56,11 @@ class Conversation(WorkspaceEntity):
             postgresql_where=text("subject IS NULL"),
         ),
         Index(None, "workspace_id", "status", "last_message_at", "id"),
+        Index(
+            "ix_conversations_ai_enabled",
+            *("workspace_id", "status", "last_message_at", "id"),
+            postgresql_where=text("ai_enabled"),
+        ),
         Index(None, "assignee_id", "status", "last_message_at", "id"),
         Index(None, "channel_id", "status", "last_message_at", "id"),
     )

@@ -53,6 +53,7 @@ class ConversationQuerySchema(PageQuerySchema):
     ai_enabled = fields.Boolean()
     starred = fields.Boolean()
     contact_id = fields.UUID()
+    q = Text(200, allow_empty=True)
 
 
 class ConversationCountsQuerySchema(ApiSchema):

@@ -1,12 +1,12 @@
 """One authenticated socket: replays missed events, then streams new ones."""
 
-import json
 from collections import deque
 from dataclasses import dataclass
 from queue import Empty, SimpleQueue
 from typing import Any
 from uuid import UUID
 
+from flask import json
 from simple_websocket import Server
 
 from alaorden.accounts.models import Member

@@ -54,7 +54,7 @@ def build_frames(member: Member, events: Sequence[Event]) -> Iterator[Frame]:
     conversations = fetch_summaries_by_id(
         member,
         select_entity_ids(events, EventType.CONVERSATION_UPDATED)
-        | {message.conversation_id for message in messages.values()},
+        | {message["conversation_id"] for message in messages.values()},
     )
 
     for event in events:
@@ -69,8 +69,8 @@ def build_frames(member: Member, events: Sequence[Event]) -> Iterator[Frame]:
                 yield frame | {"conversation": conversation}
             else:
                 yield frame | {"type": "conversation.removed", "conversation_id": entity_id}
-        elif (message := messages.get(entity_id)) and message.conversation_id in conversations:
+        elif (message := messages.get(entity_id)) and message["conversation_id"] in conversations:
             yield frame | {
                 "message": message,
-                "conversation": conversations[message.conversation_id],
+                "conversation": conversations[message["conversation_id"]],
             }

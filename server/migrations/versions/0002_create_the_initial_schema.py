@@ -798,6 +798,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
     )
     op.create_index(
+        "ix_conversations_ai_enabled",
+        "conversations",
+        ["workspace_id", "status", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("ai_enabled"),
+    )
+    op.create_index(
         op.f("ix_conversations_assignee_id_status_last_message_at_id"),
         "conversations",
         ["assignee_id", "status", "last_message_at", "id"],

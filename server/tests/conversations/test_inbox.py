@@ -48,6 +48,7 @@ def test_malformed_cursor_is_refused(api):
         ({"assignee": "unassigned"}, ["Telegram"]),
         ({"aiEnabled": True}, ["Telegram"]),
         ({"channelKind": "telegram"}, ["Telegram"]),
+        ({"q": "mia"}, ["Mía"]),
         ({"status": "closed"}, ["Cerrada"]),
     ],
 )

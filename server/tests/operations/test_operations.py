@@ -44,7 +44,8 @@ def test_metrics_report_the_queue_age(anonymous_api, override_config, conversati
     assert 'alaorden_queue_age_seconds{queue="interactive"} 10' in metrics
 
 
-def test_request_rate_is_limited_per_token(anonymous_api, api, override_config):
+def test_request_rate_is_limited_per_token(anonymous_api, api, override_config, time_machine):
+    time_machine.move_to(get_now(), tick=False)
     override_config(max_requests_per_minute=2)
     headers = {"Authorization": f"Bearer {api.get_access_token()}"}
 

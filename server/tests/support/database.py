@@ -3,9 +3,9 @@ from contextlib import contextmanager
 from threading import Barrier
 
 from flask import current_app
-from sqlalchemy import event, func, select
+from sqlalchemy import event, func, select, text
 
-from alaorden.database import db
+from alaorden.database import Base, db
 
 
 def fetch_all(model, *conditions):
@@ -14,6 +14,15 @@ def fetch_all(model, *conditions):
 
 def count_rows(model, *conditions):
     return db.session.scalar(select(func.count()).select_from(model).where(*conditions))
+
+
+def delete_all_rows():
+    table_names = [table.name for table in reversed(Base.metadata.sorted_tables)]
+    db.session.rollback()
+    db.session.execute(
+        text(";".join(f"DELETE FROM {name}" for name in [*table_names, "procrastinate_jobs"]))
+    )
+    db.session.commit()
 
 
 @contextmanager
