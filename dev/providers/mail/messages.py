@@ -22,7 +22,6 @@ def build_email(
     parent: EmailMessage | None = None,
     files: Mapping[str, bytes] | None = None,
     inline_images: Mapping[str, bytes] | None = None,
-    sent_at: datetime | None = None,
 ) -> EmailMessage:
     """Return an email. `files` is keyed by file name and `inline_images` (PNG) by Content-ID."""
     email = EmailMessage(policy.SMTP.clone(max_line_length=200))
@@ -31,7 +30,7 @@ def build_email(
     if cc:
         email["Cc"] = cc
     email["Subject"] = subject
-    email["Date"] = sent_at or datetime.now(UTC)
+    email["Date"] = datetime.now(UTC)
     email["Message-ID"] = make_msgid(domain="correo.example")
     if parent is not None:
         email["In-Reply-To"] = parent["Message-ID"]

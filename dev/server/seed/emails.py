@@ -98,7 +98,8 @@ def add_hotel_thread(demo: Demo, channel: Channel) -> Conversation:
         subject=f"Re: {subject}",
         body=(
             "Hola, Andrés:\n\nNos quedamos con la opción 2 para el jueves 18. Adjunto la orden de "
-            "compra y el RUT del hotel. ¿Nos confirmas la entrega a las 9:00 a. m.?\n\nPaola"
+            "compra y el RUT del hotel. ¿Nos confirmas la entrega a las "
+            "9:00\u00a0a.\u00a0m.?\n\nPaola"
         ),
         parent=quote,
         files={"Orden de compra 0412.pdf": document, "RUT Altamira.pdf": document},

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Column, Panel, SectionLabel } from '@/design';
-import { CopyableValue } from '@/email/channel/CopyableValue';
+import { CopyableValue } from './CopyableValue';
 import { useChannelSetup } from './queries';
 
 /** The values that an owner enters in their own Meta app, if the server has them. */

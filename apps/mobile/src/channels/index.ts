@@ -5,6 +5,7 @@ export { ChannelSummary } from './ChannelSummary';
 export { ConnectedActions } from './ConnectedActions';
 export { ConnectionSteps } from './ConnectionSteps';
 export * from './kinds';
+export { CopyableValue } from './CopyableValue';
 export { NumberedSteps } from './NumberedSteps';
 export * from './queries';
 export * from './tokenForm';

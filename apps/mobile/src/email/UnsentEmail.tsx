@@ -1,7 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FileCard, getFileInfo } from '@/attachments';
-import { Button, Column, InlineError, Panel, ProgressBar, Row, Text, useConfirm } from '@/design';
+import {
+  Button,
+  Column,
+  InlineError,
+  Panel,
+  ProgressBar,
+  Row,
+  spacing,
+  Text,
+  useConfirm,
+} from '@/design';
 import { getRefusalText, useOutbox, useUploadProgress, type OutboxItem } from '@/outbox';
 
 import { SendStatus } from './thread/SendStatus';
@@ -30,7 +41,7 @@ export function UnsentEmail({ item }: UnsentEmailProps) {
   }
 
   return (
-    <Panel testID="unsent-email" tone={item.errorCode ? 'danger' : undefined}>
+    <Panel testID="unsent-email" tone={item.errorCode ? 'danger' : undefined} style={styles.panel}>
       {item.email && (
         <Column gap="none">
           <Text weight="bold" numberOfLines={1}>
@@ -63,3 +74,7 @@ export function UnsentEmail({ item }: UnsentEmailProps) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { padding: spacing.md, paddingBottom: spacing.xs },
+});

@@ -5,11 +5,10 @@ from datetime import UTC, datetime
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import SMTP
-from html import escape
 
 from alaorden.channels.adapter import OutboundFile, OutboundMessage
 from alaorden.channels.email.addresses import Mailbox, build_message_id, is_valid_address
-from alaorden.channels.email.html import parse_content_id, sanitize_html
+from alaorden.channels.email.html import convert_text_to_html, parse_content_id, sanitize_html
 from alaorden.channels.email.mime import clean_line
 from alaorden.channels.errors import PermanentError
 from alaorden.channels.types import FailureReason
@@ -66,7 +65,7 @@ def _build_html(body: str, quoted_html: str) -> str:
     history = sanitize_html(
         quoted_html, lambda source: None if parse_content_id(source) else source
     )
-    return "<div>" + escape(body).replace("\n", "<br>") + f"</div><br>{history}"
+    return f"{convert_text_to_html(body)}<br>{history}"
 
 
 def _escape_header_text(text: str) -> str:

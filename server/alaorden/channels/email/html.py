@@ -3,7 +3,7 @@
 import re
 from collections import Counter
 from collections.abc import Callable
-from html import unescape
+from html import escape, unescape
 from html.parser import HTMLParser
 from urllib.parse import unquote
 
@@ -115,6 +115,10 @@ def convert_html_to_text(sanitized_html: str) -> str:
     extractor.close()
     lines = (" ".join(line.split()) for line in "".join(extractor.fragments).split("\n"))
     return re.sub(r"\n{3,}", "\n\n", "\n".join(lines)).strip()
+
+
+def convert_text_to_html(text: str) -> str:
+    return "<div>" + escape(text).replace("\n", "<br>") + "</div>"
 
 
 def _is_image_source(source: str) -> bool:

@@ -2,8 +2,7 @@
 
 import codecs
 import re
-from datetime import UTC, datetime
-from email.headerregistry import AddressHeader, DateHeader, HeaderRegistry
+from email.headerregistry import AddressHeader, HeaderRegistry
 from email.message import Message
 from email.policy import EmailPolicy
 
@@ -21,7 +20,7 @@ _CODEC_REPLACEMENTS = {"iso8859-1": "cp1252", "idna": "utf-8", "punycode": "utf-
 _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 _CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
 _ADDRESS_CANDIDATE = re.compile(r"[^\s<>,;:\"()]+")
-_PARSED_HEADERS = {"cc", "date", "from", "reply-to", "subject", "to"}
+_PARSED_HEADERS = {"cc", "from", "reply-to", "subject", "to"}
 _HEADER_REGISTRY = HeaderRegistry()
 
 
@@ -72,13 +71,6 @@ def read_header(message: Message, name: str) -> str:
 
 def read_message_ids(message: Message, name: str) -> list[str]:
     return find_message_ids(read_header(message, name))
-
-
-def read_date(message: Message) -> datetime | None:
-    header = message.get("Date")
-    if not isinstance(header, DateHeader) or header.datetime is None:
-        return None
-    return header.datetime if header.datetime.tzinfo else header.datetime.replace(tzinfo=UTC)
 
 
 def read_mailboxes(message: Message, name: str) -> list[Mailbox]:

@@ -4,7 +4,7 @@ import hashlib
 import logging
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from email.message import Message
 from email.parser import BytesParser
 
@@ -18,8 +18,13 @@ from alaorden.channels.email.automatic import (
     is_automatic,
     is_unattended_address,
 )
-from alaorden.channels.email.html import convert_html_to_text, sanitize_html, truncate_html
-from alaorden.channels.email.parts import EmailParts, collect_parts
+from alaorden.channels.email.html import (
+    convert_html_to_text,
+    convert_text_to_html,
+    sanitize_html,
+    truncate_html,
+)
+from alaorden.channels.email.parts import BodySegment, EmailParts, collect_parts
 from alaorden.channels.email.quotes import split_quoted_html, split_quoted_text
 from alaorden.channels.email.subjects import MAX_SUBJECT_LENGTH, is_forward_subject
 from alaorden.channels.types import MediaKind
@@ -31,8 +36,6 @@ MAX_ATTACHMENT_COUNT = 50
 MAX_PART_COUNT = 500
 MAX_LINE_COUNT = 1_000_000
 MAX_REFERENCE_COUNT = 30
-# Mail servers retry for about five days; an older Date header comes from a wrong clock.
-MAX_DELIVERY_DELAY = timedelta(days=5)
 UNKNOWN_SENDER = Mailbox("desconocido@remitente.invalid", "Remitente desconocido")
 ORIGINAL_FILE_NAME = "correo-original.eml"
 
@@ -92,10 +95,21 @@ def _read_unstructured(raw: bytes) -> tuple[Message, _Content]:
     return headers, _Content(text=mime.decode_text(body), html="", media=(_attach_original(raw),))
 
 
+def _join_html(segments: list[BodySegment]) -> str:
+    if not any(segment.html for segment in segments):
+        return ""
+    return "".join(segment.html or convert_text_to_html(segment.text) for segment in segments)
+
+
 def _limit_content(parts: EmailParts, raw: bytes) -> _Content:
-    full_html = "".join(parts.htmls)
+    full_html = _join_html(parts.segments)
     html = truncate_html(full_html)
-    text = "\n\n".join(parts.texts).strip() or convert_html_to_text(sanitize_html(html))
+    if all(segment.text.strip() or not segment.html for segment in parts.segments):
+        text = "\n\n".join(segment.text.strip() for segment in parts.segments).strip()
+        # Complete text is more useful than incomplete HTML.
+        html = html if html == full_html else ""
+    else:
+        text = convert_html_to_text(sanitize_html(html))
     media = tuple(item for item in parts.media if item.content)
     is_truncated = (
         len(html) < len(full_html)
@@ -139,7 +153,8 @@ def _build_message(
     return InboundMessage(
         external_id=message_ids[0] if message_ids else _derive_message_id(raw),
         customer=Customer(external_id=customer.address, name=customer.name, email=customer.address),
-        sent_at=_choose_sent_at(mime.read_date(headers), received_at),
+        # The Date header comes from the sender's clock and could put a reply before its parent.
+        sent_at=received_at,
         body=body,
         body_html=body_html or None,
         media=content.media,
@@ -180,10 +195,13 @@ def _split_history(content: _Content, details: EmailDetails) -> tuple[str, str]:
         return content.text.strip(), sanitize_html(content.html)
     text, quoted_text = split_quoted_text(content.text)
     html, quoted_html = split_quoted_html(content.html)
-    if quoted_html:
+    if quoted_html and not quoted_text:
+        text, quoted_text = convert_html_to_text(html), convert_html_to_text(quoted_html)
+    # Every message list loads `details`, so a long history stays in the HTML, which none loads.
+    if len(quoted_html) > MAX_TEXT_LENGTH:
+        html += quoted_html
+    elif quoted_html:
         details["quoted_html"] = quoted_html
-        if not quoted_text:
-            text, quoted_text = convert_html_to_text(html), convert_html_to_text(quoted_html)
     if quoted_text:
         details["quoted_text"] = quoted_text[:MAX_TEXT_LENGTH]
     return text[:MAX_TEXT_LENGTH], html
@@ -202,9 +220,3 @@ def trim_references(references: list[str]) -> list[str]:
 
 def _derive_message_id(raw: bytes) -> str:
     return f"{hashlib.sha256(raw).hexdigest()}@message-id.invalid"
-
-
-def _choose_sent_at(date: datetime | None, received_at: datetime) -> datetime:
-    if date is not None and received_at - MAX_DELIVERY_DELAY <= date <= received_at:
-        return date
-    return received_at

@@ -20,15 +20,23 @@ MAX_FILE_NAME_LENGTH = 200
 MAX_ENCODED_FILE_NAME_LENGTH = 1_000
 MAX_CONTENT_ID_LENGTH = 250
 
-_BODY_TYPES = {"text/plain", "text/html"}
 _IMAGE_TYPES = {"image/gif", "image/jpeg", "image/png", "image/webp"}
+# RFC 3676: a line that ends in a space continues on the next, except a signature separator.
+_SOFT_LINE_BREAK = re.compile(r"(?<!\n--) \n(?![\n>])")
 _MIME_TYPE = re.compile(r"[a-z0-9.+-]{1,30}/[a-z0-9.+_-]{1,90}")
+
+
+@dataclass(frozen=True)
+class BodySegment:
+    """A run of the body, as text, as HTML or as both."""
+
+    text: str = ""
+    html: str = ""
 
 
 @dataclass
 class EmailParts:
-    texts: list[str] = field(default_factory=list)
-    htmls: list[str] = field(default_factory=list)
+    segments: list[BodySegment] = field(default_factory=list)
     media: list[InboundMedia] = field(default_factory=list)
 
 
@@ -42,8 +50,10 @@ def _collect_part(part: Message, parts: EmailParts) -> None:
     content_type = part.get_content_type()
     if part.get_content_maintype() == "multipart":
         _collect_multipart(part, parts)
-    elif content_type in _BODY_TYPES and not _is_attachment(part):
-        (parts.htmls if content_type == "text/html" else parts.texts).append(read_text(part))
+    elif content_type == "text/html" and not _is_attachment(part):
+        parts.segments.append(BodySegment(html=read_text(part)))
+    elif content_type == "text/plain" and not _is_attachment(part):
+        parts.segments.append(BodySegment(text=_read_plain_text(part)))
     elif content_type != "message/delivery-status":
         parts.media.append(_build_media(part))
 
@@ -51,10 +61,24 @@ def _collect_part(part: Message, parts: EmailParts) -> None:
 def _collect_multipart(part: Message, parts: EmailParts) -> None:
     if not part.is_multipart():
         # The declared boundary never occurs, so the content is all there is to show.
-        parts.texts.append(read_text(part))
+        parts.segments.append(BodySegment(text=read_text(part)))
         return
+    first_index = len(parts.segments)
     for child in list_children(part):
         _collect_part(child, parts)
+    if part.get_content_subtype() == "alternative":
+        alternatives = parts.segments[first_index:]
+        text = "\n\n".join(segment.text for segment in alternatives if segment.text)
+        html = "".join(segment.html for segment in alternatives)
+        parts.segments[first_index:] = [BodySegment(text, html)]
+
+
+def _read_plain_text(part: Message) -> str:
+    text = read_text(part)
+    if str(part.get_param("format")).lower() != "flowed":
+        return text
+    deletes_space = str(part.get_param("delsp")).lower() == "yes"
+    return _SOFT_LINE_BREAK.sub("" if deletes_space else " ", text)
 
 
 def list_children(part: Message) -> list[Message]:

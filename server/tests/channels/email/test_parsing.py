@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 import pytest
 
@@ -88,11 +88,32 @@ def test_email_without_message_id_gets_the_same_id_on_each_delivery():
     assert parse_message().external_id != parse_message(body=b"Otro").external_id
 
 
-@pytest.mark.parametrize("offset", [timedelta(days=400), timedelta(days=-400)])
-def test_implausible_date_is_replaced_by_the_arrival_time(offset):
-    email = create_email(sent_at=RECEIVED_AT + offset)
+def test_email_is_dated_by_its_arrival_and_not_by_the_senders_clock():
+    assert parse_message(b"Date: Wed, 10 Feb 2027 14:55:00 +0000\r\n").sent_at == RECEIVED_AT
 
-    assert parse_raw(email.as_bytes()).message.sent_at == RECEIVED_AT
+
+def test_flowed_text_is_unwrapped():
+    message = parse_message(
+        b"Content-Type: text/plain; format=flowed\r\n", b"Necesito \r\npan\r\n-- \r\nPaola"
+    )
+
+    assert message.body == "Necesito pan\n-- \nPaola"
+
+
+def test_consecutive_html_and_text_parts_appear_in_both_forms():
+    message = parse_message(
+        b'Content-Type: multipart/mixed; boundary="x"\r\n',
+        b"--x\r\nContent-Type: text/html\r\n\r\n<b>Hola</b>\r\n--x\r\n\r\n1 < 2\r\n--x--\r\n",
+    )
+
+    assert (message.body, message.body_html) == ("Hola\n1 < 2", "<b>Hola</b><div>1 &lt; 2</div>")
+
+
+def test_text_alternative_replaces_html_that_is_past_a_limit():
+    message = parse_raw(create_email(html="<b>" * 100).as_bytes()).message
+
+    assert (message.body, message.body_html) == ("Hola", None)
+    assert list_file_names(message) == [ORIGINAL_FILE_NAME]
 
 
 def test_attachment_keeps_its_name_and_content():

@@ -2,9 +2,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Forward from 'lucide-react-native/icons/forward';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { EmailAccount } from '@/api/generated';
+import { CopyableValue } from '@/channels';
 import { useOpenLink } from '@/chat';
 import {
   Badge,
@@ -16,11 +18,11 @@ import {
   Panel,
   Row,
   SectionLabel,
+  spacing,
   Text,
   useConfirm,
 } from '@/design';
 
-import { CopyableValue } from './CopyableValue';
 import { ForwardingSteps } from './ForwardingSteps';
 import { findProviderByHost } from './providers';
 import { useDisconnectEmail } from './useEmailSetup';
@@ -50,7 +52,7 @@ export function EmailAccountStatus({ account, onEdit }: EmailAccountStatusProps)
 
   return (
     <>
-      <Panel tone={hasError ? 'danger' : undefined}>
+      <Panel tone={hasError ? 'danger' : undefined} style={styles.panel}>
         <Row gap="md">
           <ChannelIcon kind="email" size={40} />
           <Column gap="xs" align="flex-start" fill>
@@ -116,7 +118,7 @@ function GmailConfirmation({ url, code }: GmailConfirmationProps) {
   const { t } = useTranslation('email');
   const openLink = useOpenLink();
   return (
-    <Panel tone="accent" aria-live="polite">
+    <Panel tone="accent" aria-live="polite" style={styles.panel}>
       <Column gap="xs">
         <Text variant="rowTitle">{t('channel.confirmation.title')}</Text>
         <Text color="textMuted">{t('channel.confirmation.message')}</Text>
@@ -136,3 +138,7 @@ function GmailConfirmation({ url, code }: GmailConfirmationProps) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.md },
+});

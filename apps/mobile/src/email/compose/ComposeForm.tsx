@@ -28,10 +28,12 @@ import { useSenderName } from '../thread/useSenderName';
 import { ComposeFiles } from './ComposeFiles';
 import {
   createComposeSchema,
+  getAddresseeName,
   getInitialValues,
   toOutboxInput,
   type ComposeSource,
 } from './composeSchema';
+import { QuickReplyButton } from './QuickReplyButton';
 import { RecipientField } from './RecipientField';
 
 interface ComposeFormProps {
@@ -60,6 +62,11 @@ export function ComposeForm({ source, ownAddress, maxFileCount, onQueued }: Comp
   async function attachFiles() {
     const pickedFiles = await pickFiles({ multiple: true });
     form.setValue('files', [...form.getValues('files'), ...pickedFiles], { shouldDirty: true });
+  }
+
+  function appendText(text: string) {
+    const body = `${form.getValues('body').trimEnd()}\n\n${text}`.trimStart();
+    form.setValue('body', body, { shouldDirty: true });
   }
 
   const submit = form.handleSubmit(async values => {
@@ -94,6 +101,7 @@ export function ComposeForm({ source, ownAddress, maxFileCount, onQueued }: Comp
             label={t('compose.attach')}
             onPress={() => void attachFiles()}
           />
+          <QuickReplyButton contactName={getAddresseeName(source)} onSelect={appendText} />
           <Button
             icon={SendHorizontal}
             label={t('compose.send')}

@@ -6,6 +6,7 @@ import { getContactName, useContactSearch } from '@/contacts';
 import { Avatar, Column, ListPanel, ListRow, TextField } from '@/design';
 
 import type { ComposeValues, ValidComposeValues } from './composeSchema';
+import { splitAddresses } from './recipients';
 
 const MIN_SEARCH_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 3;
@@ -26,6 +27,8 @@ export function RecipientField({ control, name, ...inputProps }: RecipientFieldP
     fieldState,
   } = useController({ control, name });
   const [searchText, setSearchText] = useState('');
+  // The input shows one line, so the hint lists everyone who will receive the email.
+  const addresses = splitAddresses(value);
 
   function changeText(text: string) {
     onChange(text);
@@ -43,6 +46,7 @@ export function RecipientField({ control, name, ...inputProps }: RecipientFieldP
         autoCapitalize="none"
         autoCorrect={false}
         value={value}
+        hint={addresses.length > 1 ? addresses.join('\n') : undefined}
         error={fieldState.error?.message}
         onChangeText={changeText}
         onBlur={onBlur}

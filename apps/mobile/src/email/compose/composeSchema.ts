@@ -89,6 +89,14 @@ export function getInitialValues(source: ComposeSource, ownAddress: string): Com
   return { ...values, to: to.join(', '), cc: cc.join(', '), subject: addPrefix('Re:', subject) };
 }
 
+/** Empty unless the email answers a customer. */
+export function getAddresseeName(source: ComposeSource): string {
+  const isReply = source.mode === 'reply' || source.mode === 'replyAll';
+  return isReply && source.parent.direction === 'in'
+    ? (source.parent.details.email?.fromName ?? '')
+    : '';
+}
+
 export function toOutboxInput(source: ComposeSource, values: ValidComposeValues): OutboxInput {
   const parent = source.mode === 'new' ? undefined : source.parent;
   const mode = source.mode === 'replyAll' ? 'reply' : source.mode;

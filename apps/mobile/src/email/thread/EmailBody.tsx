@@ -60,7 +60,11 @@ export function EmailBody({ message }: EmailBodyProps) {
       )}
       {content?.html
         ? renderHtml(content.html, content.hasOwnColors)
-        : message.body !== '' && <MessageText text={message.body} hasMarkup={false} />}
+        : message.body !== '' && (
+            <Text variant="message" selectable>
+              <MessageText text={message.body} hasMarkup={false} />
+            </Text>
+          )}
       {content?.quotedHtml || content?.quotedText ? (
         <Button
           variant="muted"

@@ -31,6 +31,8 @@ export function buildHtmlDocument(options: HtmlDocumentOptions): string {
 <style>
 body { margin: 0; color: ${colors.text}; overflow-wrap: break-word; -webkit-text-size-adjust: 100%;
   font: ${typography.message.fontSize}px/1.4 -apple-system, Roboto, system-ui, sans-serif; }
+/* Follows the text size of iOS. Android's web view scales its text by itself. */
+@supports (font: -apple-system-body) { body { font: -apple-system-body; line-height: 1.4; } }
 main { overflow-x: auto; ${hasOwnColors ? page : ''} }
 main > :first-child { margin-top: 0; }
 main > :last-child { margin-bottom: 0; }

@@ -1,5 +1,5 @@
 import { createEmail, createEmailAttachment, createEmailChannel } from '@test/emailFactories';
-import { createChannel } from '@test/factories';
+import { createChannel, createId } from '@test/factories';
 import { createPage } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -12,7 +12,13 @@ import { emailRoutes } from './routes';
 function renderScreen(params?: ComposeSource, channel = createEmailChannel()) {
   return renderRoute(emailRoutes, 'EmailCompose', {
     params,
-    handlers: { 'GET /channels': createPage([channel]), 'GET /contacts': createPage([]) },
+    handlers: {
+      'GET /channels': createPage([channel]),
+      'GET /contacts': createPage([]),
+      'GET /quick-replies': createPage([
+        { id: createId(), shortcut: 'hola', body: '¡Hola, {{name}}!' },
+      ]),
+    },
   });
 }
 
@@ -55,6 +61,15 @@ describe('EmailComposeScreen', () => {
     await waitFor(() =>
       expect(getOutboxItems()[0]?.email?.forwardedAttachmentIds).toEqual([order.id]),
     );
+  });
+
+  it("inserts a quick reply with the sender's name", async () => {
+    renderScreen({ mode: 'reply', parent: createEmail() });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Respuestas rápidas' }));
+    fireEvent.press(await screen.findByText('/hola'));
+
+    expect(await screen.findByDisplayValue('¡Hola, Paola!')).toBeTruthy();
   });
 
   it('names an invalid recipient and queues nothing', async () => {

@@ -12,6 +12,7 @@ import {
   useTargetMessage,
 } from '@/email';
 import type { ScreenProps } from '@/navigation';
+import { OpenDealBar } from '@/pipeline';
 
 export function EmailScreen({ route }: ScreenProps<'Email'>) {
   const { conversationId, messageId } = route.params;
@@ -48,6 +49,7 @@ export function EmailScreen({ route }: ScreenProps<'Email'>) {
       }
       footer={emails[0] && <ReplyActions message={emails[0]} />}
     >
+      {conversation && <OpenDealBar contactId={conversation.contactId} />}
       {conversation && <StatusBanners conversation={conversation} />}
       <QueryView
         query={conversation ? query : { ...conversationQuery, data: undefined }}
