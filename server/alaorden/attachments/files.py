@@ -43,6 +43,15 @@ def normalize_file_name(file_name: str | None, mime_type: str) -> str:
     return printable_name[-MAX_FILE_NAME_LENGTH:] or default_name
 
 
+def fill_unknown_type(attachment: Attachment, mime_type: str | None) -> None:
+    """Use the download's type, and its extension in a default name, if the webhook had none."""
+    if attachment.mime_type != DEFAULT_MIME_TYPE:
+        return
+    attachment.mime_type = normalize_mime_type(mime_type, None)
+    if attachment.file_name == normalize_file_name(None, DEFAULT_MIME_TYPE):
+        attachment.file_name = normalize_file_name(None, attachment.mime_type)
+
+
 def classify_media(mime_type: str) -> MediaKind:
     if mime_type in IMAGE_MIME_TYPES:
         return MediaKind.IMAGE

@@ -3,7 +3,12 @@
 from tempfile import TemporaryFile
 from uuid import UUID
 
-from alaorden.attachments.files import MAX_ATTACHMENT_BYTES, measure_size, store_content
+from alaorden.attachments.files import (
+    MAX_ATTACHMENT_BYTES,
+    fill_unknown_type,
+    measure_size,
+    store_content,
+)
 from alaorden.attachments.hooks import attachment_processed
 from alaorden.attachments.models import Attachment, AttachmentState
 from alaorden.attachments.previews import create_preview
@@ -27,12 +32,14 @@ def announce_attachment(attachment: Attachment) -> None:
 def download_content(attachment: Attachment, reference: str) -> None:
     message = db.session.get_one(Message, attachment.message_id)
     channel = db.session.get_one(Channel, message.channel_id)
+    adapter = create_adapter(channel.kind)
     attachment.state = AttachmentState.FAILED
     with TemporaryFile() as content:
         try:
-            create_adapter(channel.kind).download_media(channel.to_account(), reference, content)
+            mime_type = adapter.download_media(channel.to_account(), reference, content)
         except PermanentError:
             return
+        fill_unknown_type(attachment, mime_type)
         if measure_size(content) <= MAX_ATTACHMENT_BYTES:
             store_content(attachment, content)
 

@@ -89,8 +89,10 @@ class ChannelAdapter(ABC):
     def send_message(self, account: ChannelAccount, message: OutboundMessage) -> str:
         """Send `message` as one provider message and return its external ID."""
 
-    def download_media(self, account: ChannelAccount, reference: str, target: IO[bytes]) -> None:
-        """Write the file behind `InboundMedia.reference` to `target`."""
+    def download_media(
+        self, account: ChannelAccount, reference: str, target: IO[bytes]
+    ) -> str | None:
+        """Write the file behind `reference` to `target`, and return its MIME type if known."""
         raise NotImplementedError(f"{self.kind} delivers its media inline")
 
     def fetch_customer(self, account: ChannelAccount, external_id: str) -> Customer | None:

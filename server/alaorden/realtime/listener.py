@@ -74,9 +74,14 @@ class Listener:
                 self._dispatch(workspace_id, signal)
 
     def _listen_forever(self) -> None:
+        """Reconnect after each failure, until no socket is subscribed."""
         while True:
             try:
                 self._listen()
             except psycopg.OperationalError:
+                with self._lock:
+                    if not self._queues:
+                        self._thread = None
+                        return
                 logger.warning("The LISTEN connection was lost and will be reopened")
                 time.sleep(RECONNECT_DELAY_SECONDS)
