@@ -6,12 +6,13 @@ from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
 from alaorden.clock import get_now
-from alaorden.config import load_config
+from alaorden.config import Config, load_config
 from alaorden.database import db
 from alaorden.operations.jobs import delete_old_failed_jobs
 from alaorden.operations.logs import RedactingFormatter
 from alaorden.realtime.jobs import delete_old_events
 from alaorden.realtime.models import Event
+from dev.server.settings import ROOT_DIRECTORY
 from tests.support.database import count_rows
 from tests.support.factories import queue_message
 from tests.support.jobs import run_tick
@@ -92,3 +93,10 @@ def test_old_failed_jobs_are_deleted(conversation, time_machine):
     run_tick(delete_old_failed_jobs)
 
     assert db.session.scalar(text("SELECT count(*) FROM procrastinate_jobs")) == 0
+
+
+@pytest.mark.parametrize("path", ["server/.env.example", "docs/deployment.md"])
+def test_every_setting_is_documented(path):
+    document = (ROOT_DIRECTORY / path).read_text(encoding="utf-8")
+
+    assert [name for name in Config.model_fields if name.upper() not in document] == []
