@@ -49,7 +49,7 @@ def seed(demo: Demo) -> None:
             email=fold_text(f"{first_name}.{last_name}@example.com") if index % 2 else None,
             tags=["Frecuente"] * (index % 3 > 0) + [random.choice(("Suba", "Chapinero"))],
             opt_out=False,
-            created_at=get_now() - timedelta(days=45),
+            created_at=get_now() - timedelta(days=90),
         )
         record_opt_out(contact, index % OPT_OUT_INTERVAL == 0, OptOutSource.REPLY)
         db.session.add(contact)

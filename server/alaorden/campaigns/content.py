@@ -24,6 +24,7 @@ from alaorden.database import db
 from alaorden.emails.headers import build_email_details
 from alaorden.message_templates.models import MessageTemplate
 from alaorden.message_templates.rendering import check_header_file, render_template
+from alaorden.message_templates.variables import VARIABLE
 
 # The names that `check_limits` gives the fields of a message.
 CAMPAIGN_FIELD_NAMES = {"body": "template", "attachmentIds": "attachmentId"}
@@ -60,6 +61,15 @@ def build_drafts(campaign: Campaign, contact_name: str) -> list[Draft]:
     return [replace(draft, body=body)]
 
 
+def copy_template_text(campaign: Campaign) -> None:
+    """Keep a WhatsApp campaign's text in `template`, where it outlives the approved template."""
+    if campaign.template_id and get_rules(campaign.channel.kind).supports_templates:
+        template = get_approved_template(campaign)
+        values = campaign.template_values
+        body = VARIABLE.sub(lambda match: values.get(match[1]) or "…", template.body)
+        campaign.template = "\n\n".join(filter(None, (template.header_text, body, template.footer)))
+
+
 def check_placeholders(field_name: str, text: str) -> None:
     if not text:
         raise FieldError(field_name, "required", f"{field_name} is empty")
@@ -68,7 +78,7 @@ def check_placeholders(field_name: str, text: str) -> None:
         raise FieldError(field_name, "unknown_placeholder", message)
 
 
-def prepare_approved_template(campaign: Campaign) -> None:
+def check_approved_template(campaign: Campaign) -> None:
     template = get_approved_template(campaign)
     values = {name: campaign.template_values.get(name, "") for name in template.variables}
     for variable, text in values.items():
@@ -78,17 +88,16 @@ def prepare_approved_template(campaign: Campaign) -> None:
     ):
         raise FieldError("fallbackName", "required", "WhatsApp refuses an empty {{name}}")
     check_header_file(template, campaign.attachment)
-    campaign.template = render_template(template, values).body
 
 
-def prepare_content(campaign: Campaign) -> None:
+def check_content(campaign: Campaign) -> None:
     """Raise 422 unless the content can be sent to a contact with the longest possible name."""
     rules = get_rules(campaign.channel.kind)
     if campaign.channel.kind is ChannelKind.EMAIL:
         check_placeholders("subject", campaign.subject)
     try:
         if rules.supports_templates:
-            prepare_approved_template(campaign)
+            check_approved_template(campaign)
         else:
             check_placeholders("template", campaign.template)
         for draft in build_drafts(campaign, "x" * MAX_NAME_LENGTH):

@@ -7,7 +7,7 @@ from sqlalchemy import exists, select
 from alaorden.api.errors import FieldError
 from alaorden.campaigns import pacing
 from alaorden.campaigns.audience import find_exclusion
-from alaorden.campaigns.content import prepare_content, queue_messages
+from alaorden.campaigns.content import check_content, queue_messages
 from alaorden.campaigns.lifecycle import pause_campaign, set_status
 from alaorden.campaigns.models import (
     SENT_STATES,
@@ -38,7 +38,7 @@ def find_pause_reason(campaign: Campaign) -> HoldReason | None:
     if campaign.channel.status is not ChannelStatus.CONNECTED:
         return HoldReason.CHANNEL_UNAVAILABLE
     try:
-        prepare_content(campaign)
+        check_content(campaign)
     except FieldError:
         return HoldReason.TEMPLATE_UNAVAILABLE
     return HoldReason.PROVIDER_REJECTING if pacing.is_provider_rejecting(campaign) else None

@@ -13,6 +13,7 @@ from alaorden.attachments.cleanup_jobs import delete_attachments
 from alaorden.attachments.intake import claim_attachment
 from alaorden.attachments.models import Attachment
 from alaorden.campaigns import lifecycle
+from alaorden.campaigns.content import copy_template_text
 from alaorden.campaigns.models import Campaign, CampaignStatus
 from alaorden.campaigns.pacing import DEFAULT_DAILY_LIMITS, RECIPIENTS_PER_SECOND
 from alaorden.channels.models import Channel
@@ -91,6 +92,7 @@ def update_campaign(member: Member, campaign: Campaign, values: dict[str, Any]) 
             campaign, attachment_id and get_visible_attachment(member, attachment_id)
         )
     apply_changes(campaign, changes)
+    copy_template_text(campaign)
 
     if "scheduled_at" in changes and campaign.scheduled_at is None:
         lifecycle.set_status(campaign, CampaignStatus.DRAFT)

@@ -4,7 +4,7 @@ from datetime import datetime
 
 from alaorden.api.errors import ConflictError, FieldError
 from alaorden.campaigns.audience import estimate_audience, insert_recipients
-from alaorden.campaigns.content import prepare_content
+from alaorden.campaigns.content import check_content
 from alaorden.campaigns.models import Campaign, CampaignStatus, HoldReason
 from alaorden.campaigns.sending_hours import get_next_sending_time, is_sending_permitted
 from alaorden.campaigns.withdrawal import withdraw_queued_messages
@@ -46,7 +46,7 @@ def check_channel(campaign: Campaign) -> None:
 
 
 def schedule_campaign(campaign: Campaign) -> None:
-    prepare_content(campaign)
+    check_content(campaign)
     earliest_time = max(campaign.scheduled_at or get_now(), get_now())
     set_status(campaign, CampaignStatus.SCHEDULED, get_next_sending_time(earliest_time))
 
@@ -86,7 +86,7 @@ def pause_campaign(campaign: Campaign, reason: HoldReason | None = None) -> None
 def resume_campaign(campaign: Campaign) -> None:
     lock_in_status(campaign, CampaignStatus.PAUSED)
     check_channel(campaign)
-    prepare_content(campaign)
+    check_content(campaign)
     campaign.resumed_at = get_now()
     set_status(campaign, CampaignStatus.SENDING, get_now())
 

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from alaorden.accounts.rate_limits import count_attempt
 from alaorden.api.errors import FieldError
-from alaorden.campaigns.content import prepare_content, queue_messages
+from alaorden.campaigns.content import check_content, queue_messages
 from alaorden.campaigns.lifecycle import check_channel
 from alaorden.campaigns.models import Campaign
 from alaorden.channels.types import ChannelKind
@@ -45,7 +45,7 @@ def send_trial(
         f"campaign-trial:{campaign.workspace_id}", MAX_TRIALS_PER_HOUR, timedelta(hours=1)
     )
     check_channel(campaign)
-    prepare_content(campaign)
+    check_content(campaign)
     contact = resolve_trial_contact(campaign, contact_id, phone, email)
     if contact.opt_out:
         raise FieldError("contactId", "opted_out", "The contact opted out of campaigns")

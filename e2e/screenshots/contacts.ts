@@ -1,0 +1,98 @@
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  logInToDemo,
+  openApp,
+  openLink,
+  openTab,
+  stallRequests,
+  test,
+} from '../support';
+import { pickFile } from '../support/pickFile';
+
+const CSV = [
+  'Nombre;Celular;Correo;Barrio',
+  'Begoña Ibáñez;3005550104;begona@example.com;Suba',
+  'Yeison Mosquera;3105550177;;Bosa',
+  'Luz Dary Rojas;5,73006E+11;;Suba',
+  'Hernán Duarte;555 0100;;Usaquén',
+  'Doña Gloria;;;Suba',
+].join('\n');
+
+test('contacts', async ({ page }) => {
+  const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  await openApp(page, await logInToDemo());
+  await openTab(page, 'Contactos');
+  await expect(getButton(/^Adriana/).first()).toBeVisible();
+  await captureScreen(page, 'contacts-list');
+  await page.getByPlaceholder('Buscar por nombre').fill('zzz');
+  await expect(getButton(/^Adriana/)).toHaveCount(0);
+  await captureScreen(page, 'contacts-no-results');
+
+  await page.getByPlaceholder('Buscar por nombre').fill('laura');
+  await getButton(/^Laura Gómez, 310/).click();
+  await expect(page.getByText('Canales')).toBeVisible();
+  await captureScreen(page, 'contact-detail');
+  await getButton('Más opciones').click();
+  await captureScreen(page, 'contact-menu');
+  await getButton('Unir con otro contacto').click();
+  const candidate = page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Adriana/ })
+    .first();
+  await expect(candidate).toBeVisible();
+  await captureScreen(page, 'contact-picker');
+  await candidate.click();
+  await expect(getButton('Unir contactos')).toBeVisible();
+  await captureScreen(page, 'contact-merge');
+  await getButton('Volver').click();
+
+  await getButton('Editar contacto').click();
+  await page.getByLabel('Teléfono', { exact: true }).fill('300 555 0177');
+  await getButton('Guardar').click();
+  await expect(getButton(/Marcela Pardo.*Ver este/)).toBeVisible();
+  await captureScreen(page, 'contact-form-duplicate');
+});
+
+test('contacts-import', async ({ page, owner }) => {
+  await openApp(page, owner);
+  await openTab(page, 'Contactos');
+  await expect(page.getByText('Trae a tus clientes')).toBeVisible();
+  await captureScreen(page, 'contacts-empty');
+  await openLink(page, 'contact-import');
+  await captureScreen(page, 'contact-import-start');
+  const pickButton = page.getByRole('button', { name: 'Elegir archivo' });
+  await pickFile(page, pickButton, {
+    name: 'a.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('Nombre\n"Ana'),
+  });
+  await expect(page.getByText('No pudimos importar')).toBeVisible();
+  await captureScreen(page, 'contact-import-failed');
+  await pickFile(page, pickButton, {
+    name: 'Clientes 2027.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(CSV),
+  });
+  await expect(page.getByText('Revisa las columnas')).toBeVisible();
+  await captureScreen(page, 'contact-import-mapping');
+  await page.getByRole('button', { name: 'Importar 5 filas' }).click();
+  await expect(page.getByText('Excel recortó')).toBeVisible();
+  await captureScreen(page, 'contact-import-result');
+});
+
+test('contacts-loading', async ({ page, owner }) => {
+  await stallRequests(page, '/contacts');
+  await openApp(page, owner);
+  await openTab(page, 'Contactos');
+  await captureScreen(page, 'contacts-loading');
+});
+
+test('contacts-error', async ({ page, owner }) => {
+  await failRequests(page, '/contacts');
+  await openApp(page, owner);
+  await openTab(page, 'Contactos');
+  await expect(page.getByRole('button', { name: 'Reintentar' })).toBeVisible();
+  await captureScreen(page, 'contacts-error');
+});
