@@ -1,6 +1,5 @@
-import type { Invitation } from '@/api/generated';
 import {
-  API_URL,
+  createAgent,
   createEmailAddress,
   expect,
   logIn,
@@ -11,14 +10,7 @@ import {
   PROVIDERS_URL,
   requestJson,
   test,
-  TestAccount,
 } from './support';
-
-async function addAgent(owner: TestAccount): Promise<TestAccount> {
-  const { code } = await owner.post<Invitation>('/invitations', { name: 'Mateo', role: 'agent' });
-  const body = { code, email: createEmailAddress(), password: PASSWORD, displayName: 'Mateo Gil' };
-  return new TestAccount(await requestJson('POST', `${API_URL}/auth/join`, body));
-}
 
 async function readResetCode(address: string): Promise<string> {
   const url = `${PROVIDERS_URL}/mail/emails?address=${encodeURIComponent(address)}`;
@@ -54,7 +46,7 @@ test('an invited person joins with the shared code', async ({ page, browser, own
 });
 
 test('a removed member returns to sign-in without touching the app', async ({ page, owner }) => {
-  const agent = await addAgent(owner);
+  const agent = await createAgent(owner);
   await openApp(page, agent);
   await expect(page.getByRole('heading', { name: 'Bandeja' })).toBeVisible();
 
@@ -64,7 +56,7 @@ test('a removed member returns to sign-in without touching the app', async ({ pa
 });
 
 test('a promoted agent sees the owner tools without a restart', async ({ page, owner }) => {
-  const agent = await addAgent(owner);
+  const agent = await createAgent(owner);
   await openApp(page, agent);
   await openTab(page, 'Más');
   await expect(page.getByRole('button', { name: /^Ajustes/ })).toBeVisible();
