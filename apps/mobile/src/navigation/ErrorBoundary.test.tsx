@@ -1,6 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Text } from '@/design';
-import { renderWithProviders } from '@test/render';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text, ThemeProvider } from '@/design';
 import { ErrorBoundary } from './ErrorBoundary';
 
 it('mounts a failed screen again on request', () => {
@@ -12,10 +11,11 @@ it('mounts a failed screen again on request', () => {
     }
     return <Text>Bandeja</Text>;
   }
-  renderWithProviders(
+  render(
     <ErrorBoundary>
       <Content />
     </ErrorBoundary>,
+    { wrapper: ThemeProvider },
   );
   isBroken = false;
 

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { EmptyState, Screen } from '@/design';
+import { EmptyState, OverlayProvider, Screen } from '@/design';
 import { i18n } from '@/i18n';
 
 interface ErrorBoundaryProps {
@@ -22,21 +22,24 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     if (!this.state.hasError) {
       return children;
     }
+    // The outermost boundary is above the app's OverlayProvider, which buttons need.
     return (
-      <Screen>
-        <EmptyState
-          isCompact
-          icon={CircleAlert}
-          tone="danger"
-          title={i18n.t('crash.title')}
-          message={i18n.t('crash.message')}
-          action={{
-            label: i18n.t('crash.reload'),
-            onPress: () => this.setState({ hasError: false }),
-          }}
-          secondaryAction={onLeave && { label: i18n.t('back'), onPress: onLeave }}
-        />
-      </Screen>
+      <OverlayProvider>
+        <Screen>
+          <EmptyState
+            isCompact
+            icon={CircleAlert}
+            tone="danger"
+            title={i18n.t('crash.title')}
+            message={i18n.t('crash.message')}
+            action={{
+              label: i18n.t('crash.reload'),
+              onPress: () => this.setState({ hasError: false }),
+            }}
+            secondaryAction={onLeave && { label: i18n.t('back'), onPress: onLeave }}
+          />
+        </Screen>
+      </OverlayProvider>
     );
   }
 }

@@ -13,7 +13,7 @@ import { createErrorResponse, installFakeApi, type FakeRequest } from '@test/fak
 import { FakeSocket, installFakeSocket } from '@test/fakeSocket';
 import { IDLE_TIMEOUT_MS, RealtimeClient } from './RealtimeClient';
 
-const listener = { onFrame: jest.fn(), onResync: jest.fn() };
+const listener = { onFrame: jest.fn(), onResync: jest.fn(), onResume: jest.fn() };
 let client: RealtimeClient;
 
 function createEvent(sequence: number): ServerFrame {

@@ -15,6 +15,8 @@ export interface RealtimeListener {
   onFrame: (frame: ServerFrame) => void;
   /** Events were missed and cannot be replayed, so cached data must be fetched again. */
   onResync: () => void;
+  /** The server is reachable again and is about to replay the missed events. */
+  onResume: () => void;
 }
 
 /** Exponential backoff with jitter, so that phones do not reconnect together after an outage. */
@@ -132,6 +134,8 @@ export class RealtimeClient {
       this.lastSequence = frame.sequence;
       if (frame.resync) {
         this.listener.onResync();
+      } else {
+        this.listener.onResume();
       }
       return;
     }

@@ -52,6 +52,8 @@ function createRealtimeClient(queryClient: QueryClient): RealtimeClient {
       frameListeners.forEach(listener => listener(frame));
       applyFrame(queryClient, frame).forEach(scheduleRefetch);
     },
+    onResume: () =>
+      void queryClient.invalidateQueries({ predicate: query => query.state.status === 'error' }),
     onResync: () => refetchQueries(queryClient, []),
   });
 }
