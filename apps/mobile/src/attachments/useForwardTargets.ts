@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { conversationsApi } from '@/api/conversationsApi';
 import type { Attachment, Conversation } from '@/api/generated';
-import { getChannelName, getConversationTitle, useConversations } from '@/conversations';
-import { normalizeForSearch, useNow } from '@/format';
-import { useChannels } from '@/state';
+import { usePagedList } from '@/api/usePagedList';
+import { getChannelName, useConversations } from '@/conversations';
+import { useNow } from '@/format';
+import { useChannels, useDebouncedValue } from '@/state';
 
 import { getChannelProblem } from './limits';
 
@@ -16,10 +18,17 @@ export interface ForwardTarget {
 /** The chats whose contact matches `searchText`, most recent first. */
 export function useForwardTargets(attachment: Attachment, searchText: string) {
   const { t } = useTranslation('attachments');
-  const { query, items, loadMore } = useConversations({});
+  const term = useDebouncedValue(searchText.trim());
+  const recentList = useConversations({});
+  const matchList = usePagedList({
+    queryKey: ['conversations', 'search', term],
+    fetchPage: (cursor, signal) => conversationsApi.search(term, cursor, signal),
+    enabled: term !== '',
+    isSearch: true,
+  });
+  const { query, items, loadMore } = term === '' ? recentList : matchList;
   const channels = useChannels().data;
   const now = useNow();
-  const term = normalizeForSearch(searchText);
 
   function findProblem({ channelId, channelKind, windowEndsAt }: Conversation): string | null {
     if (windowEndsAt !== null && Date.parse(windowEndsAt) <= now) {
@@ -31,7 +40,6 @@ export function useForwardTargets(attachment: Attachment, searchText: string) {
 
   const targets = items
     .filter(({ channelKind }) => channelKind !== 'email' && channelKind !== 'phone')
-    .filter(conversation => normalizeForSearch(getConversationTitle(conversation)).includes(term))
     .map((conversation): ForwardTarget => ({ conversation, problem: findProblem(conversation) }));
 
   return { query, targets, loadMore };

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, SCREEN_MARGIN, spacing } from './tokens';
@@ -64,11 +63,7 @@ interface ChipRowProps {
 
 export function ChipRow({ wrap = false, children }: ChipRowProps) {
   if (wrap) {
-    return (
-      <Row wrap style={styles.wrappedRow}>
-        {children}
-      </Row>
-    );
+    return <View style={styles.wrappedRow}>{children}</View>;
   }
   return (
     <ScrollView
@@ -101,7 +96,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { fontSize: 13, flexShrink: 1 },
-  wrappedRow: { rowGap: 0, columnGap: 6 },
+  wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   scrolledRow: { gap: 6, paddingHorizontal: SCREEN_MARGIN },
 });

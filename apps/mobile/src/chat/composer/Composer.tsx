@@ -13,6 +13,7 @@ import { sendTyping } from '@/realtime';
 import { useChannel } from '@/state';
 import { TemplatePickerSheet } from '@/templates';
 
+import { useQuickReplies } from '../quickReplies/queries';
 import { QuickReplySuggestions } from '../quickReplies/QuickReplySuggestions';
 import { findShortcutQuery, insertQuickReply } from '../quickReplies/shortcuts';
 import { useVoiceRecorder } from '../voice/useVoiceRecorder';
@@ -66,6 +67,8 @@ export function Composer({ conversation }: { conversation: Conversation }) {
     };
     return sendContent({ body: '', files: [{ file, voice }] });
   });
+  // Loads the replies before the first "/", so that they are there offline.
+  useQuickReplies();
   useDiscardPrompt(recorder.status !== 'idle');
 
   useEffect(() => {

@@ -59,7 +59,7 @@ export function QuickReplySuggestions({
 }
 
 const styles = StyleSheet.create({
-  list: { maxHeight: 200 },
+  list: { maxHeight: 224 },
   row: { paddingHorizontal: spacing.xs },
   noMatch: { paddingTop: spacing.sm },
 });

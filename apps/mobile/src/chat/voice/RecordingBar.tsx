@@ -57,7 +57,7 @@ export function RecordingBar({ recorder }: RecordingBarProps) {
         {status === 'holding' && (
           <Row fill gap="none" justify="center">
             <Icon icon={ChevronLeft} size={16} color="textMuted" />
-            <Text color="textMuted" numberOfLines={1} style={styles.hint}>
+            <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.hint}>
               {t('voice.slideToCancel')}
             </Text>
           </Row>

@@ -74,7 +74,7 @@ describe('messages', () => {
       }),
     );
     const { queryClient, conversation } = await renderChat({ messages });
-    await act(() => new Promise(resolve => setTimeout(resolve, 500)));
+    await act(() => new Promise<void>(resolve => setTimeout(resolve, 500)));
     const renderText = jest.spyOn(textSpans, 'splitTextSpans');
 
     await act(async () => {
