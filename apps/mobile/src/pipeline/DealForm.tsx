@@ -86,7 +86,12 @@ export function DealForm({ header, stages, deal, contactId = '' }: DealFormProps
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('amountCOP')}
       />
-      <FormMoneyField control={form.control} name="amountCOP" label={t('deal.amount')} />
+      <FormMoneyField
+        control={form.control}
+        name="amountCOP"
+        label={t('deal.amount')}
+        placeholder={t('deal.amountPlaceholder')}
+      />
       <FormSelectField
         control={form.control}
         name="stageId"

@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { dealsApi, type DealQuery, type ForecastQuery } from '@/api/dealsApi';
 import { stagesApi } from '@/api/stagesApi';
 import { usePagedList } from '@/api/usePagedList';
@@ -24,7 +24,6 @@ export function useForecast(query: ForecastQuery = {}) {
   return useQuery({
     queryKey: [...dealKeys.forecasts, query],
     queryFn: () => dealsApi.getForecast(query),
-    placeholderData: keepPreviousData,
   });
 }
 

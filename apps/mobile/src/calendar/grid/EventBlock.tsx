@@ -17,7 +17,7 @@ import {
   type IconComponent,
   type Tone,
 } from '@/design';
-import { getFirstName, useTimeZone } from '@/format';
+import { getFirstName, getInitials, useTimeZone } from '@/format';
 import { useAppNavigation } from '@/navigation';
 import { useMember } from '@/state';
 import { isAppointment, type AgendaEvent } from '../agenda';
@@ -46,11 +46,12 @@ interface EventBlockProps {
 interface BlockLayout {
   height: number;
   isNarrow: boolean;
+  columnCount: number;
 }
 
 export function EventBlock({ position, isNarrow }: EventBlockProps) {
   const { event, startMinute, endMinute, column, columnCount } = position;
-  const layout = { height: getMinuteOffset(endMinute - startMinute), isNarrow };
+  const layout = { height: getMinuteOffset(endMinute - startMinute), isNarrow, columnCount };
   const frame = {
     top: getMinuteOffset(startMinute),
     height: layout.height,
@@ -147,7 +148,7 @@ function BlockContent({ icon, tone, title, detail, layout }: BlockContentProps) 
   const { colors } = useTheme();
   const colorName = toneColorNames[tone];
   const tint = { backgroundColor: getTint(colors[colorName]) };
-  const { height, isNarrow } = layout;
+  const { height, isNarrow, columnCount } = layout;
 
   // The opaque layer keeps the hour lines from showing through the tint.
   return (
@@ -162,7 +163,7 @@ function BlockContent({ icon, tone, title, detail, layout }: BlockContentProps) 
             numberOfLines={Math.floor((height - spacing.sm) / NARROW_LINE_HEIGHT)}
             style={styles.narrowTitle}
           >
-            {title}
+            {columnCount > 1 ? getInitials(title) : title}
           </Text>
         </View>
       ) : (

@@ -59,11 +59,13 @@ export function SwipePager({ onSwipe, style, children }: SwipePagerProps) {
   }));
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={[styles.viewport, style]}>
-        <Animated.View style={[styles.page, animatedStyle]}>{children}</Animated.View>
-      </View>
-    </GestureDetector>
+    <View style={styles.viewport}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} style={style}>
+          <Animated.View style={[styles.page, animatedStyle]}>{children}</Animated.View>
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 

@@ -1,53 +1,46 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing, Text, useRefreshControl } from '@/design';
 import { formatClockTime, useTimeZone } from '@/format';
 import type { AgendaEvent } from '../agenda';
-import { getMinuteInZone, type Day } from '../days';
+import type { Day } from '../days';
 import { DayColumn } from './DayColumn';
+import { getFocusMinute } from './focus';
 import { getMinuteOffset, GUTTER_WIDTH, HOUR_HEIGHT, HOURS } from './metrics';
 import { SwipePager } from './SwipePager';
 
 const NOON = 12;
-/** The grid opens two hours before the current time, kept within the working day. */
-const INITIAL_LEAD_MINUTES = 120;
-const EARLIEST_INITIAL_MINUTE = 7 * 60;
-const LATEST_INITIAL_MINUTE = 13 * 60;
 
 interface TimeGridProps {
   days: readonly Day[];
   events: readonly AgendaEvent[];
+  isLoaded: boolean;
   memberId: string | null;
   onSwipe: (direction: number) => void;
   onRefresh: () => unknown;
 }
 
-export function TimeGrid({ days, events, memberId, onSwipe, onRefresh }: TimeGridProps) {
+export function TimeGrid({ days, events, isLoaded, memberId, onSwipe, onRefresh }: TimeGridProps) {
   const timeZone = useTimeZone();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
+  const [hasLayout, setHasLayout] = useState(false);
 
-  function scrollToInitialTime() {
-    if (hasScrolledRef.current) {
-      return;
-    }
-    hasScrolledRef.current = true;
-    const preferredMinute = getMinuteInZone(Date.now(), timeZone) - INITIAL_LEAD_MINUTES;
-    const minute = Math.min(
-      Math.max(preferredMinute, EARLIEST_INITIAL_MINUTE),
-      LATEST_INITIAL_MINUTE,
-    );
-    scrollRef.current?.scrollTo({ y: getMinuteOffset(minute - (minute % 60)), animated: false });
-  }
+  // Only other dates, or their events arriving, scroll the grid. A live update leaves it alone.
+  const scrollToFocus = useEffectEvent(() => {
+    const minute = getFocusMinute(days, events, Date.now(), timeZone);
+    scrollRef.current?.scrollTo({ y: getMinuteOffset(minute), animated: false });
+  });
+  const datesKey = days.join();
+  useEffect(() => scrollToFocus(), [datesKey, hasLayout, isLoaded]);
 
   return (
     <ScrollView
       ref={scrollRef}
       testID="time-grid"
       refreshControl={refreshControl}
-      onContentSizeChange={scrollToInitialTime}
+      onContentSizeChange={() => setHasLayout(true)}
       contentContainerStyle={styles.content}
     >
       <SwipePager onSwipe={onSwipe}>

@@ -99,7 +99,7 @@ export const calendar = {
     review: 'Revisar',
     browserHint: 'Se abre tu navegador para dar el permiso.',
     statuses: { connected: 'Conectado', failing: 'Reintentando', revoked: 'Sin acceso' },
-    lastSync: 'Última sincronización: {{time}}',
+    lastSync: 'Actualizado: {{time}}',
     firstSync: 'Sincronizando por primera vez…',
     failing: 'Google no respondió a la última sincronización. Seguimos intentándolo.',
     revoked: 'Google retiró el permiso y tus citas dejaron de sincronizarse.',

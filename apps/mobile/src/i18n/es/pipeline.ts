@@ -46,9 +46,10 @@ export const pipeline = {
   deal: {
     screenTitle: 'Negocio',
     editTitle: 'Editar negocio',
-    title: 'Nombre del negocio',
+    title: 'Título',
     titlePlaceholder: 'Torta de matrimonio',
     amount: 'Valor',
+    amountPlaceholder: 'En pesos, sin centavos',
     stage: 'Etapa',
     expectedClose: 'Cierre esperado',
     noDate: 'Sin fecha',

@@ -15,7 +15,7 @@ import {
   useTheme,
 } from '@/design';
 import { DealCard } from './DealCard';
-import { DROP_BAR_HEIGHT, isOverDropBar, type BoardGeometry } from './geometry';
+import { DROP_BAR_HEIGHT, getMovedFinger, isOverDropBar, type BoardGeometry } from './geometry';
 import type { BoardDrag } from './useBoardDrag';
 
 const TIMING = { duration: durations.fast };
@@ -39,7 +39,7 @@ export function DragOverlay({ deal, stages, drag, geometry }: DragOverlayProps) 
     }
     const { finger, grabOffset } = current;
     // The card rises and shrinks over the bar, so that it does not hide the target.
-    const isOverBar = isOverDropBar(finger, geometry);
+    const isOverBar = getMovedFinger(current) !== null && isOverDropBar(finger, geometry);
     return {
       opacity: 1,
       transform: [

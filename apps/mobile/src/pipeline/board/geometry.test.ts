@@ -1,4 +1,4 @@
-import { getEdgeDirection, getTargetColumnIndex, NO_TARGET } from './geometry';
+import { getEdgeDirection, getMovedFinger, getTargetColumnIndex, NO_TARGET } from './geometry';
 
 const board = {
   width: 390,
@@ -21,6 +21,14 @@ describe('getTargetColumnIndex', () => {
 
   it('has no target above the board', () => {
     expect(getTargetColumnIndex({ x: 350, y: -10 }, 0, board)).toBe(NO_TARGET);
+  });
+});
+
+describe('getMovedFinger', () => {
+  it('ignores a finger that is still where it lifted the card', () => {
+    const origin = { x: 100, y: 470 };
+
+    expect(getMovedFinger({ origin, grabOffset: origin, finger: { x: 105, y: 475 } })).toBeNull();
   });
 });
 

@@ -2,6 +2,7 @@ import { SCREEN_MARGIN } from '@/design';
 import type { Point } from '../trendPath';
 
 export const DROP_BAR_HEIGHT = 84;
+const MIN_DRAG_DISTANCE = 24;
 const EDGE_WIDTH = 40;
 const MAX_COLUMN_WIDTH = 320;
 /** How much of the next column shows, which says that the board scrolls. */
@@ -17,7 +18,28 @@ export interface BoardGeometry {
   lostColumnIndex: number;
 }
 
+export interface DragPosition {
+  /** Where the finger lifted the card, relative to the board and to the card. */
+  origin: Point;
+  grabOffset: Point;
+  /** Where the finger is now, relative to the board. */
+  finger: Point;
+}
+
 export const NO_TARGET = -1;
+
+/**
+ * Returns the finger once it has left the origin, and null before that. A card can be lifted where
+ * the drop bar then appears, and releasing it there must not close the deal.
+ */
+export function getMovedFinger(position: DragPosition | null): Point | null {
+  'worklet';
+  if (!position) {
+    return null;
+  }
+  const { finger, origin } = position;
+  return Math.hypot(finger.x - origin.x, finger.y - origin.y) < MIN_DRAG_DISTANCE ? null : finger;
+}
 
 export function getColumnStride(boardWidth: number): number {
   const columnWidth = boardWidth - 2 * SCREEN_MARGIN - NEXT_COLUMN_VISIBLE_WIDTH;

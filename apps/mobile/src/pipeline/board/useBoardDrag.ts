@@ -16,19 +16,17 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Deal } from '@/api/generated';
 import { useNative } from '@/native';
-import type { Point } from '../trendPath';
-import { getEdgeDirection, getTargetColumnIndex, NO_TARGET, type BoardGeometry } from './geometry';
+import {
+  getEdgeDirection,
+  getMovedFinger,
+  getTargetColumnIndex,
+  NO_TARGET,
+  type BoardGeometry,
+  type DragPosition,
+} from './geometry';
 
 /** How long a card rests at an edge before the board advances one column. */
 const EDGE_SCROLL_DELAY_MS = 550;
-
-export interface DragPosition {
-  /** Where the finger lifted the card, relative to the board and to the card. */
-  origin: Point;
-  grabOffset: Point;
-  /** Where the finger is now, relative to the board. */
-  finger: Point;
-}
 
 /** What a card needs to start, follow and end a drag. Positions stay on the UI thread. */
 export interface BoardDrag {
@@ -53,7 +51,7 @@ export function useBoardDrag(
   const liftedDealRef = useRef<Deal | null>(null);
 
   const targetIndex = useDerivedValue(() => {
-    const finger = position.get()?.finger;
+    const finger = getMovedFinger(position.get());
     return finger ? getTargetColumnIndex(finger, scrollX.get(), geometry) : NO_TARGET;
   });
 
@@ -68,7 +66,7 @@ export function useBoardDrag(
   );
 
   const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const finger = position.get()?.finger;
+    const finger = getMovedFinger(position.get());
     const direction = finger ? getEdgeDirection(finger, geometry) : 0;
     edgeDwellMs.set(direction === 0 ? 0 : edgeDwellMs.get() + (timeSincePreviousFrame ?? 0));
     if (edgeDwellMs.get() >= EDGE_SCROLL_DELAY_MS) {

@@ -132,6 +132,7 @@ export function CalendarScreen() {
         <TimeGrid
           days={days}
           events={events}
+          isLoaded={query.data !== undefined}
           memberId={memberId}
           onSwipe={direction => setChosenDay(shiftDay(day, direction * days.length))}
           onRefresh={query.refetch}

@@ -1,0 +1,81 @@
+import type { AppointmentPage } from '@/api/generated';
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  logInToDemo,
+  openApp,
+  openLink,
+  openTab,
+  setOffline,
+  stallRequests,
+  test,
+} from '../support';
+import { connectGoogleCalendar } from '../support/calendar';
+
+test('agenda', async ({ page }) => {
+  await openApp(page, await logInToDemo());
+  await openTab(page, 'Agenda');
+  await expect(page.getByRole('button', { name: /^Degustación/ })).toBeAttached();
+  await captureScreen(page, 'calendar-day');
+
+  await page.getByRole('tab', { name: 'Semana' }).click();
+  await captureScreen(page, 'calendar-week');
+
+  await page.getByRole('tab', { name: 'Día' }).click();
+  await page.getByRole('button', { name: 'Ir a una fecha' }).click();
+  await page.getByTestId('date-time-input').fill('2035-07-20');
+  await page.getByTestId('date-time-confirm').click();
+  await expect(page.getByText('Festivo')).toBeVisible();
+  await captureScreen(page, 'calendar-empty');
+
+  await page.getByRole('button', { name: 'Ir a hoy' }).click();
+  await setOffline(page);
+  await captureScreen(page, 'calendar-offline');
+});
+
+test('appointment', async ({ page }) => {
+  const owner = await logInToDemo();
+  const { items } = await owner.get<AppointmentPage>('/appointments');
+  await openApp(page, owner);
+  await openLink(page, `appointments/${items[0]?.id}`);
+  await expect(page.getByText('24 horas antes')).toBeVisible();
+  await captureScreen(page, 'appointment-default');
+
+  await page.getByRole('button', { name: 'Editar cita' }).click();
+  await captureScreen(page, 'appointment-form-default');
+
+  await page.getByRole('button', { name: /^Fecha:/ }).click();
+  await page.getByTestId('date-time-input').fill(items[2]?.start.slice(0, 10) ?? '');
+  await page.getByTestId('date-time-confirm').click();
+  await page.getByRole('button', { name: /^Hora:/ }).click();
+  await page.getByTestId('date-time-input').fill('10:30');
+  await page.getByTestId('date-time-confirm').click();
+  await expect(page.getByText('ya tiene')).toBeVisible();
+  await captureScreen(page, 'appointment-form-overlap');
+});
+
+test('Google Calendar', async ({ page, owner }) => {
+  await openApp(page, owner);
+  await openLink(page, 'google-calendar');
+  await expect(page.getByText('Tus citas, también en Google')).toBeVisible();
+  await captureScreen(page, 'google-calendar-disconnected');
+
+  await connectGoogleCalendar(page, 'carolina@example.com');
+  await captureScreen(page, 'google-calendar-connected');
+});
+
+test('loading agenda', async ({ page }) => {
+  await stallRequests(page, '/appointments');
+  await openApp(page, await logInToDemo());
+  await openTab(page, 'Agenda');
+  await captureScreen(page, 'calendar-loading');
+});
+
+test('failed agenda', async ({ page }) => {
+  await failRequests(page, '/appointments');
+  await openApp(page, await logInToDemo());
+  await openTab(page, 'Agenda');
+  await expect(page.getByRole('button', { name: 'Reintentar' })).toBeVisible();
+  await captureScreen(page, 'calendar-error');
+});
