@@ -1,7 +1,8 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { dealsApi, type DealQuery, type ForecastQuery } from '@/api/dealsApi';
 import { stagesApi } from '@/api/stagesApi';
 import { usePagedList } from '@/api/usePagedList';
+import { useIsOnline } from '@/state';
 
 export const stagesKey = ['stages'] as const;
 
@@ -21,9 +22,12 @@ export function useStage(stageId: string | undefined) {
 }
 
 export function useForecast(query: ForecastQuery = {}) {
+  const isOnline = useIsOnline();
   return useQuery({
     queryKey: [...dealKeys.forecasts, query],
     queryFn: () => dealsApi.getForecast(query),
+    // The board stays in place while a new filter loads. Offline, the old amounts would remain.
+    placeholderData: isOnline ? keepPreviousData : undefined,
   });
 }
 
