@@ -11,7 +11,7 @@ _COURTESY = re.compile(
 )
 # These words also have everyday meanings, so they count only as the whole message.
 # "Cancelar" is absent because in Colombia it means "to pay".
-_KEYWORD = re.compile(r"(de )?baja|stop|parar|detener|salir|unsubscribe")
+_KEYWORD = re.compile(r"(de )?baja|stop|parar|detener|unsubscribe")
 _ADVERTISING = r"(mensajes?|publicidad|promociones|promos|ofertas|correos|campanas|spam)"
 _SEND = r"(manden|mande|mandes|envien|envie|envies)"
 _RECEIVE = rf"(recibir|seguir recibiendo|que me {_SEND})"
@@ -40,6 +40,7 @@ _PHRASES = re.compile(
             r"(saqu|quit|borr|elimin|retir)(en|e|a)me de (la|su|sus|esta) (listas?|bases?)",
             r"(borren|borre|eliminen|elimine) mi (numero|contacto|correo)",
             r"cancelar (la |mi )?suscripcion",
+            rf"(detener|parar) (l[ao]s? )?{_ADVERTISING}",
             r"desuscrib(ir|irme|anme)",
         ]
     )

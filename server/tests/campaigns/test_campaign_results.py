@@ -2,12 +2,16 @@ from datetime import timedelta
 from urllib.parse import urlsplit
 
 import pytest
+from sqlalchemy import delete
 
+from alaorden.accounts.models import Workspace
+from alaorden.campaigns.models import CampaignRecipient
 from alaorden.channels.errors import PermanentError
 from alaorden.channels.types import ChannelKind, FailureReason, SendState
 from alaorden.channels.updates import StatusUpdate
 from alaorden.conversations.channel_updates import apply_channel_updates
 from alaorden.conversations.models import Message
+from alaorden.database import db
 from alaorden.pipeline.models import StageKind
 from alaorden.pipeline.queries import list_stages
 from tests.support import factories
@@ -120,3 +124,8 @@ def test_following_the_unsubscribe_link_only_asks(sent_email, anonymous_api, con
 
 def test_altered_unsubscribe_link_is_not_found(sent_email, anonymous_api):
     assert anonymous_api.post(f"{get_unsubscribe_path(sent_email)}x").status_code == 404
+
+
+def test_workspace_with_a_sent_campaign_can_be_deleted(sent_campaign, workspace):
+    db.session.execute(delete(Workspace).filter_by(id=workspace.id))
+    assert fetch_all(CampaignRecipient) == []

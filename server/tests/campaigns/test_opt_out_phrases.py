@@ -8,7 +8,8 @@ from alaorden.campaigns.opt_out_phrases import is_opt_out_request
     [
         "BAJA",
         "Baja, por favor.",
-        "stop",
+        "/stop",
+        "Detener promociones",
         "no me escriban más",
         "Hola, ya no me escriban mas gracias",
         "Por favor no me escriban",

@@ -1,6 +1,6 @@
 import type { Campaign } from '@/api/generated';
 import type { Tone } from '@/design';
-import { formatDateTime, formatNumber } from '@/format';
+import { formatDateTime, formatDay, formatNumber } from '@/format';
 import { i18n } from '@/i18n';
 
 export const STATUS_TONES: Record<Campaign['status'], Tone> = {
@@ -26,9 +26,11 @@ export function formatContactCount(count: number): string {
   return i18n.t('campaigns:contactCount', { count, formattedCount: formatNumber(count) });
 }
 
-/** A date and time for the middle of a sentence: `mañana, 7:00 a. m.` */
+/** A date and time for the middle of a sentence: `mañana, 7:00 a. m.` or `el mar 12 ene, …` */
 export function formatInlineTime(time: string, timeZone: string): string {
-  return formatDateTime(time, timeZone).toLowerCase();
+  const text = formatDateTime(time, timeZone).toLowerCase();
+  const isRelativeDay = !/\d/.test(formatDay(time, timeZone));
+  return isRelativeDay ? text : i18n.t('campaigns:onDate', { date: text });
 }
 
 /** `Frecuente, Suba · Hoy, 9:00 a. m.` */

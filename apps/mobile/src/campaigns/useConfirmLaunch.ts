@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { campaignsApi } from '@/api/campaignsApi';
 import type { Campaign } from '@/api/generated';
-import { getChannelName } from '@/contacts';
+import { getChannelName } from '@/conversations';
 import { useConfirm } from '@/design';
 import { useTimeZone } from '@/format';
 import { formatContactCount, formatInlineTime } from './labels';

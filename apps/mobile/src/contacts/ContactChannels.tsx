@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { ContactChannel, ContactDetail } from '@/api/generated/types.gen';
+import { getChannelName } from '@/conversations';
 import { ChannelIcon, ListPanel, ListRow, SectionLabel } from '@/design';
 import { formatPhone, formatRelativeTime, useNow, useTimeZone } from '@/format';
 import { useAppNavigation } from '@/navigation';
-import { getChannelName } from './labels';
 
 function getChannelLabels({ kind, handle, subject }: ContactChannel, contact: ContactDetail) {
   if (handle?.startsWith('+')) {

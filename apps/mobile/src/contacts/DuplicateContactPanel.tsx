@@ -7,11 +7,11 @@ import { useContact } from './queries';
 
 interface DuplicateContactPanelProps {
   duplicateId: string;
-  /** The contact being edited, which can be merged with the duplicate. */
-  contactId?: string;
+  /** Given while editing a contact, which can be merged with the duplicate. */
+  onMerge?: () => void;
 }
 
-export function DuplicateContactPanel({ duplicateId, contactId }: DuplicateContactPanelProps) {
+export function DuplicateContactPanel({ duplicateId, onMerge }: DuplicateContactPanelProps) {
   const { t } = useTranslation('contacts');
   const navigation = useAppNavigation();
   const { data: duplicate } = useContact(duplicateId);
@@ -23,13 +23,7 @@ export function DuplicateContactPanel({ duplicateId, contactId }: DuplicateConta
         subtitle={t('form.openDuplicate')}
         onPress={() => navigation.push('ContactDetail', { contactId: duplicateId })}
       />
-      {contactId ? (
-        <ListRow
-          icon={Merge}
-          title={t('form.mergeDuplicate')}
-          onPress={() => navigation.navigate('ContactMerge', { contactId, otherId: duplicateId })}
-        />
-      ) : null}
+      {onMerge && <ListRow icon={Merge} title={t('form.mergeDuplicate')} onPress={onMerge} />}
     </ListPanel>
   );
 }

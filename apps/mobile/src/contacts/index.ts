@@ -1,5 +1,5 @@
 export { ContactPickerField } from './ContactPickerField';
 export { ContactPickerSheet } from './ContactPickerSheet';
 export { ContactRow } from './ContactRow';
-export { getChannelName, getContactName, getFirstErrorMessage } from './labels';
+export { getContactName, getFirstErrorMessage } from './labels';
 export { useContact, useContactSearch, useContactTags } from './queries';

@@ -1,6 +1,7 @@
 import { ApiError, getErrorMessage, getFieldErrorMessage } from '@/api/errors';
-import type { Contact, ContactChannel } from '@/api/generated/types.gen';
+import type { Contact } from '@/api/generated/types.gen';
 import { zContactChannel } from '@/api/generated/zod.gen';
+import { getChannelName } from '@/conversations';
 import { formatPhone } from '@/format';
 import { i18n, type Namespace } from '@/i18n';
 
@@ -22,10 +23,6 @@ export function getContactName(contact: ContactLabelFields): string {
 /** The first phone or email that `getContactName` does not already show. */
 export function getContactSubtitle(contact: ContactLabelFields): string | undefined {
   return getAddresses(contact)[contact.name ? 0 : 1];
-}
-
-export function getChannelName(kind: ContactChannel['kind']): string {
-  return i18n.t(`contacts:channelNames.${kind}`);
 }
 
 /** Usernames, or channel names where a handle is only the provider's ID. */

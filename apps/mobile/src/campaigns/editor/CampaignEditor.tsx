@@ -7,7 +7,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Campaign, Channel } from '@/api/generated';
-import { getChannelName } from '@/contacts';
+import { getChannelName } from '@/conversations';
 import {
   Button,
   ChannelIcon,

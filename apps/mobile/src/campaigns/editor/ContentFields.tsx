@@ -101,7 +101,7 @@ export function ApprovedTemplateFields({ form, channel }: ContentFieldsProps) {
           }}
         />
       )}
-      {Object.keys(values).map(variable => (
+      {template?.variables.map(variable => (
         <PlaceholderField
           key={`${templateId}:${variable}`}
           control={control}

@@ -24,7 +24,7 @@ export function PlaceholderField({
   ...fieldProps
 }: PlaceholderFieldProps) {
   const { t } = useTranslation('campaigns');
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, defaultValue: '' });
   const { ref, value, onChange, onBlur } = field;
   // Counted from the end, so that it stays right while text is inserted before it.
   const charactersAfterCursor = useRef(0);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CampaignMetric } from '@/api/campaignsApi';
 import type { Campaign } from '@/api/generated';
-import { getChannelName } from '@/contacts';
+import { getChannelName } from '@/conversations';
 import {
   Column,
   MIN_TOUCH_SIZE,

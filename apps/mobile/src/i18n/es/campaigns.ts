@@ -4,6 +4,7 @@ export const campaigns = {
   allContacts: 'Todos los contactos',
   contactCount_one: '{{formattedCount}} contacto',
   contactCount_other: '{{formattedCount}} contactos',
+  onDate: 'el {{date}}',
   statuses: {
     draft: 'Borrador',
     scheduled: 'Programada',
@@ -86,7 +87,7 @@ export const campaigns = {
     schedule: 'Fecha y hora de envío',
     asSoonAsPossible: 'Lo antes posible',
     scheduleHint:
-      'Por la Ley 2300 enviamos de lunes a viernes de 7 a. m. a 7 p. m. y sábados de 8 a. m. a 3 p. m., nunca en festivos.',
+      'Por la Ley 2300 enviamos de lunes a viernes de 7\u00a0a.\u00a0m. a 7\u00a0p.\u00a0m. y sábados de 8\u00a0a.\u00a0m. a 3\u00a0p.\u00a0m., nunca en festivos.',
     delayed: 'Sale {{time}}, el siguiente horario que permite la ley.',
     dailyLimit: 'Límite diario de tu cuenta',
     dailyLimitHints: {

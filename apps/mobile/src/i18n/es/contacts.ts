@@ -2,14 +2,6 @@ export const contacts = {
   title: 'Contactos',
   unnamed: 'Sin nombre',
   optedOut: 'No recibe campañas',
-  channelNames: {
-    whatsapp: 'WhatsApp',
-    instagram: 'Instagram',
-    facebook: 'Facebook',
-    telegram: 'Telegram',
-    email: 'Correo',
-    phone: 'Llamadas',
-  },
   fields: { name: 'Nombre', phone: 'Teléfono', email: 'Correo', tags: 'Etiquetas', notes: 'Notas' },
   list: {
     search: 'Buscar por nombre, teléfono o correo',

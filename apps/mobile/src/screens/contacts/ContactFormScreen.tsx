@@ -83,9 +83,19 @@ function ContactForm({ contact }: { contact?: Contact }) {
 
   function renderDuplicate(field: 'phone' | 'email') {
     const duplicateId = formState.errors[field] && findDuplicateId(saveContact.error, field);
-    return duplicateId ? (
-      <DuplicateContactPanel duplicateId={duplicateId} contactId={contact?.id} />
-    ) : null;
+    if (!duplicateId) {
+      return null;
+    }
+    const openMerge = (contactId: string) => {
+      form.resetField(field);
+      navigation.navigate('ContactMerge', { contactId, otherId: duplicateId });
+    };
+    return (
+      <DuplicateContactPanel
+        duplicateId={duplicateId}
+        onMerge={contact && (() => openMerge(contact.id))}
+      />
+    );
   }
 
   return (
