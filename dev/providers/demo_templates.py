@@ -68,7 +68,7 @@ DEMO_TEMPLATES = [
     ),
     build_template(
         "800006",
-        "feliz_cumpleanos",
+        "postre_de_regalo",
         "¡Feliz cumpleaños, {{name}}! Pasa esta semana por tu postre de regalo.",
         {"name": "Ana"},
         category="MARKETING",

@@ -2,7 +2,7 @@ import { convertToTemplateName, templateFormSchema } from './templateForm';
 import { createVariableName } from './variables';
 
 it("converts a title to Meta's name format", () => {
-  expect(convertToTemplateName('¡Promo año nuevo, 2x1!')).toBe('promo_ano_nuevo_2x1');
+  expect(convertToTemplateName('¡Promo año nuevo, 2x1!')).toBe('promo_anio_nuevo_2x1');
 });
 
 it('requires an example for each variable', () => {

@@ -9,7 +9,9 @@ const { name, category, body, footer } = zTemplateCreate.shape;
 
 /** `¡Promo día de la Madre!` becomes `promo_dia_de_la_madre`, since Meta allows no other characters. */
 export function convertToTemplateName(text: string): string {
-  return (normalizeForSearch(text).match(/[a-z0-9]+/g) ?? []).join('_');
+  // Dropping the tilde would turn "año" into another word.
+  const transliterated = text.replace(/ñ/gi, 'ni');
+  return (normalizeForSearch(transliterated).match(/[a-z0-9]+/g) ?? []).join('_');
 }
 
 export const templateFormSchema = z
