@@ -3,6 +3,7 @@
 import asyncio
 import logging
 import signal
+from concurrent.futures import ThreadPoolExecutor
 from threading import Event, Thread
 
 import procrastinate
@@ -67,17 +68,17 @@ async def recover_stalled_jobs() -> None:
 
 
 async def consume_until_signal(app: Flask, config: Config) -> None:
-    stop_requested = asyncio.Event()
+    loop, stop_requested = asyncio.get_running_loop(), asyncio.Event()
     for stop_signal in (signal.SIGINT, signal.SIGTERM):
-        asyncio.get_running_loop().add_signal_handler(stop_signal, stop_requested.set)
+        loop.add_signal_handler(stop_signal, stop_requested.set)
+    # Jobs run on the default executor, whose own size would make the queues wait for each other.
+    loop.set_default_executor(ThreadPoolExecutor(config.worker_concurrency * len(QueueName) + 1))
 
     connector = procrastinate.PsycopgConnector(conninfo=config.database_url, min_size=1, max_size=4)
     with job_queue.replace_connector(connector):
         async with job_queue.open_async():
-            bulk_concurrency = max(1, config.worker_concurrency // 2)
             consumers = asyncio.gather(
-                consume_queue(app, QueueName.INTERACTIVE, config.worker_concurrency),
-                consume_queue(app, QueueName.BULK, bulk_concurrency),
+                *(consume_queue(app, queue, config.worker_concurrency) for queue in QueueName),
                 recover_stalled_jobs(),
                 return_exceptions=True,
             )

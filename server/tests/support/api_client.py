@@ -4,7 +4,7 @@ from functools import cache, partialmethod
 
 from flask import current_app
 from jsonschema import Draft202012Validator
-from pydantic_core import to_jsonable_python
+from pydantic_core import to_json, to_jsonable_python
 from werkzeug.exceptions import HTTPException
 
 from alaorden.accounts.models import AuthSession
@@ -51,7 +51,7 @@ class ApiClient:
     def request(self, method, path, json=None, *, query=None, headers=None, **options):
         authorization = self.session_id and {"Authorization": f"Bearer {self.get_access_token()}"}
         if json is not None:
-            options["json"] = to_jsonable_python(json)
+            options |= {"data": to_json(json), "content_type": "application/json"}
         db.session.commit()
         app = current_app._get_current_object()
         with app.app_context():
