@@ -3,8 +3,8 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from alaorden.assistant.engine.language.analyzer import Clause, split_clauses
-from alaorden.assistant.engine.language.questions import Question, group_questions, join_clauses
+from alaorden.assistant.engine.language.clauses import Clause, join_clauses, split_clauses
+from alaorden.assistant.engine.language.questions import Question, group_questions
 from alaorden.assistant.engine.language.text import contains_keyword
 from alaorden.assistant.engine.phrasing import format_pesos, render_template
 from alaorden.assistant.engine.retrieval.business_index import BusinessIndex
@@ -15,10 +15,11 @@ from alaorden.assistant.engine.skills.orders import continue_order
 from alaorden.assistant.engine.skills.social import answer_small_talk, is_small_talk
 from alaorden.assistant.engine.state import DialogueState
 from alaorden.assistant.engine.turn import NO_ANSWER, Answer, Turn
-from alaorden.assistant.engine.types import HandoffReason, Reply, Scheduler, Tone
+from alaorden.assistant.engine.types import HandoffReason, Reply, Scheduler, SourceKind, Tone
 
 MAX_MESSAGE_LENGTH = 1200
 MAX_QUESTION_COUNT = 6
+_PASSAGE_KINDS = (SourceKind.FAQ, SourceKind.KNOWLEDGE)
 
 
 def generate_reply(
@@ -72,13 +73,21 @@ def _answer_questions(turn: Turn, questions: list[Question]) -> list[Answer]:
     if not questions or len(questions) > MAX_QUESTION_COUNT:
         return [NO_ANSWER]
     # In "¿cuánto vale y cuánto dura el masaje?" the subject comes last.
-    if len(questions) > 1 and not questions[0].subject_terms and not turn.state.topic:
+    first = questions[0]
+    if questions[1:] and not (first.subject_terms or first.context or turn.state.topic):
         questions = [*questions[1:], questions[0]]
-    answers = [(question, answer_question(turn, question)) for question in questions]
-    if all(answer.handoff_reason for _, answer in answers):
-        return [NO_ANSWER]
-    # A tag such as "¿se puede?" needs no answer of its own.
-    return [answer for question, answer in answers if answer.text or not question.is_tag]
+    answers: list[Answer] = []
+    unanswered_wishes: list[Clause] = []
+    for question in questions:
+        in_context = Question(question.clause, (*question.context, *unanswered_wishes))
+        answer = answer_question(turn, in_context)
+        if not answer.text and question.is_wish and question is not questions[-1]:
+            unanswered_wishes.append(question.clause)
+        elif answer.text or not question.is_tag:
+            answers.append(answer)
+    # "Necesito X, ¿me lo venden?" is answered by a passage; a price would leave X unanswered.
+    is_explained = all(s.kind in _PASSAGE_KINDS for answer in answers for s in answer.sources)
+    return answers if answers and (is_explained or not unanswered_wishes) else [*answers, NO_ANSWER]
 
 
 def _compose_reply(turn: Turn, answers: list[Answer]) -> Reply:

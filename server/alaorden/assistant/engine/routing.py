@@ -1,14 +1,11 @@
 """Decides which skill answers a question. A skill answers only if it accounts for every term."""
 
-from alaorden.assistant.engine.language.analyzer import create_clause
-from alaorden.assistant.engine.language.questions import (
-    ANSWER_TYPE_CUES,
-    Question,
-    is_request,
-    join_clauses,
-)
-from alaorden.assistant.engine.retrieval.mentions import Mention, find_mentions
-from alaorden.assistant.engine.retrieval.passages import PassageMatch
+from alaorden.assistant.engine.language.clauses import create_clause, join_clauses
+from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question, is_request
+from alaorden.assistant.engine.retrieval.mentions import find_mentions
+from alaorden.assistant.engine.retrieval.passage_scoring import PassageMatch
+from alaorden.assistant.engine.retrieval.product_matching import Mention
+from alaorden.assistant.engine.retrieval.product_ranking import Hints
 from alaorden.assistant.engine.skills.booking import BOOKING_CUES, start_booking
 from alaorden.assistant.engine.skills.branches import (
     BRANCH_CUES,
@@ -16,11 +13,11 @@ from alaorden.assistant.engine.skills.branches import (
     find_named_branches,
     list_unexplained_terms,
 )
+from alaorden.assistant.engine.skills.product_references import resolve_products
 from alaorden.assistant.engine.skills.products import (
     PRODUCT_CUES,
     answer_catalog,
     answer_products,
-    resolve_products,
 )
 from alaorden.assistant.engine.turn import NO_ANSWER, Answer, Turn
 
@@ -32,6 +29,8 @@ def answer_question(turn: Turn, question: Question) -> Answer:
         return Answer(turn.render("identity", business=turn.index.business.name))
     cues = question.cues | _get_inherited_cues(turn, question)
     passages = _find_passages(turn, question, cues)
+    if "other_one" in cues and turn.state.topic == "product" and not question.subject_terms:
+        passages = []
     if cues & BOOKING_CUES and not _asks_about_booking_policy(turn, question, passages):
         return _route_booking(turn, question)
     return (
@@ -48,8 +47,8 @@ def _get_inherited_cues(turn: Turn, question: Question) -> frozenset[str]:
     """Return what the previous question asked, if this one names only a new subject."""
     state = turn.state
     own_cues = question.cues & (PRODUCT_CUES | ANSWER_TYPE_CUES | BRANCH_CUES | BOOKING_CUES)
-    has_verb = any(word.is_verb_form for word in question.clause.words)
-    if own_cues or (has_verb and not state.is_choosing_product):
+    own_cues |= question.cues & {"permission", "obligation", "how"}
+    if own_cues or (question.clause.has_verb and not state.is_choosing_product):
         return frozenset()
     if state.topic == "branch":
         names_branch = bool(find_named_branches(turn, question.clause.terms))
@@ -57,6 +56,8 @@ def _get_inherited_cues(turn: Turn, question: Question) -> frozenset[str]:
         if has_day:
             return frozenset({"hours"})
         return frozenset(state.cues if names_branch or "other_one" in question.cues else ())
+    if state.topic == "passage" and "question" in question.cues and question.subject_terms:
+        return frozenset()
     is_follow_up = state.is_choosing_product or bool(
         question.cues & {"continuation", "noun_phrase"}
     )
@@ -64,16 +65,13 @@ def _get_inherited_cues(turn: Turn, question: Question) -> frozenset[str]:
 
 
 def _find_passages(turn: Turn, question: Question, cues: frozenset[str]) -> list[PassageMatch]:
-    """Search with the previous topic as context when the question leans on it."""
     clause, context = question.clause.add_cues(cues), question.context
-    leans_on_topic = not question.subject_terms or bool(cues & {"continuation", "pronoun"})
-    if leans_on_topic and turn.state.topic_text:
+    if turn.state.topic_text:
         words = turn.index.analyzer.read_customer_words(turn.state.topic_text)
         context = (*context, create_clause(words, turn.today, has_question_mark=False))
     passages = turn.index.passages.find_answers(Question(clause, context))
-    if not is_request(clause):
-        return [match for match in passages if not match.has_miss]
-    return passages
+    # A statement may be a remark or a report, so it needs a passage that fits every word.
+    return [match for match in passages if is_request(clause) or not match.has_miss]
 
 
 def _route_branches(
@@ -86,8 +84,13 @@ def _route_branches(
             cues |= {"hours"}
         if (has_day or "holiday_mention" in cues) and cues & {"visit", "stock"} and not passages:
             cues |= {"hours"} if turn.state.topic != "product" or "visit" in cues else set()
-        # The business's own sentence about holidays is more exact than the weekly schedule.
-        prefers_passage = bool(passages) and "holiday_mention" in cues
+        # A sentence about holidays or visiting hours is more exact than the weekly schedule.
+        has_own_topic = (
+            "opening_or_closing" not in cues
+            and "plain_address" not in cues
+            and any(term.concepts and not term.is_generic for term in question.context_terms)
+        )
+        prefers_passage = bool(passages) and ("holiday_mention" in cues or has_own_topic)
         if cues & BRANCH_CUES and not prefers_passage and not cues & {"price", "duration"}:
             return answer_branches(turn, question, cues)
     return None
@@ -98,10 +101,14 @@ def _route_branches_leniently(
 ) -> Answer | None:
     """Answer a plain hours or address question that also says what the visit is for."""
     unexplained = list_unexplained_terms(turn, question)
-    is_plain = "opening_or_closing" in cues or "plain_address" in cues
+    is_plain = cues & {"opening_or_closing", "plain_address"} or cues >= {"hours", "clock_time"}
     is_incidental = all(
         not term.has_flag("strict")
-        and (term.is_purpose or turn.index.catalog.names.find_documents(term))
+        and (
+            term.is_purpose
+            or (term.word.is_verb_form and term.previous_text == "a")
+            or turn.index.catalog.names.find_documents(term)
+        )
         for term in unexplained
     )
     is_named = bool(find_named_branches(turn, question.clause.terms)) and not any(
@@ -118,11 +125,11 @@ def _route_products(
     mentions = resolve_products(turn, question)
     if not mentions or "haggling" in cues or cues & BRANCH_CUES:
         return None
-    has_verb = any(word.is_verb_form for word in question.clause.words)
-    is_product_question = bool(cues & (PRODUCT_CUES | ANSWER_TYPE_CUES)) or not has_verb
+    is_bare_name = not question.clause.has_verb and not cues & {"question", "hypothesis"}
+    is_product_question = is_bare_name or bool(cues & (PRODUCT_CUES | ANSWER_TYPE_CUES))
     if not is_product_question or (passages and _prefers_passage(cues, mentions, passages[0])):
         return None
-    if cues & {"how", "permission"} and not cues & {"price", "order", "take_it", "details"}:
+    if cues & {"how", "permission"} and not cues & (PRODUCT_CUES - {"stock"}):
         return None
     return answer_products(turn, cues, mentions)
 
@@ -131,7 +138,7 @@ def _prefers_passage(cues: frozenset[str], mentions: list[Mention], match: Passa
     """Choose between a product and a passage that both fit the question."""
     is_exact = all(item.names_head and len(item.candidates) == 1 for item in mentions)
     if cues & (ANSWER_TYPE_CUES - {"price"}):
-        return not is_exact or match.is_same_question or "duration" in cues
+        return True
     if "price" in cues:
         return not match.has_miss and all(
             item.uses_description and not item.names_head for item in mentions
@@ -178,7 +185,7 @@ def _route_booking(turn: Turn, question: Question) -> Answer:
         if not term.concepts & {"appointment", "cancel", "reschedule", "exchange", "layaway"}
     ]
     catalog = turn.index.catalog
-    mentions = find_mentions(catalog, terms, question.context_terms, [])
+    mentions = find_mentions(catalog, terms, Hints(question.context_terms, []))
     is_new_booking = not question.cues & (BOOKING_CUES - {"book"})
     # A request for something that the business may not offer goes to a person.
     if terms and not mentions and is_new_booking:

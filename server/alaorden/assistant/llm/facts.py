@@ -4,7 +4,7 @@ from collections import Counter
 from dataclasses import dataclass
 from datetime import date
 
-from alaorden.assistant.engine.language.analyzer import create_clause
+from alaorden.assistant.engine.language.clauses import create_clause
 from alaorden.assistant.engine.language.questions import Question
 from alaorden.assistant.engine.phrasing import format_pesos
 from alaorden.assistant.engine.retrieval.business_index import BusinessIndex

@@ -27,13 +27,16 @@ _NAMED_WEEKDAY = re.compile(
     r"(?: en (?P<weeks>8|15)(?: dias)?| (?P<next_week>de la (?:otra|proxima) semana))?\b"
 )
 _DAYS_AHEAD = re.compile(r"\b(?:en|dentro de) (?P<count>\d\d?) dias\b")
-_DAY_PART = re.compile(r"\b(?:en|por|de|esta) (?:la )?(?P<part>mañana|tarde|noche)\b")
+_DAY_PART = re.compile(
+    r"\b(?:(?:en|por|de) la|esta|de(?= noche| tarde)) (?P<part>mañana|tarde|noche)\b"
+)
 _CLOCK_TIME = re.compile(
-    r"\b(?P<prefix>(?:las?|tipo) )?(?P<hour>\d\d?|(?<=la )una)(?::(?P<minute>\d\d))?"
+    r"\b(?P<prefix>(?:(?:a|de|desde|hasta|para|sobre|^y) las?|^las?|tipo) )?"
+    r"(?P<hour>\d\d?|(?<=la )una)(?::(?P<minute>\d\d))?"
     r"(?: y (?P<fraction>media|cuarto|15|30|45))?"
     r"(?: (?P<suffix>am|pm|de la (?:mañana|tarde|noche)))?(?= |$)"
 )
-_NOON = re.compile(r"\bmediodia\b|\bal 0\.5 dia\b")
+_NOON = re.compile(r"\bmedio ?dia\b")
 _FRACTION_MINUTES = {"media": 30, "cuarto": 15, "15": 15, "30": 30, "45": 45}
 _DAY_PARTS = {"mañana": (0, 12), "tarde": (12, 19), "noche": (18, 24)}
 # "En ocho días" is one week and "en quince días" is two.
@@ -58,8 +61,8 @@ def get_weekday(day: date) -> int:
 
 
 def parse_time_reference(words: list[Word], today: date) -> TimeReference:
-    reader = _Reader(words)
-    _read_days(reader, today)
+    reader = _Reader(words, today)
+    _read_days(reader)
     _read_times(reader)
     # "Mañana" means tomorrow only where it was not read as the morning.
     for pattern, offset in _load_relative_days():
@@ -72,7 +75,8 @@ def parse_time_reference(words: list[Word], today: date) -> TimeReference:
 class _Reader:
     """Applies patterns to a clause so that each word is read at most once."""
 
-    def __init__(self, words: list[Word]) -> None:
+    def __init__(self, words: list[Word], today: date) -> None:
+        self.today = today
         self.text = " ".join(word.text for word in words)
         self.reference = TimeReference()
 
@@ -95,8 +99,8 @@ def _load_relative_days() -> list[tuple[re.Pattern[str], int]]:
     return [(re.compile(rf"\b{phrase}\b"), int(offsets[phrase])) for phrase in phrases]
 
 
-def _read_days(reader: _Reader, today: date) -> None:
-    reference = reader.reference
+def _read_days(reader: _Reader) -> None:
+    reference, today = reader.reference, reader.today
     for pattern in (_CALENDAR_DATE, _NUMERIC_DATE, _DAY_OF_MONTH):
         for match in reader.consume(pattern):
             if day := _find_next_date(match, today):
@@ -149,6 +153,7 @@ def _read_times(reader: _Reader) -> None:
     if reader.consume(_NOON):
         reference.times = reference.times or [time(12)]
     for match in reader.consume(_DAY_PART):
+        reference.days += [reader.today] if match[0].startswith("esta") else []
         reference.hour_range = start, end = _DAY_PARTS[match["part"]]
         in_range = [value for value in reference.times if start <= value.hour < end]
         reference.times = in_range or reference.times

@@ -10,7 +10,7 @@ from alaorden.assistant.engine.language.patterns import PatternSet
 from alaorden.assistant.engine.language.text import fold_text
 
 DATA_DIRECTORY = Path(__file__).parent.parent / "data"
-_FLAGS = frozenset({"generic", "modifier", "strict"})
+_FLAGS = frozenset({"generic", "modifier", "subject", "broad", "strict", "decisive"})
 
 
 @dataclass
@@ -20,6 +20,8 @@ class Concept:
     satisfied_by: set[str] = field(default_factory=set)
     # Concepts that this one satisfies when the business's text mentions it.
     satisfies: set[str] = field(default_factory=set)
+    # Concepts that satisfy this one only in a product's name or description.
+    sold_as: set[str] = field(default_factory=set)
 
 
 @dataclass(frozen=True)
@@ -31,6 +33,7 @@ class Lexicon:
     cue_patterns: PatternSet
     vocabulary: frozenset[str]
     infinitives: frozenset[str]
+    words_with_own_entry: frozenset[str]
 
 
 def read_entries(file_name: str) -> Iterator[tuple[str, list[str]]]:
@@ -57,11 +60,12 @@ def load_lexicon() -> Lexicon:
     for cue, sources in read_entries("cues.txt"):
         for source in sources:
             cue_patterns.add_pattern(cue, source)
+    units = read_headers_by_value("units.txt").keys()
     vocabulary = frozenset(
         concept_patterns.vocabulary
         | cue_patterns.vocabulary
         | read_headers_by_value("numbers.txt").keys()
-        | read_headers_by_value("units.txt").keys()
+        | units
     )
     irregular_forms = read_headers_by_value("irregular_forms.txt")
     abbreviations = read_headers_by_value("abbreviations.txt")
@@ -72,6 +76,7 @@ def load_lexicon() -> Lexicon:
         concept_patterns=concept_patterns,
         cue_patterns=cue_patterns,
         vocabulary=vocabulary,
+        words_with_own_entry=frozenset(concept_patterns.single_words | units),
         infinitives=frozenset(
             word
             for word in vocabulary
@@ -100,6 +105,8 @@ def _apply_attributes(concept: Concept, attributes: list[str]) -> None:
         relation, _, target = attribute.partition("=")
         if relation in _FLAGS:
             concept.flags.add(relation)
+        elif relation == "sold_as":
+            concept.sold_as.update(target.split("+"))
         elif relation not in ("is", "in", "suggests"):
             raise ValueError(f"Unknown concept attribute {attribute!r}")
         if relation in ("is", "suggests"):

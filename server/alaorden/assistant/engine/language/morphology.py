@@ -80,7 +80,9 @@ def list_diminutive_bases(word: str) -> list[str]:
     root, infix, gender = match[1], match[2] or "", match[3]
     full_root = re.sub(r"gu$", "g", re.sub(r"qu$", "c", root + infix))
     bases = [full_root + gender, f"{full_root}e", full_root, re.sub(r"c$", "z", full_root) + gender]
-    return [*bases, root, re.sub(r"c$", "z", full_root)] if infix else bases
+    if infix:
+        bases += [root, re.sub(r"c$", "z", full_root)]
+    return [base for base in bases if len(base) > 2]
 
 
 def find_infinitives(word: str, infinitives: Container[str]) -> set[str]:

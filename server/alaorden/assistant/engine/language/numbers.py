@@ -1,7 +1,7 @@
 """Numbers, amounts of money ("20 lucas", "dos palos") and measures."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
 
 from alaorden.assistant.engine.language.lexicon import read_headers_by_value
@@ -42,18 +42,37 @@ def merge_numbers(words: list[Word]) -> list[Word]:
     merged: list[Word] = []
     index = 0
     while index < len(words):
+        if _is_unit_and_a_half(words, index):
+            whole = merged.pop().number if merged and merged[-1].number else 1
+            merged += [_create_number((whole or 1) + 0.5, is_money=False), words[index]]
+            index += 3
+            continue
         value = _read_first_value(words, index)
         if value is None:
             merged.append(words[index])
             index += 1
             continue
+        first_text = words[index].text
         value, is_money, index = _read_continuation(words, index + 1, value)
         if merged and merged[-1].text == "$":
             merged.pop()
             is_money = True
-        text = str(int(value)) if value == int(value) else str(value)
-        merged.append(Word(text, text, frozenset({ANY_NUMBER}), number=value, is_money=is_money))
+        number = _create_number(value, is_money)
+        # "Una persona" still has to match the patterns that spell out the article.
+        article = _ONE & {first_text}
+        merged.append(replace(number, inflected_from=number.inflected_from | article))
     return merged
+
+
+def _create_number(value: float, is_money: bool) -> Word:
+    text = str(int(value)) if value == int(value) else str(value)
+    return Word(text, text, frozenset({ANY_NUMBER}), number=value, is_money=is_money)
+
+
+def _is_unit_and_a_half(words: list[Word], index: int) -> bool:
+    """Match "litro y medio"."""
+    following = [word.text for word in words[index + 1 : index + 3]]
+    return find_unit(words[index]) is not None and following in (["y", "medio"], ["y", "media"])
 
 
 def _read_first_value(words: list[Word], index: int) -> float | None:
@@ -66,8 +85,10 @@ def _read_first_value(words: list[Word], index: int) -> float | None:
     if following and (find_unit(following) or _read_multiplier(following)):
         if text in _ONE:
             return 1
-        if text in _HALF:
+        if text in _HALF and following.text != "dia":
             return 0.5
+    if text == "docena":
+        return 12
     entry = _load_number_words().get(text, "")
     return float(entry) if entry.isdigit() else None
 

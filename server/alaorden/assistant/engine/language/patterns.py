@@ -16,6 +16,7 @@ class Slot:
     alternatives: frozenset[str]
     is_optional: bool
     is_gap: bool
+    is_context: bool
 
 
 @dataclass(frozen=True)
@@ -28,16 +29,18 @@ class Pattern:
 
 @dataclass(frozen=True)
 class PatternMatch:
-    """`indexes` excludes the words in gaps. `is_exact` is false if it relied on an inflection."""
+    """`indexes` excludes gaps and context words. `is_exact` is false for an inflected match."""
 
     label: str
     indexes: tuple[int, ...]
     is_exact: bool
+    is_phrase: bool
 
 
 class PatternSet:
     def __init__(self) -> None:
         self.vocabulary: set[str] = set()
+        self.single_words: set[str] = set()
         self._patterns_by_first_word: dict[str, list[Pattern]] = defaultdict(list)
 
     def add_pattern(self, label: str, source: str) -> None:
@@ -47,6 +50,8 @@ class PatternSet:
         pattern = Pattern(label, slots, source.startswith("^"), source.endswith("$"))
         for word in slots[0].alternatives:
             self._patterns_by_first_word[word].append(pattern)
+        if len(slots) == 1:
+            self.single_words |= slots[0].alternatives
         for slot in slots:
             self.vocabulary.update(filter(str.isalpha, slot.alternatives))
 
@@ -58,14 +63,16 @@ class PatternSet:
                 for pattern in self._patterns_by_first_word.get(form, ()):
                     if pattern.is_anchored_at_start and start > 0:
                         continue
-                    if (indexes := _match_slots(pattern, 1, words, start + 1)) is not None:
+                    if indexes := _match_slots(pattern, 0, words, start):
                         is_exact = form in (word.text, word.lemma)
-                        matches.append(PatternMatch(pattern.label, (start, *indexes), is_exact))
+                        is_phrase = len(indexes) > 1 or any(s.is_context for s in pattern.slots)
+                        matches.append(PatternMatch(pattern.label, indexes, is_exact, is_phrase))
         return matches
 
 
 def _parse_slot(source: str) -> Slot:
-    return Slot(frozenset(source.rstrip("?").split("/")), source.endswith("?"), source == "*")
+    alternatives = frozenset(source.strip("+?").split("/"))
+    return Slot(alternatives, source.endswith("?"), source == "*", source.startswith("+"))
 
 
 def _match_slots(
@@ -82,5 +89,5 @@ def _match_slots(
     if word_index < len(words) and words[word_index].has_form(slot.alternatives):
         rest = _match_slots(pattern, slot_index + 1, words, word_index + 1)
         if rest is not None:
-            return (word_index, *rest)
+            return rest if slot.is_context else (word_index, *rest)
     return _match_slots(pattern, slot_index + 1, words, word_index) if slot.is_optional else None

@@ -3,12 +3,21 @@
 from dataclasses import dataclass
 from datetime import date
 
-from alaorden.assistant.engine.language.analyzer import Clause, create_clause
+from alaorden.assistant.engine.language.clauses import Clause, join_clauses
 from alaorden.assistant.engine.language.terms import Term
-from alaorden.assistant.engine.language.words import Word
 
 ANSWER_TYPE_CUES = frozenset(
-    {"price", "duration", "clock_time", "when", "count", "contact_number", "person", "frequency"}
+    {
+        "price",
+        "duration",
+        "clock_time",
+        "when",
+        "count",
+        "contact_number",
+        "person",
+        "frequency",
+        "origin",
+    }
 )
 REQUEST_CUES = ANSWER_TYPE_CUES | {
     *("stock", "order", "details", "catalog", "hours", "address", "question"),
@@ -32,8 +41,15 @@ class Question:
         return [term for term in self.clause.terms if not term.is_generic]
 
     @property
+    def is_wish(self) -> bool:
+        """Return whether the clause says what the customer wants and asks nothing."""
+        return self.cues & REQUEST_CUES == {"order"} and not self.clause.has_question_mark
+
+    @property
     def is_tag(self) -> bool:
-        return not self.subject_terms and not self.cues & (REQUEST_CUES - {"question", "stock"})
+        """Return whether the clause, like "¿se puede?", needs no answer of its own."""
+        has_topic = any(term.concepts or not term.is_generic for term in self.clause.terms)
+        return not has_topic and not self.cues & (REQUEST_CUES - {"question", "stock"})
 
     @property
     def context_terms(self) -> list[Term]:
@@ -49,21 +65,19 @@ def group_questions(clauses: list[Clause], today: date) -> list[Question]:
             merged[-1] = join_clauses([merged[-1], clause], today)
         else:
             merged.append(clause)
-    requests = [clause for clause in merged if is_request(clause)]
-    statements = tuple(clause for clause in merged if not is_request(clause) and clause.terms)
+    requests: list[Clause] = []
+    for clause in merged:
+        if is_request(clause) or (requests and _is_elliptical_question(clause)):
+            requests.append(clause)
+    statements = tuple(clause for clause in merged if clause not in requests and clause.terms)
     if not requests:
         return [Question(join_clauses(list(statements), today))] if statements else []
     return [Question(clause, statements) for clause in requests]
 
 
-def join_clauses(clauses: list[Clause], today: date) -> Clause:
-    words: list[Word] = []
-    for clause in clauses:
-        words += [Word(",", ","), *clause.words] if words else clause.words
-    return create_clause(words, today, any(clause.has_question_mark for clause in clauses))
-
-
 def is_request(clause: Clause) -> bool:
+    if "scenario" in clause.cues:
+        return False
     if "explanation" in clause.cues and not clause.cues & ANSWER_TYPE_CUES:
         return clause.has_question_mark or "question" in clause.cues
     return clause.has_question_mark or bool(clause.cues & REQUEST_CUES)
@@ -71,10 +85,17 @@ def is_request(clause: Clause) -> bool:
 
 def _continues(previous: Clause, clause: Clause) -> bool:
     """Return whether `clause` is a noun phrase that completes or extends `previous`."""
-    if clause.cues & REQUEST_CUES or "explanation" in clause.cues or not clause.terms:
+    if (
+        clause.cues & (REQUEST_CUES | {"explanation", "scenario", "clause_start"})
+        or not clause.terms
+    ):
         return False
-    is_noun_phrase = "noun_phrase" in clause.cues and not any(
-        word.is_verb_form for word in clause.words
-    )
+    is_noun_phrase = "noun_phrase" in clause.cues and not clause.has_verb
     is_new_question = clause.has_question_mark and previous.has_question_mark
     return is_noun_phrase and not is_new_question and "explanation" not in previous.cues
+
+
+def _is_elliptical_question(clause: Clause) -> bool:
+    """Match "y el domicilio" after a question."""
+    is_noun_phrase = clause.cues >= {"continuation", "noun_phrase"} and not clause.has_verb
+    return is_noun_phrase and bool(clause.terms) and "explanation" not in clause.cues

@@ -16,8 +16,8 @@ COUNT_DIMENSION = "count"
 
 _STOPWORD = "stopword"
 _COMMON_WORD = "common_word"
-_DETERMINERS = frozenset({"el", "un", "una", "del", "al", "unos", "unas", "algun", "alguna"})
-_ARTICLES = _DETERMINERS | {"la", "los", "las"}
+DETERMINERS = frozenset({"el", "un", "una", "del", "al", "unos", "unas", "algun", "alguna"})
+_ARTICLES = DETERMINERS | {"la", "los", "las"}
 _SEPARATORS = frozenset({"y", "o", "e", ",", "+", "mas", "tambien"})
 
 
@@ -34,38 +34,53 @@ class Term:
     weight: float = 1
     is_negated: bool = False
     is_purpose: bool = False
+    is_accompaniment: bool = False
     follows_separator: bool = False
+    previous_text: str = ""
     # For a number: its value in the base unit of its dimension, if a unit follows it.
     measure: tuple[str, float] | None = None
     counted_stem: str | None = None
+
+    @property
+    def parent_concepts(self) -> frozenset[str]:
+        concepts = load_lexicon().concepts
+        return frozenset(parent for name in self.concepts for parent in concepts[name].satisfies)
 
     def has_flag(self, flag: str) -> bool:
         return any(flag in load_lexicon().concepts[name].flags for name in self.concepts)
 
     def get_query_keys(self) -> dict[str, float]:
         """Return the index keys that satisfy this term in a customer's message."""
-        if self.word.number is not None:
-            bare_key = f"bare:{self.lemma}" if self.measure else f"number:{self.lemma}"
-            return {bare_key: STEM_STRENGTH} | self._get_own_keys()
         concepts = load_lexicon().concepts
         related = {other for name in self.concepts for other in concepts[name].satisfied_by}
-        return {f"concept:{name}": RELATED_STRENGTH for name in related} | self._get_own_keys()
+        keys = {f"concept:{name}": RELATED_STRENGTH for name in related}
+        if self.word.number is not None:
+            # "3 pisos" must not match "3 leches", nor "12 onzas" match "12 porciones".
+            form = "unitless" if self.measure else "uncounted" if self.counted_stem else "number"
+            keys[f"{form}:{self.lemma}"] = STEM_STRENGTH
+        return keys | self._get_own_keys()
 
     def get_document_keys(self) -> dict[str, float]:
         """Return the keys under which this term is indexed in the business's data."""
         keys = self._get_own_keys()
         if self.word.number is not None:
             keys[f"number:{self.lemma}"] = 1
-            return keys if self.measure else keys | {f"bare:{self.lemma}": 1}
-        concepts = load_lexicon().concepts
-        related = {other for name in self.concepts for other in concepts[name].satisfies}
+            if not self.counted_stem:
+                keys[f"uncounted:{self.lemma}"] = 1
+            return keys if self.measure else keys | {f"unitless:{self.lemma}": 1}
+        if self.is_generic:
+            # The noun "pase" must not match the verb "pasa" through their common stem.
+            keys = {key.replace("stem:", "generic_stem:"): value for key, value in keys.items()}
         # A separate key space keeps two kinds of one concept ("perro", "gato") from matching.
-        return {f"kind_of:{name}": RELATED_STRENGTH for name in related} | dict.fromkeys(keys, 1.0)
+        kinds = {f"kind_of:{name}": RELATED_STRENGTH for name in self.parent_concepts}
+        return kinds | dict.fromkeys(keys, 1.0)
 
     def _get_own_keys(self) -> dict[str, float]:
         keys = {f"concept:{name}": SYNONYM_STRENGTH for name in self.concepts}
         if self.word.number is None:
-            return keys | {f"stem:{get_stem(self.lemma)}": STEM_STRENGTH, f"word:{self.lemma}": 1}
+            verbs = self.word.inflected_from if self.word.is_verb_form else ()
+            stems = {f"stem:{get_stem(form)}": STEM_STRENGTH for form in (self.lemma, *verbs)}
+            return keys | stems | {f"word:{self.lemma}": 1}
         if self.measure:
             keys[f"measure:{self.measure[0]}:{self.measure[1]:g}"] = 1
         if self.counted_stem:
@@ -75,14 +90,17 @@ class Term:
 
 def get_search_keys(term: Term) -> dict[str, float]:
     """Return the keys to look up for `term`: its own, and those of its more specific kinds."""
-    return {f"kind_of:{name}": 1.0 for name in term.concepts} | term.get_query_keys()
+    keys = term.get_query_keys()
+    if term.is_generic:
+        keys |= {key.replace("stem:", "generic_stem:"): value for key, value in keys.items()}
+    return {f"kind_of:{name}": 1.0 for name in term.concepts} | keys
 
 
 def extract_terms(words: list[Word], generic_indexes: Collection[int] = ()) -> list[Term]:
     """Return the terms of `words`. The words at `generic_indexes` (dates) become generic."""
     matches = load_lexicon().concept_patterns.find_matches(words)
-    single_labels = _select_labels(words, [match for match in matches if len(match.indexes) == 1])
-    phrases = _select_phrases([match for match in matches if len(match.indexes) > 1])
+    single_labels = _select_labels(words, [match for match in matches if not match.is_phrase])
+    phrases = _select_phrases([match for match in matches if match.is_phrase])
     terms: list[Term] = []
     for index in range(len(words)):
         labels, weight = single_labels.get(index, set()), 1.0
@@ -107,11 +125,21 @@ def _select_labels(words: list[Word], matches: list[PatternMatch]) -> dict[int, 
     inflected: dict[int, set[str]] = {}
     for match in matches:
         index = match.indexes[0]
-        is_noun = index > 0 and words[index - 1].text in _DETERMINERS
+        if words[index].number is not None:
+            continue
+        is_noun = index > 0 and words[index - 1].text in DETERMINERS | {"en"}
         if match.is_exact:
             exact.setdefault(index, set()).add(match.label)
         elif not (is_noun and words[index].is_verb_form and match.label == _COMMON_WORD):
             inflected.setdefault(index, set()).add(match.label)
+    for index, labels in inflected.items():
+        # "Regala" is a form of an everyday verb, not the feminine of "regalo".
+        if _STOPWORD in labels:
+            inflected[index] = {_STOPWORD}
+        elif _COMMON_WORD in labels and not words[index].lemma.endswith(("ada", "ida")):
+            concepts = load_lexicon().concepts
+            inflected[index] = {name for name in labels if "modifier" in concepts[name].flags}
+            inflected[index].add(_COMMON_WORD)
     return inflected | exact
 
 
@@ -134,8 +162,7 @@ def _create_term(words: list[Word], index: int, labels: set[str], weight: float)
         is_generic = all("generic" in load_lexicon().concepts[name].flags for name in concepts)
     else:
         is_generic = bool(labels or find_unit(word)) or word.lemma.endswith(("mente", "isimo"))
-    lemma = min(word.inflected_from) if word.is_verb_form and word.inflected_from else word.lemma
-    term = Term(word, index, lemma, concepts, is_generic, weight)
+    term = Term(word, index, word.lemma, concepts, is_generic, weight)
     if word.number is None:
         return term
     following = words[index + 1] if index + 1 < len(words) else None
@@ -143,17 +170,22 @@ def _create_term(words: list[Word], index: int, labels: set[str], weight: float)
         return replace(term, measure=(unit.dimension, word.number * unit.factor))
     if index > 0 and words[index - 1].text == "por":
         return replace(term, measure=(COUNT_DIMENSION, word.number))
-    return replace(term, counted_stem=get_stem(following.lemma) if following else None)
+    if following and following.text.endswith("s") and following.text != following.lemma:
+        return replace(term, counted_stem=get_stem(following.lemma))
+    return term
 
 
 def _mark_role(term: Term, skipped_words: list[Word], previous: Term | None) -> Term:
     """Set the flags that the function words between `previous` and `term` determine."""
     skipped = {word.text for word in skipped_words}
     follows_separator = bool(skipped & _SEPARATORS)
+    follows_sin = previous is not None and previous.lemma == "sin" and skipped <= _ARTICLES
     continues_purpose = previous is not None and previous.is_purpose and not follows_separator
     return replace(
         term,
-        is_negated=previous is not None and previous.lemma == "sin" and skipped <= _ARTICLES,
+        is_negated=follows_sin,
         is_purpose="para" in skipped or continues_purpose,
+        is_accompaniment="con" in skipped,
         follows_separator=follows_separator,
+        previous_text=skipped_words[-1].text if skipped_words else "",
     )

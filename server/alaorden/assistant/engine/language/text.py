@@ -8,7 +8,8 @@ CLAUSE_DELIMITERS = frozenset("?¿,.;:!\n()")
 _ACCENT = re.compile(r"(?<!n)\u0303|[\u0300-\u0302\u0304-\u036f]")
 _MERIDIEM = re.compile(r"(?<=\d)\s*([ap])\.?\s?m\b\.?")
 _ELONGATION = re.compile(r"([a-zñ])\1{2,}|([aiu])\2\b")
-_TOKEN = re.compile(r"\d+(?:[.,:/']\d+)*|[a-zñ]+|[?¿,.;:!\n()%$+😡🤬😠👍]")
+# A model code such as "a15" is one token; "x6" is the abbreviation of "por 6".
+_TOKEN = re.compile(r"\b[a-wz]\d+\b|\d+(?:[.,:/']\d+)*|[a-zñ]+|[?¿,.;:!\n()%$+😡🤬😠👍]")
 _SENTENCE_END = re.compile(r"(?<=[.!?])\s+(?=[¿¡A-ZÁÉÍÓÚÑ])|\n+")
 _TITLE_ABBREVIATION = re.compile(r"\b(?:Dra?|Sra?|Av|Cra|Cl|No|Ing|Lic|[A-Z])\.$")
 

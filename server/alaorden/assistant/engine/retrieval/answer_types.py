@@ -13,7 +13,7 @@ _DURATION = (
     rf"(?<!cada )\b{_NUMBER} ?{_PERIOD}|mismo dia|dia (?:habil )?siguiente|otro dia|inmediat"
     r"|de por vida|al instante|hora y media"
 )
-_CLOCK_TIME = r"\d:\d\d|\d ?[ap]\.? ?m\b|\blas? \d|mediodia|medianoche|24 horas"
+_CLOCK_TIME = r"\d:\d\d|\d ?[ap]\.? ?m\b|\blas? \d|mediodia|noche|24 horas|la (?:mañana|tarde)"
 _CALENDAR = (
     r"lunes|martes|miercoles|jueves|viernes|sabado|domingo|festivo|enero|febrero|marzo|abril"
     r"|mayo\b|junio|julio|agosto|septiembre|octubre|noviembre|diciembre|\bcada\b|\bdiari|todos los"
@@ -21,7 +21,8 @@ _CALENDAR = (
 )
 _PATTERNS = {
     "price": (
-        r"\$ ?\d|\d ?%|\d mil\b|\d\.\d{3}|pesos|gratis|gratuit|sin (?:ningun )?(?:costo|recargo)"
+        r"\$ ?\d|\d ?%|\d mil\b|\d\.\d00\b(?! ?[km])|pesos|gratis|gratuit"
+        r"|sin (?:ningun )?(?:costo|recargo|cobr)"
         r"|no (?:se |te |le )?(?:cobra|tiene (?:ningun )?(?:costo|recargo)|cuesta|paga)|incluid"
         r"|cortesia|por cuenta de|la mitad|mismo precio"
     ),
@@ -30,6 +31,7 @@ _PATTERNS = {
     "when": f"{_DURATION}|{_CLOCK_TIME}|{_CALENDAR}",
     "frequency": r"\bcada\b|\bveces\b|\bvez\b|diari|semanal|quincenal|mensual|anual|todos los",
     "count": rf"\b{_NUMBER}\b|\d|ilimitad|sin limite",
+    "origin": r"importad|nacional|colombian|propi[ao]|\bviene|\btrae|\btraid",
     "contact_number": r"\d(?:[ -]?\d){6}",
 }
 _COMPILED_PATTERNS = {cue: re.compile(pattern) for cue, pattern in _PATTERNS.items()}
@@ -40,4 +42,4 @@ def find_answer_types(text: str) -> frozenset[str]:
     """Return the members of `ANSWER_TYPE_CUES` that `text` can answer."""
     folded = fold_text(text)
     types = {cue for cue, pattern in _COMPILED_PATTERNS.items() if pattern.search(folded)}
-    return frozenset(types | {"person"} if _PROPER_NAME.search(text) else types)
+    return frozenset(types | {"person", "origin"} if _PROPER_NAME.search(text) else types)

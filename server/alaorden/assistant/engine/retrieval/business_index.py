@@ -14,7 +14,7 @@ class BusinessIndex:
     def __init__(self, business: Business) -> None:
         self.business = business
         self.analyzer = Analyzer(_list_texts(business), business.synonyms)
-        self.catalog = Catalog(business.products, self.analyzer)
+        self.catalog = Catalog(business, self.analyzer)
         self.passages = PassageIndex(business, self.analyzer, self.catalog)
         self.branches = TermIndex()
         for index, branch in enumerate(business.branches):

@@ -1,15 +1,19 @@
 """The product index: which products a term describes."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from alaorden.assistant.engine.language.analyzer import Analyzer
+from alaorden.assistant.engine.language.lexicon import load_lexicon
 from alaorden.assistant.engine.language.morphology import get_stem
 from alaorden.assistant.engine.language.terms import COUNT_DIMENSION, Term, extract_terms
+from alaorden.assistant.engine.language.text import split_sentences
 from alaorden.assistant.engine.language.words import Word
 from alaorden.assistant.engine.retrieval.term_index import TermIndex
-from alaorden.assistant.engine.types import Product
+from alaorden.assistant.engine.types import Business, Product
 
 DESCRIPTION_WEIGHT = 0.7
+SOLD_AS_WEIGHT = 0.6
+MIN_SUBJECT_MENTIONS = 3
 
 
 @dataclass(frozen=True)
@@ -28,17 +32,27 @@ class CatalogEntry:
     description_terms: list[Term]
     name_stems: frozenset[str]
     head: Term | None
+    parent_concepts: frozenset[str]
+
+    @property
+    def terms(self) -> list[Term]:
+        return self.name_terms + self.description_terms
+
+    @property
+    def is_bundle(self) -> bool:
+        return any("bundle" in term.concepts for term in self.name_terms[:1])
 
     @property
     def is_pack(self) -> bool:
-        measures = (term.measure for term in self.name_terms + self.description_terms)
+        measures = (term.measure for term in self.terms)
         return any(
             measure[0] == COUNT_DIMENSION and measure[1] > 1 for measure in measures if measure
         )
 
 
 class Catalog:
-    def __init__(self, products: tuple[Product, ...], analyzer: Analyzer) -> None:
+    def __init__(self, business: Business, analyzer: Analyzer) -> None:
+        products = business.products
         self.entries: list[CatalogEntry] = []
         self.indexes_by_id = {product.id: index for index, product in enumerate(products)}
         self.heads = TermIndex()
@@ -48,10 +62,39 @@ class Catalog:
         self._ranges: list[tuple[int, MeasureRange]] = []
         for product in products:
             self._add_product(product, analyzer)
+        self._prose, self._proper_names = TermIndex(), TermIndex()
+        faq_texts = [f"{faq.question} {faq.answer}" for faq in business.faqs]
+        for index, text in enumerate([*split_sentences(business.knowledge), *faq_texts]):
+            self._prose.add_terms(index, extract_terms(analyzer.read_business_words(text)))
+        for name in (business.name, *(branch.name for branch in business.branches)):
+            self._proper_names.add_terms(0, extract_terms(analyzer.read_business_words(name)))
+
+    def is_business_subject(self, term: Term) -> bool:
+        """Return whether `term` is the business's name or what it works on ("perro" for a vet).
+
+        Customers mention it in any question, so an answer need not.
+        """
+        if term.is_generic:
+            return False
+        if self._proper_names.find_documents(term):
+            return term.has_flag("subject") or not self.names.find_documents(term)
+        if not term.has_flag("subject"):
+            return False
+        mention_count = len(self._prose.find_documents(term)) + len(
+            self._texts.find_documents(term)
+        )
+        return mention_count >= MIN_SUBJECT_MENTIONS
 
     def find_products(self, term: Term) -> dict[int, float]:
         """Return the strength with which each product's name or description satisfies `term`."""
         strengths = (self._negated_texts if term.is_negated else self._texts).find_documents(term)
+        for name in {
+            other for own in term.concepts for other in load_lexicon().concepts[own].sold_as
+        }:
+            substitute = replace(term, concepts=frozenset({name}))
+            strengths = (
+                dict.fromkeys(self._texts.find_documents(substitute), SOLD_AS_WEIGHT) | strengths
+            )
         if term.measure:
             dimension, value = term.measure
             for index, bounds in self._ranges:
@@ -71,8 +114,11 @@ class Catalog:
         nouns = [term for term in name_terms if not term.is_generic and term.word.number is None]
         nouns = [term for term in nouns if not term.has_flag("modifier")] or nouns
         head = next(iter(nouns or name_terms), None)
+        parents = frozenset().union(*(t.parent_concepts for t in name_terms + description_terms))
         stems = frozenset(get_stem(term.lemma) for term in name_terms)
-        self.entries.append(CatalogEntry(product, name_terms, description_terms, stems, head))
+        self.entries.append(
+            CatalogEntry(product, name_terms, description_terms, stems, head, parents)
+        )
         # "Combo" in "Combo familiar" is generic, but it also says what the product is.
         containers = [term for term in name_terms[:1] if term.is_generic and term.concepts]
         self.heads.add_terms(index, [head, *containers] if head else [])

@@ -3,7 +3,7 @@
 from datetime import date, datetime, timedelta
 from typing import Literal
 
-from alaorden.assistant.engine.language.analyzer import Clause
+from alaorden.assistant.engine.language.clauses import Clause
 from alaorden.assistant.engine.language.dates import parse_time_reference
 from alaorden.assistant.engine.language.words import Word
 from alaorden.assistant.engine.phrasing import (

@@ -1,7 +1,7 @@
 """Messages that go to a person whatever the business's data says."""
 
-from alaorden.assistant.engine.language.analyzer import Clause
-from alaorden.assistant.engine.language.questions import is_request
+from alaorden.assistant.engine.language.clauses import Clause
+from alaorden.assistant.engine.language.questions import REQUEST_CUES, is_request
 from alaorden.assistant.engine.types import HandoffReason
 
 
@@ -18,6 +18,9 @@ def detect_escalation(clauses: list[Clause]) -> HandoffReason | None:
     # A fault alone is an ordinary enquiry for a repair shop or a clinic.
     if "fault" in facts and ("past_purchase" in facts or not any(map(is_request, clauses))):
         return HandoffReason.COMPLAINT
-    if "own_case" in facts:
+    asks_something = cues & (REQUEST_CUES - {"stock"}) or any(c.has_question_mark for c in clauses)
+    if "own_case" in facts or (
+        "past_purchase" in facts and not asks_something and "thanks" not in cues
+    ):
         return HandoffReason.LOW_CONFIDENCE
     return None

@@ -1,6 +1,6 @@
 """Totals, and orders that are placed once the customer confirms them."""
 
-from alaorden.assistant.engine.language.analyzer import Clause
+from alaorden.assistant.engine.language.clauses import Clause
 from alaorden.assistant.engine.phrasing import format_pesos
 from alaorden.assistant.engine.skills.social import is_confirmation, is_refusal
 from alaorden.assistant.engine.state import OrderDraft

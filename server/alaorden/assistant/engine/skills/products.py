@@ -3,7 +3,7 @@
 from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question
 from alaorden.assistant.engine.phrasing import format_pesos, join_items
 from alaorden.assistant.engine.retrieval.answer_types import find_answer_types
-from alaorden.assistant.engine.retrieval.mentions import Mention, find_mentions
+from alaorden.assistant.engine.retrieval.product_matching import Mention
 from alaorden.assistant.engine.skills.orders import (
     create_product_sources,
     describe_total,
@@ -12,34 +12,9 @@ from alaorden.assistant.engine.skills.orders import (
 from alaorden.assistant.engine.turn import Answer, Turn
 from alaorden.assistant.engine.types import OrderLine, PlaceOrder, Product, Source, SourceKind
 
-PRODUCT_CUES = frozenset({"price", "stock", "order", "take_it", "details", "catalog"})
+PRODUCT_CUES = frozenset({"price", "stock", "order", "take_it", "details", "catalog", "inclusion"})
 MAX_LISTED_PRODUCTS = 6
 MAX_REMEMBERED_PRODUCTS = 50
-
-
-def resolve_products(turn: Turn, question: Question) -> list[Mention]:
-    """Return the products that `question` names or, if it names none, those under discussion."""
-    catalog, state = turn.index.catalog, turn.state
-    focus = [
-        catalog.indexes_by_id[id_] for id_ in state.product_ids if id_ in catalog.indexes_by_id
-    ]
-    focus = focus if state.topic == "product" else []
-    mentions = find_mentions(catalog, question.clause.terms, question.context_terms, focus)
-    if mentions or question.subject_terms:
-        return mentions
-    for clause in reversed(question.context):
-        if mentions := find_mentions(catalog, clause.terms, question.context_terms, focus):
-            return mentions
-    has_other_subject = any(not term.is_generic for term in question.context_terms)
-    if has_other_subject or not focus or not question.cues & (PRODUCT_CUES | ANSWER_TYPE_CUES):
-        return []
-    if question.cues & PRODUCT_CUES == {"order"}:
-        return []
-    if state.is_choosing_product:
-        return [Mention(focus)]
-    return [
-        Mention([index], state.quantities.get(catalog.entries[index].product.id)) for index in focus
-    ]
 
 
 def answer_products(turn: Turn, cues: frozenset[str], mentions: list[Mention]) -> Answer | None:

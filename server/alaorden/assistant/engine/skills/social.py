@@ -1,6 +1,7 @@
 """Greetings, thanks and other messages that ask for no fact."""
 
-from alaorden.assistant.engine.language.analyzer import SOCIAL_CUES, Clause
+from alaorden.assistant.engine.language.clauses import Clause
+from alaorden.assistant.engine.language.cues import SOCIAL_CUES
 from alaorden.assistant.engine.language.questions import REQUEST_CUES
 from alaorden.assistant.engine.turn import Answer, Turn
 
@@ -9,6 +10,9 @@ _CONVERSATIONAL_CUES = SOCIAL_CUES | {"affirmation", "negation", "acknowledgemen
 
 def is_small_talk(turn: Turn, message: Clause) -> bool:
     """One word that means nothing to the business may accompany it, such as a person's name."""
+    is_compliment = "thanks" in message.cues and not message.has_question_mark
+    if is_compliment and all(term.is_generic for term in message.terms):
+        return not message.cues & (REQUEST_CUES - {"stock", "question"})
     if message.cues & (REQUEST_CUES - {"question", "order", "details"}):
         return False
     if message.cues & REQUEST_CUES and "help" not in message.cues:
@@ -25,7 +29,9 @@ def is_small_talk(turn: Turn, message: Clause) -> bool:
         return False
     if any(map(turn.index.catalog.find_products, subjects)):
         return False
-    return not subjects or (len(subjects) == len(message.terms) == 1 and "help" not in message.cues)
+    return not subjects or (
+        len(subjects) == 1 and not message.has_verb and "help" not in message.cues
+    )
 
 
 def answer_small_talk(turn: Turn, message: Clause) -> Answer:

@@ -1,0 +1,135 @@
+"""Matches one noun phrase to products, and refuses if any of its words is unaccounted for."""
+
+from dataclasses import dataclass, replace
+
+from alaorden.assistant.engine.language.numbers import find_unit
+from alaorden.assistant.engine.language.terms import Term
+from alaorden.assistant.engine.retrieval.catalog import Catalog
+from alaorden.assistant.engine.retrieval.product_ranking import (
+    Hints,
+    TermHit,
+    is_fully_named,
+    rank_candidates,
+)
+
+# Purposes for which a business often has a different price.
+_PRICED_PURPOSES = frozenset({"child", "baby", "company"})
+
+
+@dataclass(frozen=True)
+class Mention:
+    """The products that fit a noun phrase equally well, as indexes of the catalog's entries."""
+
+    candidates: list[int]
+    quantity: int | None = None
+    names_head: bool = True
+    uses_description: bool = False
+
+
+def match_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention | None:
+    hits = [TermHit(t, catalog.find_products(t), catalog.is_business_subject(t)) for t in terms]
+    ignored = [hit for hit in hits if not hit.strengths and _is_incidental(hit.term, terms)]
+    head_hits = {index for term in terms for index in catalog.heads.find_documents(term)}
+    required = _select_required([hit for hit in hits if hit not in ignored], bool(head_hits))
+    if required:
+        candidates = set.intersection(*(set(hit.strengths) for hit in required))
+    else:
+        candidates = {index for hit in hits for index in hit.strengths}
+    if not candidates and _ends_with_unknown_complement(required):
+        mention = match_phrase(catalog, [t for t in terms if t is not required[-1].term], hints)
+        return mention if mention and len(mention.candidates) == 1 else None
+    candidates = _exclude_conflicts(catalog, candidates, hits)
+    names_head = not candidates.isdisjoint(head_hits)
+    if not names_head:
+        candidates = _select_without_head(catalog, candidates, hits, required, hints)
+    best = rank_candidates(catalog, candidates, hits, head_hits, hints)
+    if not best or (ignored and len(best) > 1):
+        return None
+    # After dropping a word, or with only everyday words, the rest must name the product in full.
+    is_vague = names_head and not required and not any(term.concepts for term in terms)
+    is_numbered = any(hit.term.word.number for hit in required)
+    if (ignored or is_vague) and not (
+        is_numbered or is_fully_named(catalog.entries[best[0]], terms)
+    ):
+        return None
+    is_in_name = all(best[0] in catalog.names.find_documents(hit.term) for hit in required)
+    return Mention(best, names_head=names_head, uses_description=not is_in_name)
+
+
+def find_siblings(catalog: Catalog, focus: list[int]) -> set[int]:
+    """Return the products of the same kind as those in `focus`, including them."""
+    heads = {head.lemma: head for index in focus if (head := catalog.entries[index].head)}
+    return {index for head in heads.values() for index in catalog.names.find_documents(head)}
+
+
+def _select_required(hits: list[TermHit], names_head: bool) -> list[TermHit]:
+    required = [h for h in hits if not (h.term.is_generic or h.term.is_negated or h.is_subject)]
+    subjects = [hit for hit in hits if hit.is_subject]
+    if required or names_head or not subjects:
+        return required
+    # "El kilo de ropa" names "Lavado por kilo" by its unit.
+    return [hit for hit in hits if len(hit.strengths) == 1 and find_unit(hit.term.word)] or subjects
+
+
+def _is_incidental(term: Term, terms: list[Term]) -> bool:
+    """Return whether `term`, which no product mentions, leaves the product unchanged."""
+    if term.is_generic or term.has_flag("strict"):
+        return False
+    previous = next((other for other in terms if other.index == term.index - 1), None)
+    if not term.is_purpose:
+        # The unit in "el comedor de 6 sillas".
+        return bool(previous and previous.counted_stem and previous.previous_text == "de")
+    if term.word.number is not None:
+        # The model in "para una Dominar 400".
+        return previous is not None and not previous.concepts and not previous.is_generic
+    return not term.has_flag("subject") and term.concepts.isdisjoint(_PRICED_PURPOSES)
+
+
+def _ends_with_unknown_complement(required: list[TermHit]) -> bool:
+    """Match "lavar un traje de paño", where two words already single out the product."""
+    if len(required) < 3 or not all(hit.strengths for hit in required[:-1]):
+        return False
+    term = required[-1].term
+    is_complement = not term.follows_separator and term.previous_text in ("", "de")
+    return is_complement and not (required[-1].strengths or term.concepts or term.word.number)
+
+
+def _exclude_conflicts(catalog: Catalog, candidates: set[int], hits: list[TermHit]) -> set[int]:
+    for hit in hits:
+        satisfying = candidates & hit.strengths.keys()
+        if hit.term.is_negated and satisfying:
+            candidates = satisfying
+        elif hit.term.is_negated:
+            # "El tamal sin chocolate" excludes the products with chocolate, if there are any.
+            having = candidates & catalog.find_products(replace(hit.term, is_negated=False)).keys()
+            candidates = candidates - having if having else set()
+        elif hit.term.has_flag("subject"):
+            # A bath for dogs is not a bath for a cat: both are kinds of one concept.
+            kinds = hit.term.parent_concepts
+            neutral = {
+                i for i in candidates if kinds.isdisjoint(catalog.entries[i].parent_concepts)
+            }
+            candidates = satisfying | neutral
+    return candidates
+
+
+def _select_without_head(
+    catalog: Catalog,
+    candidates: set[int],
+    hits: list[TermHit],
+    required: list[TermHit],
+    hints: Hints,
+) -> set[int]:
+    """A phrase without a head noun is a follow-up ("el grande") or a nickname ("el skinny")."""
+    names_variant = required or any(
+        hit.term.lemma == "sin" or (hit.term.concepts and hit.strengths) for hit in hits
+    )
+    if names_variant and (siblings := candidates & find_siblings(catalog, hints.focus)):
+        return siblings
+    subjects = [h for h in hits if required and h.is_subject and candidates & h.strengths.keys()]
+    terms = [hit.term for hit in required + subjects]
+    nouns = [term for term in terms if term.word.number is None and not term.has_flag("modifier")]
+    if not nouns:
+        return candidates if len(candidates) == 1 and any(t.measure for t in terms) else set()
+    is_in_name = any(candidates & catalog.names.find_documents(term).keys() for term in nouns)
+    return candidates if is_in_name or len(terms) > 1 or len(candidates) == 1 else set()

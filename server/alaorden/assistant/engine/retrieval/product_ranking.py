@@ -1,0 +1,84 @@
+"""Narrows the products that fit a phrase to those that fit it best."""
+
+from collections import defaultdict
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from alaorden.assistant.engine.language.terms import Term
+from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry
+
+GENERIC_TERM_WEIGHT = 0.5
+SUBJECT_WEIGHT = 0.45
+SCORE_TOLERANCE = 0.04
+
+
+@dataclass(frozen=True)
+class Hints:
+    """`focus` holds the products under discussion, which complete phrases such as "el grande"."""
+
+    context_terms: list[Term]
+    focus: list[int]
+
+
+@dataclass(frozen=True)
+class TermHit:
+    """`strengths` has the strength with which each product satisfies `term`."""
+
+    term: Term
+    strengths: dict[int, float]
+    is_subject: bool
+
+    @property
+    def weight(self) -> float:
+        if self.is_subject:
+            return SUBJECT_WEIGHT
+        return GENERIC_TERM_WEIGHT if self.term.is_generic else 1
+
+
+def rank_candidates(
+    catalog: Catalog, candidates: set[int], hits: list[TermHit], head_hits: set[int], hints: Hints
+) -> list[int]:
+    """Apply each criterion in turn. Several products remain if none tells them apart."""
+    entries = catalog.entries
+    terms = [hit.term for hit in hits]
+    weighted_strengths = [(hit.weight, hit.strengths) for hit in hits]
+    context_scores = _score_context(catalog, hints.context_terms)
+    mentions_bundle = any("bundle" in term.concepts for term in terms)
+    is_elliptical = head_hits.isdisjoint(candidates)
+    focus = hints.focus if is_elliptical else []
+    focus_stems = {stem for index in focus for stem in entries[index].name_stems}
+    criteria: list[Callable[[int], float]] = [
+        lambda index: len(entries[index].name_stems & focus_stems),
+        lambda index: sum(weight * found.get(index, 0) for weight, found in weighted_strengths),
+        lambda index: mentions_bundle or not entries[index].is_bundle,
+        lambda index: index in head_hits,
+        lambda index: context_scores[index],
+        lambda index: is_fully_named(entries[index], terms),
+        lambda index: len(hints.focus) > 1 and index in hints.focus,
+    ]
+    # "¿Y sin?" after one product asks for a different one.
+    best = sorted(candidates - set(focus) if len(focus) == 1 < len(candidates) else candidates)
+    for criterion in criteria:
+        if len(best) <= 1:
+            break
+        scores = [criterion(index) for index in best]
+        threshold = max(scores) - SCORE_TOLERANCE
+        best = [index for index, score in zip(best, scores, strict=True) if score >= threshold]
+    return best
+
+
+def is_fully_named(entry: CatalogEntry, terms: list[Term]) -> bool:
+    essential = [term for term in entry.name_terms if not term.is_generic] or entry.name_terms
+    return all(
+        any(own.lemma == term.lemma or own.concepts & term.concepts for term in terms)
+        for own in essential
+    )
+
+
+def _score_context(catalog: Catalog, context_terms: list[Term]) -> dict[int, float]:
+    scores: dict[int, float] = defaultdict(float)
+    for term in context_terms:
+        if not term.is_generic or term.concepts:
+            for index, strength in catalog.find_products(term).items():
+                scores[index] += strength
+    return scores

@@ -1,0 +1,107 @@
+"""Weighs a question's terms: how much each counts for a passage that has it, and against one
+that does not.
+"""
+
+import math
+from dataclasses import dataclass
+
+from alaorden.assistant.engine.language.questions import Question
+from alaorden.assistant.engine.language.terms import Term, get_search_keys
+from alaorden.assistant.engine.retrieval.catalog import Catalog
+from alaorden.assistant.engine.retrieval.term_index import TermIndex
+
+GENERIC_WEIGHT = 0.2
+GENERIC_CONCEPT_WEIGHT = 0.4
+MODIFIER_WEIGHT = 0.5
+CONTEXT_FACTOR = 0.7
+RARE_TERM_FACTOR = 1.45
+MAX_PASSAGES_OF_RARE_TERM = 2
+RARITY_SLOPE = 0.35
+
+FOCUS_MISS_FACTOR = 1.5
+OTHER_MISS_FACTOR = 0.8
+CONTEXT_MISS_FACTOR = 0.25
+UNRELATED_PRODUCT_WEIGHT = 0.3
+_FORMS_OF_HAVING = frozenset({"tiene", "tienen", "hay"})
+
+
+@dataclass(frozen=True)
+class QueryTerm:
+    """`strengths` has the strength with which each passage satisfies `term`."""
+
+    term: Term
+    keys: frozenset[str]
+    strengths: dict[int, float]
+    weight: float
+    miss_weight: float
+    is_context: bool
+    is_product: bool
+    is_subject: bool
+
+    @property
+    def rarity(self) -> float:
+        return 1 / (1 + RARITY_SLOPE * math.log(max(len(self.strengths), 1)))
+
+    def weigh_miss(self, passage_names_product: bool) -> float:
+        """A general policy applies to any product; one about another product does not."""
+        if self.is_product and not passage_names_product and not self.term.has_flag("decisive"):
+            return min(self.miss_weight, UNRELATED_PRODUCT_WEIGHT * self.weight)
+        return self.miss_weight
+
+
+def prepare_query(
+    question: Question, index: TermIndex, catalog: Catalog, city_concepts: set[str]
+) -> list[QueryTerm]:
+    query: dict[frozenset[str] | str, QueryTerm] = {}
+    for is_context, terms in ((False, question.clause.terms), (True, question.context_terms)):
+        for term in terms:
+            identity = term.concepts if term.weight == 1 and term.concepts else term.lemma
+            if identity in query:
+                continue
+            strengths = index.find_documents(term)
+            is_product = bool(catalog.names.find_documents(term))
+            is_subject = catalog.is_business_subject(term)
+            is_rare = len(strengths) <= MAX_PASSAGES_OF_RARE_TERM and not is_product
+            is_implied = is_subject or bool(term.concepts & city_concepts)
+            query[identity] = QueryTerm(
+                term=term,
+                keys=frozenset(get_search_keys(term)),
+                strengths=strengths,
+                weight=_weigh_hit(term, is_subject, is_rare)
+                * (CONTEXT_FACTOR if is_context else 1),
+                miss_weight=0 if is_implied else _weigh_miss(term, question, is_context),
+                is_context=is_context,
+                is_product=is_product,
+                is_subject=is_subject,
+            )
+    return list(query.values())
+
+
+def _weigh_hit(term: Term, is_subject: bool, is_rare: bool) -> float:
+    """A word that only one or two passages have says more than a broad topic does."""
+    if is_subject:
+        return (GENERIC_WEIGHT if term.has_flag("subject") else MODIFIER_WEIGHT) * term.weight
+    is_narrow = not (term.is_generic or term.has_flag("broad") or term.word.number)
+    return _get_base_weight(term) * (RARE_TERM_FACTOR if is_narrow and is_rare else 1)
+
+
+def _weigh_miss(term: Term, question: Question, is_context: bool) -> float:
+    if term.is_generic:
+        return 0
+    if term.has_flag("decisive") or (term.has_flag("strict") and not is_context):
+        return math.inf
+    if is_context:
+        return 0 if question.subject_terms else CONTEXT_MISS_FACTOR * _get_base_weight(term)
+    # The first specific word is usually what the question asks for: "¿dan clases de panadería?"
+    is_focus = term is question.subject_terms[0] or term.previous_text in _FORMS_OF_HAVING
+    if is_focus and term.word.number is not None and not term.measure:
+        return FOCUS_MISS_FACTOR * MODIFIER_WEIGHT
+    return _get_base_weight(term) * (FOCUS_MISS_FACTOR if is_focus else OTHER_MISS_FACTOR)
+
+
+def _get_base_weight(term: Term) -> float:
+    if term.is_generic:
+        return (GENERIC_CONCEPT_WEIGHT if term.concepts else GENERIC_WEIGHT) * term.weight
+    if term.word.number is not None:
+        return GENERIC_WEIGHT
+    return term.weight * (MODIFIER_WEIGHT if term.has_flag("modifier") else 1)

@@ -1,0 +1,96 @@
+"""Works out which products a question is about, from its words, its context or the dialogue."""
+
+from dataclasses import replace
+from itertools import dropwhile
+
+from alaorden.assistant.engine.language.clauses import Clause
+from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question
+from alaorden.assistant.engine.retrieval.catalog import Catalog
+from alaorden.assistant.engine.retrieval.mentions import find_mentions, find_other_product
+from alaorden.assistant.engine.retrieval.product_matching import Mention
+from alaorden.assistant.engine.retrieval.product_ranking import Hints
+from alaorden.assistant.engine.skills.products import PRODUCT_CUES
+from alaorden.assistant.engine.turn import Turn
+
+
+def resolve_products(turn: Turn, question: Question) -> list[Mention]:
+    catalog, state = turn.index.catalog, turn.state
+    discussed_ids = state.product_ids if state.topic == "product" else []
+    focus = [catalog.indexes_by_id[id_] for id_ in discussed_ids if id_ in catalog.indexes_by_id]
+    if len(focus) == 1 and (mentions := _resolve_relative_to(catalog, question, focus)):
+        return mentions
+    # A list can be spread over lines, and a total must not leave any of them out.
+    items = [clause for clause in question.context if _is_list_item(catalog, clause)]
+    other_terms = [t for clause in question.context if clause not in items for t in clause.terms]
+    terms = [
+        replace(term, follows_separator=True) if index == 0 else term
+        for clause in (*items, question.clause)
+        for index, term in enumerate(clause.terms)
+    ]
+    mentions = find_mentions(catalog, terms, Hints(other_terms, focus))
+    names_product = any(item.names_head and len(item.candidates) == 1 for item in mentions)
+    if names_product or items:
+        return mentions
+    return (
+        _complete_from_context(catalog, question, focus)
+        or mentions
+        or _reuse_focus(turn, question, focus)
+    )
+
+
+def _resolve_relative_to(catalog: Catalog, question: Question, focus: list[int]) -> list[Mention]:
+    """Resolve "¿y el otro?" and "¿viene con colchones?" against the product under discussion."""
+    subjects = question.subject_terms
+    if "other_one" in question.cues and not subjects:
+        named = find_mentions(catalog, question.clause.terms, Hints([], focus))
+        return named or find_other_product(catalog, focus)
+    is_described = all(
+        focus[0]
+        in catalog.find_products(term) | catalog.find_products(replace(term, is_negated=True))
+        for term in subjects
+    )
+    if "inclusion" in question.cues and subjects and is_described:
+        return [Mention(focus, uses_description=True)]
+    return []
+
+
+def _is_list_item(catalog: Catalog, clause: Clause) -> bool:
+    is_bare = not clause.has_verb and not clause.cues & {"explanation", "scenario"}
+    has_quantity = any(term.word.number and not term.is_generic for term in clause.terms[:1])
+    return is_bare and (
+        has_quantity
+        or any(catalog.heads.find_documents(term) for term in clause.terms if not term.is_purpose)
+    )
+
+
+def _complete_from_context(catalog: Catalog, question: Question, focus: list[int]) -> list[Mention]:
+    """Resolve "se me quebró la pantalla, ¿cuánto vale el arreglo?" from both of its clauses."""
+    numbers = [term for term in question.clause.terms if term.word.number is not None]
+    own_terms = [term for term in question.subject_terms if term not in numbers]
+    for clause in reversed(question.context):
+        terms = list(
+            dropwhile(lambda t: not (t.word.number or catalog.find_products(t)), clause.terms)
+        )
+        if any(catalog.names.find_documents(term) for term in terms if not term.is_generic):
+            hints = Hints(question.context_terms + numbers, focus)
+            if mentions := find_mentions(catalog, terms + own_terms, hints):
+                return mentions
+    return []
+
+
+def _reuse_focus(turn: Turn, question: Question, focus: list[int]) -> list[Mention]:
+    """Resolve a question that names nothing: "¿y qué vale?"."""
+    catalog, state = turn.index.catalog, turn.state
+    has_subject = bool(question.subject_terms) or any(
+        not term.is_generic and not catalog.is_business_subject(term)
+        for term in question.context_terms
+    )
+    # "Quiero..." alone may be the start of any request.
+    cues = question.cues & ((PRODUCT_CUES - {"order"}) | ANSWER_TYPE_CUES)
+    if has_subject or not cues or not focus:
+        return []
+    if state.is_choosing_product:
+        return [Mention(focus)]
+    return [
+        Mention([index], state.quantities.get(catalog.entries[index].product.id)) for index in focus
+    ]

@@ -1,0 +1,48 @@
+import pytest
+
+from alaorden.assistant.engine.types import SourceKind
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("le puedo pasar la plata por nequi", "Nequi"),
+        ("y el domi q vale", "$5.500"),
+        ("¿se demora mucho?", "45 minutos"),
+        ("voy en carro hay donde dejarlo", "media cuadra"),
+        ("¿aceptan mascotas?", "terraza"),
+        ("soy universitaria, ¿hay alguna rebaja?", "10%"),
+        ("si me llega dañado, ¿responden?", "reponemos"),
+    ],
+)
+def test_paraphrase_finds_the_passage(ask, text, expected_text):
+    assert expected_text in ask(text).text
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "¿cuánto cobra el parqueadero?",
+        "¿cuál es el número de Nequi?",
+        "¿reciben bitcoin?",
+        "¿puedo ir con mi gato?",
+        "vivo en Miami, ¿cuánto vale el envío?",
+        "¿hay descuento para militares?",
+    ],
+)
+def test_related_passage_that_lacks_the_answer_is_not_used(ask, text):
+    assert ask(text).handoff_reason
+
+
+def test_each_question_of_a_message_is_answered(ask):
+    reply = ask("a como el pandebono y reciben nequi? donde queda la de chapinero")
+
+    kinds = [source.kind for source in reply.sources]
+    assert kinds == [SourceKind.PRODUCT, SourceKind.FAQ, SourceKind.BRANCH]
+
+
+def test_known_part_is_answered_when_the_rest_is_handed_off(ask):
+    reply = ask("¿a cómo el pandebono? ¿venden hornos?")
+
+    assert "$2.800" in reply.text
+    assert reply.handoff_reason

@@ -1,0 +1,62 @@
+import pytest
+
+from alaorden.assistant.engine.types import Product
+
+ORDER = "me regala 2 pandebonos"
+
+
+def list_lines(reply):
+    return [(line.product.name, line.quantity) for order in reply.actions for line in order.lines]
+
+
+@pytest.mark.parametrize("text", ["sí", "Sí señora, gracias", "de una", "hágale pues", "👍"])
+def test_yes_places_the_order(ask, text):
+    assert list_lines(ask(ORDER, text)) == [("Pandebono", 2)]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "no",
+        "sí, pero mañana",
+        "¿sí?",
+        "gracias",
+        "listo, ya le confirmo",
+        "si hay domicilio",
+        "ok no",
+    ],
+)
+def test_anything_but_a_plain_yes_places_no_order(ask, text):
+    assert ask(ORDER, text).actions == ()
+
+
+def test_acknowledging_a_quote_places_no_order(ask):
+    assert ask("¿cuánto valen 2 pandebonos?", "ok").actions == ()
+
+
+def test_quoted_product_can_be_ordered_without_naming_it(ask):
+    assert list_lines(ask("¿a cómo la almojábana?", "deme 4", "sí")) == [("Almojábana", 4)]
+
+
+def test_product_is_added_to_the_order(ask):
+    reply = ask(ORDER, "y también una almojábana", "sí")
+
+    assert list_lines(reply) == [("Pandebono", 2), ("Almojábana", 1)]
+
+
+def test_new_quantity_replaces_the_old_one(ask):
+    assert list_lines(ask(ORDER, "mejor 5", "sí")) == [("Pandebono", 5)]
+
+
+def test_order_survives_a_question_in_between(ask):
+    assert list_lines(ask(ORDER, "¿reciben nequi?", "sí")) == [("Pandebono", 2)]
+
+
+def test_sold_out_product_is_left_out(ask):
+    assert list_lines(ask("deme 2 pandebonos y una milhoja", "sí")) == [("Pandebono", 2)]
+
+
+def test_price_change_needs_a_new_confirmation(ask):
+    reply = ask("sí", state=ask(ORDER).state, products=(Product("0", "Pandebono", 3000),))
+
+    assert (reply.actions, "$6.000" in reply.text) == ((), True)
