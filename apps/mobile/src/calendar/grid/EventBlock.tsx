@@ -136,6 +136,12 @@ function BusyBlock({ busyTime, layout }: { busyTime: BusyTime; layout: BlockLayo
   );
 }
 
+/** One word a line, so that none breaks in the middle; one initial a line in a shared column. */
+function getNarrowLines(title: string, { height, columnCount }: BlockLayout): string[] {
+  const lines = columnCount > 1 ? [...getInitials(title)] : title.split(' ');
+  return lines.slice(0, Math.floor((height - spacing.sm) / NARROW_LINE_HEIGHT));
+}
+
 interface BlockContentProps {
   icon: IconComponent;
   tone: Tone;
@@ -148,7 +154,7 @@ function BlockContent({ icon, tone, title, detail, layout }: BlockContentProps) 
   const { colors } = useTheme();
   const colorName = toneColorNames[tone];
   const tint = { backgroundColor: getTint(colors[colorName]) };
-  const { height, isNarrow, columnCount } = layout;
+  const { height, isNarrow } = layout;
 
   // The opaque layer keeps the hour lines from showing through the tint.
   return (
@@ -157,14 +163,17 @@ function BlockContent({ icon, tone, title, detail, layout }: BlockContentProps) 
     >
       {isNarrow ? (
         <View style={[styles.narrowContent, tint, { borderColor: colors[colorName] }]}>
-          <Text
-            weight="semiBold"
-            maxFontSizeMultiplier={1.1}
-            numberOfLines={Math.floor((height - spacing.sm) / NARROW_LINE_HEIGHT)}
-            style={styles.narrowTitle}
-          >
-            {columnCount > 1 ? getInitials(title) : title}
-          </Text>
+          {getNarrowLines(title, layout).map((line, index) => (
+            <Text
+              key={index}
+              weight="semiBold"
+              maxFontSizeMultiplier={1.1}
+              numberOfLines={1}
+              style={styles.narrowTitle}
+            >
+              {line}
+            </Text>
+          ))}
         </View>
       ) : (
         <View style={[styles.content, tint]}>
