@@ -189,9 +189,9 @@ def record_echo(conversation: Conversation, message: Message) -> None:
 def store_inbound_message(channel: Channel, inbound: InboundMessage) -> Message | None:
     """Return the new message, or None for a repeat. The conversation's lock serialises repeats."""
     conversation = resolve_conversation(channel, inbound)
-    if inbound.is_echo and match_echo_to_send(conversation.id, inbound):
-        return None
     if find_message(channel, inbound.external_id) is not None:
+        return None
+    if inbound.is_echo and match_echo_to_send(conversation.id, inbound):
         return None
 
     message = insert_message(conversation, inbound)

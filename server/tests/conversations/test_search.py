@@ -23,7 +23,7 @@ def test_search_treats_operators_as_text(api, whatsapp):
 
 
 def test_search_pages_past_the_recent_messages(api, whatsapp, monkeypatch):
-    monkeypatch.setattr("alaorden.conversations.search.RECENT_MESSAGE_COUNT", 2)
+    monkeypatch.setattr("alaorden.api.search_paging.SCANNED_ROW_COUNT", 2)
     for body in ("torta 1", "torta 2", "torta 3", "pan", "pan"):
         receive_message(whatsapp, body)
     cursor = api.get("/messages/search", query={"q": "torta", "limit": 1}).json["nextCursor"]
