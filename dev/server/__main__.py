@@ -8,10 +8,13 @@ from contextlib import ExitStack
 import click
 
 from alaorden.app import create_app
+from alaorden.calls.settings import find_unavailability_reason
 from alaorden.operations.logs import configure_logging
+from dev.providers.voice.recognizer import run_fake_recognizer
 from dev.server.databases import prepare_database
 from dev.server.processes import (
     PROVIDERS_COMMAND,
+    VOICE_COMMAND,
     WORKER_COMMAND,
     build_api_command,
     run_process,
@@ -35,14 +38,19 @@ def run_development_server(reset: bool) -> None:
     signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
     ports, database_url = get_ports(), get_database_url()
     settings = build_settings(database_url, ports)
-    environment = build_environment(settings)
     prepare_database(database_url, reset=reset)
 
     with ExitStack() as stack:
+        settings["vosk_url"] = stack.enter_context(run_fake_recognizer())
+        environment, config = build_environment(settings), build_config(settings)
         processes = [stack.enter_context(run_process(PROVIDERS_COMMAND, environment))]
         wait_until_serving(f"http://127.0.0.1:{ports.providers}/")
-        with create_app(build_config(settings)).app_context():
+        with create_app(config).app_context():
             seed_database()
+        if reason := find_unavailability_reason(config):
+            click.echo(f"Calls are off: {reason}.")
+        else:
+            processes.append(stack.enter_context(run_process(VOICE_COMMAND, environment)))
         for command in (WORKER_COMMAND, build_api_command(ports.api)):
             processes.append(stack.enter_context(run_process(command, environment)))
         wait_until_serving(f"http://127.0.0.1:{ports.api}/health")

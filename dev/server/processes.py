@@ -1,5 +1,6 @@
 """Commands for the server's processes, and a context that stops them on exit."""
 
+import socket
 import subprocess
 import sys
 import time
@@ -12,6 +13,7 @@ STARTUP_TIMEOUT_SECONDS = 120
 SHUTDOWN_TIMEOUT_SECONDS = 15
 
 WORKER_COMMAND = (sys.executable, "-m", "alaorden", "worker")
+VOICE_COMMAND = (sys.executable, "-m", "alaorden", "voice")
 PROVIDERS_COMMAND = (sys.executable, "-m", "dev.server.providers")
 
 
@@ -46,3 +48,14 @@ def wait_until_serving(url: str) -> None:
         except httpx.TransportError:
             time.sleep(0.1)
     raise SystemExit(f"{url} did not answer within {STARTUP_TIMEOUT_SECONDS} s")
+
+
+def wait_until_listening(port: int) -> None:
+    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
+    while time.monotonic() < deadline:
+        try:
+            socket.create_connection(("127.0.0.1", port)).close()
+            return
+        except ConnectionRefusedError:
+            time.sleep(0.1)
+    raise SystemExit(f"Port {port} did not open within {STARTUP_TIMEOUT_SECONDS} s")

@@ -3,6 +3,8 @@
 import click
 
 from alaorden.app import create_app
+from alaorden.calls.settings import find_unavailability_reason
+from alaorden.calls.voice.server import run_voice_server
 from alaorden.config import Config, load_config
 from alaorden.migration import migrate_database
 from alaorden.operations.logs import configure_logging
@@ -29,3 +31,12 @@ def run_migrate_command(config: Config) -> None:
 def run_worker_command(config: Config) -> None:
     """Run background jobs, scheduled work and channel receivers."""
     run_worker(create_app(config), config)
+
+
+@cli.command("voice")
+@click.pass_obj
+def run_voice_command(config: Config) -> None:
+    """Answer the phone calls that Asterisk streams over AudioSocket."""
+    if reason := find_unavailability_reason(config):
+        raise click.ClickException(f"Calls are off: {reason}")
+    run_voice_server(create_app(config), config)

@@ -44,7 +44,7 @@ def analyze_audio(source: IO[bytes]) -> AudioInfo:
     frame_peaks = []
     sample_count = 0
     with open_container(source) as container:
-        for frame in _decode_mono(container, ANALYSIS_SAMPLE_RATE, ANALYSIS_FRAME_SIZE):
+        for frame in decode_mono(container, ANALYSIS_SAMPLE_RATE, ANALYSIS_FRAME_SIZE):
             # A plane is padded beyond its last sample.
             samples = memoryview(frame.planes[0]).cast("h")[: frame.samples]
             frame_peaks.append(max(max(samples), -min(samples)))
@@ -69,13 +69,13 @@ def convert_audio(source: IO[bytes], target: IO[bytes], mime_type: str) -> None:
         )
         assert isinstance(stream, AudioStream)
         stream.cctx.bit_rate = output_format.bit_rate
-        for frame in _decode_mono(container, output_format.sample_rate):
+        for frame in decode_mono(container, output_format.sample_rate):
             output.mux(stream.encode(frame))
         output.mux(stream.encode(None))
     target.seek(0)
 
 
-def _decode_mono(
+def decode_mono(
     container: InputContainer, sample_rate: int, frame_size: int | None = None
 ) -> Iterator[av.AudioFrame]:
     """Yield 16-bit mono frames. The limit counts decoded samples, since headers can be wrong."""

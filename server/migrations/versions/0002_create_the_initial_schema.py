@@ -489,6 +489,40 @@ def upgrade() -> None:
         sa.UniqueConstraint("value_hash", name=op.f("uq_authorization_states_value_hash")),
     )
     op.create_table(
+        "call_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("from_number", sa.Text(), nullable=True),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("outcome", sa.String(length=32), nullable=False),
+        sa.Column("needs_person", sa.Boolean(), nullable=False),
+        sa.Column("transcript", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_call_logs_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_call_logs_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_logs")),
+    )
+    op.create_index(op.f("ix_call_logs_contact_id"), "call_logs", ["contact_id"], unique=False)
+    op.create_index(
+        op.f("ix_call_logs_workspace_id_created_at_id"),
+        "call_logs",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "channel_authorizations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -1160,6 +1194,36 @@ def upgrade() -> None:
         postgresql_where=sa.text("claimed_at IS NULL"),
     )
     op.create_index(op.f("ix_reminders_message_id"), "reminders", ["message_id"], unique=False)
+    op.create_table(
+        "call_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("voice", sa.Text(), nullable=False),
+        sa.Column("transfer_number", sa.Text(), nullable=True),
+        sa.Column("greeting", sa.Text(), nullable=False),
+        sa.Column("greeting_attachment_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["greeting_attachment_id"],
+            ["attachments.id"],
+            name=op.f("fk_call_settings_greeting_attachment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_call_settings_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_settings")),
+        sa.UniqueConstraint("workspace_id", name=op.f("uq_call_settings_workspace_id")),
+    )
+    op.create_index(
+        op.f("ix_call_settings_greeting_attachment_id"),
+        "call_settings",
+        ["greeting_attachment_id"],
+        unique=False,
+    )
     op.create_table(
         "message_templates",
         sa.Column("id", sa.Uuid(), nullable=False),

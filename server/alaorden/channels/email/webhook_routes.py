@@ -1,8 +1,7 @@
-import hmac
-
 from flask import Blueprint, Response, request
 
 from alaorden.api.errors import ApiError, FieldError
+from alaorden.api.tokens import require_bearer_token
 from alaorden.channels.email.forwarding import find_channel_by_recipient
 from alaorden.channels.email.intake import receive_email
 from alaorden.channels.email.parsing import MAX_EMAIL_BYTES
@@ -11,17 +10,10 @@ from alaorden.config import get_config
 blueprint = Blueprint("email_webhook", __name__)
 
 
-def require_inbound_token() -> None:
-    token = get_config().inbound_email_token
-    header = request.headers.get("Authorization", "")
-    if token is None or not hmac.compare_digest(header.encode(), f"Bearer {token}".encode()):
-        raise ApiError(401, "unauthorized", "The Bearer token must be INBOUND_EMAIL_TOKEN")
-
-
 @blueprint.post("/webhooks/email")
 def receive_email_webhook() -> Response:
     """Store the raw MIME body for the envelope recipient in the `recipient` parameter."""
-    require_inbound_token()
+    require_bearer_token(get_config().inbound_email_token, "INBOUND_EMAIL_TOKEN")
     channel = find_channel_by_recipient(request.args.get("recipient", ""))
     if channel is None:
         raise ApiError(404, "unknown_recipient", "recipient is not a connected forwarding address")

@@ -1,0 +1,1 @@
+"""Phone calls that the assistant answers, their log and their settings."""

@@ -1,0 +1,1 @@
+"""The voice process, which talks to Asterisk over AudioSocket."""

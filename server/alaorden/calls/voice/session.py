@@ -1,0 +1,128 @@
+"""Runs one call: listens, takes turns with the caller and speaks."""
+
+import asyncio
+import logging
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from typing import TypeVar
+from uuid import UUID
+
+from flask import Flask
+
+from alaorden.calls.dialogue import CallDialogue, Opening, Turn
+from alaorden.calls.models import MAX_CALL_DURATION
+from alaorden.calls.speech.pronunciation import split_spoken_sentences
+from alaorden.calls.speech.recognition import Recognition
+from alaorden.calls.speech.synthesis import synthesize_sentence
+from alaorden.calls.voice.listening import CallerEvent, KeyPress, Listener, RecognizerFailure
+from alaorden.calls.voice.playback import Player
+from alaorden.config import Config
+from alaorden.database import db
+
+SILENCE_TIMEOUT_SECONDS = 7.0
+
+ResultT = TypeVar("ResultT")
+
+logger = logging.getLogger(__name__)
+
+
+class CallSession:
+    def __init__(
+        self, app: Flask, config: Config, call_id: UUID, listener: Listener, player: Player
+    ) -> None:
+        self._app = app
+        self._config = config
+        self._dialogue = CallDialogue(call_id)
+        self._listener = listener
+        self._player = player
+        # One thread keeps the steps in order, also when a hang-up interrupts one.
+        self._executor = ThreadPoolExecutor(max_workers=1)
+
+    async def run_call(self) -> None:
+        try:
+            if opening := await self._run_step(self._dialogue.answer_call):
+                await self._run_answered_call(opening)
+            else:
+                logger.warning("Refused call %s, which is not registered", self._dialogue.call_id)
+        finally:
+            self._executor.shutdown(wait=False)
+
+    async def _run_answered_call(self, opening: Opening) -> None:
+        has_failed = True
+        try:
+            async with asyncio.timeout(MAX_CALL_DURATION.total_seconds()):
+                await self._run_until_either_side_ends(opening)
+            has_failed = False
+        finally:
+            await self._run_step(lambda: self._dialogue.end_call(has_failed))
+
+    async def _run_until_either_side_ends(self, opening: Opening) -> None:
+        async with asyncio.TaskGroup() as group:
+            call_tasks = [
+                group.create_task(self._listener.read_until_hangup()),
+                group.create_task(self._player.stream_frames()),
+                group.create_task(self._converse(opening)),
+            ]
+            recognition = group.create_task(self._listener.recognize_speech(self._config.vosk_url))
+            await asyncio.wait(call_tasks, return_when=asyncio.FIRST_COMPLETED)
+            for task in [*call_tasks, recognition]:
+                task.cancel()
+
+    async def _converse(self, opening: Opening) -> None:
+        self._player.enqueue_audio(opening.recording)
+        await self._speak(opening.voice, opening.text)
+        self._listener.accepts_speech = True
+        self._dialogue.understands_speech = self._listener.is_recognizing
+        turn = await self._run_step(self._dialogue.offer_help)
+        while not turn.ends_call:
+            event = await self._speak_until_interrupted(opening.voice, turn.text)
+            turn = await self._take_turn(event)
+        await self._speak(opening.voice, turn.text)
+
+    async def _speak(self, voice: str, text: str) -> None:
+        """The first sentence plays while the others are synthesised."""
+        for sentence in split_spoken_sentences(text):
+            pcm = await asyncio.to_thread(synthesize_sentence, self._config, voice, sentence)
+            self._player.enqueue_audio(pcm)
+        await self._player.wait_until_played()
+
+    async def _speak_until_interrupted(self, voice: str, text: str) -> CallerEvent | None:
+        async with asyncio.TaskGroup() as group:
+            speaking = group.create_task(self._speak(voice, text))
+            interruption = group.create_task(self._listener.events.get())
+            await asyncio.wait([speaking, interruption], return_when=asyncio.FIRST_COMPLETED)
+            speaking.cancel()
+            interruption.cancel()
+        self._player.discard_audio()
+        return None if interruption.cancelled() else interruption.result()
+
+    async def _take_turn(self, event: CallerEvent | None) -> Turn:
+        dialogue = self._dialogue
+        match await self._wait_for_complete_input(event):
+            case KeyPress(key):
+                return await self._run_step(lambda: dialogue.handle_key(key))
+            case Recognition(text):
+                return await self._run_step(lambda: dialogue.handle_speech(text))
+            case RecognizerFailure():
+                return await self._run_step(dialogue.switch_to_keypad)
+            case _:
+                return await self._run_step(dialogue.handle_silence)
+
+    async def _wait_for_complete_input(self, event: CallerEvent | None) -> CallerEvent | None:
+        """Skip the partial results of an utterance. Return None if the caller stays silent."""
+        while event is None or (isinstance(event, Recognition) and not event.is_final):
+            try:
+                async with asyncio.timeout(SILENCE_TIMEOUT_SECONDS):
+                    event = await self._listener.events.get()
+            except TimeoutError:
+                return None
+        return event
+
+    async def _run_step(self, step: Callable[[], ResultT]) -> ResultT:
+        def run_and_commit() -> ResultT:
+            with self._app.app_context():
+                result = step()
+                db.session.commit()
+                return result
+
+        return await asyncio.get_running_loop().run_in_executor(self._executor, run_and_commit)
