@@ -20,7 +20,7 @@ test('a saved contact is found without its accents', async ({ page, owner }) => 
   await expect(page.getByRole('heading', { name: ANGELA.name })).toBeVisible();
   await getButton(page, 'Volver').click();
 
-  await page.getByPlaceholder('Buscar por nombre').fill('munoz');
+  await page.getByPlaceholder('Nombre, teléfono o correo').fill('munoz');
 
   await expect(getButton(page, 'Diego Torres')).toBeHidden();
   await expect(getButton(page, ANGELA.name)).toBeVisible();

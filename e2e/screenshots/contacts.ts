@@ -26,11 +26,11 @@ test('contacts', async ({ page }) => {
   await openTab(page, 'Contactos');
   await expect(getButton(/^Adriana/).first()).toBeVisible();
   await captureScreen(page, 'contacts-list');
-  await page.getByPlaceholder('Buscar por nombre').fill('zzz');
+  await page.getByPlaceholder('Nombre, teléfono o correo').fill('zzz');
   await expect(getButton(/^Adriana/)).toHaveCount(0);
   await captureScreen(page, 'contacts-no-results');
 
-  await page.getByPlaceholder('Buscar por nombre').fill('laura');
+  await page.getByPlaceholder('Nombre, teléfono o correo').fill('laura');
   await getButton(/^Laura Gómez, 310/).click();
   await expect(page.getByText('Canales')).toBeVisible();
   await captureScreen(page, 'contact-detail');

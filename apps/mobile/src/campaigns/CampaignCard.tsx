@@ -70,7 +70,7 @@ export function CampaignCard({ campaign, onPress }: CampaignCardProps) {
         {campaign.startedAt && (
           <Row>
             {(['sent', 'replied', 'failed'] as const).map(metric => (
-              <Column key={metric} fill gap="none">
+              <Column key={metric} gap="none" style={styles.metric}>
                 <Text variant="rowTitle" weight="extraBold">
                   {formatNumber(counts[metric])}
                 </Text>
@@ -90,4 +90,5 @@ const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
   panel: { gap: spacing.md },
   text: { flex: 1 },
+  metric: { flexGrow: 1, flexShrink: 1 },
 });

@@ -18,7 +18,7 @@ export function RecipientRow({ recipient, isEmail }: RecipientRowProps) {
   const timeZone = useTimeZone();
   const { contactId, conversationId, failureReason, exclusionReason, repliedAt, state } = recipient;
   const name = recipient.name ?? '';
-  const time = repliedAt ?? recipient.queuedAt;
+  const time = failureReason ? null : (repliedAt ?? recipient.queuedAt);
 
   function describeOutcome() {
     if (exclusionReason) {

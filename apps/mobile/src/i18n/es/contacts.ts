@@ -4,7 +4,7 @@ export const contacts = {
   optedOut: 'No recibe campañas',
   fields: { name: 'Nombre', phone: 'Teléfono', email: 'Correo', tags: 'Etiquetas', notes: 'Notas' },
   list: {
-    search: 'Buscar por nombre, teléfono o correo',
+    search: 'Nombre, teléfono o correo',
     all: 'Todos',
     menu: 'Importar o exportar',
     emptyTitle: 'Trae a tus clientes',
