@@ -11,13 +11,25 @@ interface IconProps {
   size?: number;
   color?: ColorName;
   isFilled?: boolean;
+  strokeWidth?: number;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled = false }: IconProps) {
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  isFilled = false,
+  strokeWidth = 2,
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
+      <Glyph
+        size={size}
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+        strokeWidth={strokeWidth}
+      />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
 import { ConfirmContext, ConfirmSheet, useConfirmRequest } from './sheet/confirm';
+import { SheetUnderlay } from './sheet/modality';
 import { ToastProvider } from './Toast';
 
 /** Hosts sheets, confirmations and toasts. Sheet content sees only the contexts above it. */
@@ -11,8 +12,10 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
     <ToastProvider>
       <ConfirmContext value={confirm}>
         <BottomSheetModalProvider>
-          {children}
-          {request && <ConfirmSheet request={request} />}
+          <SheetUnderlay>
+            {children}
+            {request && <ConfirmSheet request={request} />}
+          </SheetUnderlay>
         </BottomSheetModalProvider>
       </ConfirmContext>
     </ToastProvider>

@@ -6,7 +6,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+import { i18n } from '@/i18n';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onLongPress'> {
+  /** Opens a menu. Screen readers offer it as an action. */
+  onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,6 +19,10 @@ export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      accessibilityActions={
+        props.onLongPress && [{ name: 'longpress', label: i18n.t('design:moreOptions') }]
+      }
+      onAccessibilityAction={props.onLongPress}
       {...props}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

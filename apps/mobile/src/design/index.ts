@@ -13,6 +13,7 @@ export * from './form/Input';
 export * from './form/SelectField';
 export * from './form/TagsField';
 export * from './form/TextField';
+export * from './form/useCursorInsertion';
 export * from './form/useDiscardPrompt';
 export * from './Header';
 export * from './Icon';

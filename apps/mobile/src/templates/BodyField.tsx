@@ -1,8 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, Column, FormTextField } from '@/design';
+import { Chip, ChipRow, Column, FormTextField, useCursorInsertion } from '@/design';
 import { getVariableLabel } from './labels';
 import type { TemplateFormInput, TemplateFormValues } from './templateForm';
 import { createVariableName } from './variables';
@@ -17,13 +16,8 @@ interface BodyFieldProps {
 export function BodyField({ control }: BodyFieldProps) {
   const { t } = useTranslation('templates');
   const { field } = useController({ control, name: 'body' });
-  // Counted from the end, so that it stays right while text is typed or inserted before it.
-  const charactersAfterCursor = useRef(0);
-
-  function insertVariable(variable: string) {
-    const cursor = field.value.length - charactersAfterCursor.current;
-    field.onChange(`${field.value.slice(0, cursor)}{{${variable}}}${field.value.slice(cursor)}`);
-  }
+  const { trackSelection, insertText } = useCursorInsertion(field.value, field.onChange);
+  const insertVariable = (variable: string) => insertText(`{{${variable}}}`);
 
   return (
     <Column gap="xs">
@@ -34,9 +28,7 @@ export function BodyField({ control }: BodyFieldProps) {
         placeholder={t('form.bodyPlaceholder')}
         hint={t('form.bodyHint')}
         multiline
-        onSelectionChange={({ nativeEvent: { selection } }) => {
-          charactersAfterCursor.current = Math.max(0, field.value.length - selection.end);
-        }}
+        onSelectionChange={trackSelection}
       />
       <ChipRow wrap>
         {COMMON_VARIABLES.map(variable => (

@@ -85,11 +85,23 @@ function DayButton({ day, agenda, isToday, isHighlighted, onPress }: DayButtonPr
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.day, isHighlighted && { backgroundColor: colors.accent }]}>
+      <View
+        style={[
+          styles.day,
+          isToday && { borderColor: colors.accent },
+          isHighlighted && { backgroundColor: colors.accent },
+        ]}
+      >
         <Text variant="caption" color={getColor('textMuted')} maxFontSizeMultiplier={1.3}>
           {formatWithPattern(day, 'EEEEE', timeZone).toUpperCase()}
         </Text>
-        <Text variant="rowTitle" weight="bold" color={getColor('text')} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="rowTitle"
+          weight="bold"
+          color={getColor('text')}
+          maxFontSizeMultiplier={1.3}
+          style={holiday && styles.holiday}
+        >
           {formatWithPattern(day, 'd', timeZone)}
         </Text>
         <View style={[styles.dot, { backgroundColor: dotColor }]} />
@@ -106,8 +118,11 @@ const styles = StyleSheet.create({
     width: '88%',
     maxWidth: 44,
     alignItems: 'center',
-    paddingVertical: 6,
+    paddingVertical: 5,
+    borderWidth: 1,
+    borderColor: fixedColors.transparent,
     borderRadius: radius.control,
   },
+  holiday: { textDecorationLine: 'underline' },
   dot: { width: 4, height: 4, marginTop: 1, borderRadius: radius.full },
 });

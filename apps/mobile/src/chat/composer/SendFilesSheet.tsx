@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ChannelRules } from '@/api/generated';
 import {
@@ -41,6 +42,7 @@ export function SendFilesSheet({
   const { t } = useTranslation('chat');
   const reportError = useReportFileError();
   const [caption, setCaption] = useState('');
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const problems = files.map(file => rules && getChannelProblem(file, rules, channelName));
   const excess = getExcessLength(caption, rules);
   const onlyImage =
@@ -63,7 +65,8 @@ export function SendFilesSheet({
       message={isNote ? t('composer.noteHint') : undefined}
       onClose={() => onChangeFiles([])}
     >
-      {onlyImage && <LocalThumbnail file={onlyImage} />}
+      {/* The thumbnail would push the caption under the keyboard. */}
+      {onlyImage && !isKeyboardVisible && <LocalThumbnail file={onlyImage} />}
       {files.map((file, index) => (
         <Column key={file.uri} gap="xs">
           <FileCard

@@ -13,8 +13,9 @@ import { usePlaybackTime } from '../voice/VoicePlayer';
 const DELIVERY_MARKS = {
   queued: { icon: Clock, color: 'textMuted' },
   sent: { icon: Check, color: 'textMuted' },
-  delivered: { icon: CheckCheck, color: 'textMuted' },
-  read: { icon: CheckCheck, color: 'accent' },
+  // The stroke width tells these two apart without colour.
+  delivered: { icon: CheckCheck, color: 'textMuted', strokeWidth: 1.5 },
+  read: { icon: CheckCheck, color: 'accent', strokeWidth: 3.25 },
   failed: { icon: CircleAlert, color: 'danger' },
 } as const;
 
@@ -48,15 +49,16 @@ export function MessageMeta({
   return (
     <Row gap="xs" justify="flex-end" style={styles.meta}>
       {delivery === 'queued' && <Icon {...DELIVERY_MARKS.queued} size={12} />}
-      <Text
-        variant="caption"
-        color="textMuted"
+      {/* VoiceOver does not offer the actions of a `Text`. */}
+      <View
+        accessible
         accessibilityActions={onOpenMenu && [{ name: 'longpress', label: t('message.options') }]}
         onAccessibilityAction={onOpenMenu}
-        style={styles.text}
       >
-        {parts.filter(Boolean).join(' · ')}
-      </Text>
+        <Text variant="caption" color="textMuted" style={styles.text}>
+          {parts.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
       {delivery && delivery !== 'queued' && (
         <View accessible role="img" aria-label={t(`delivery.${delivery}`)}>
           <Icon {...DELIVERY_MARKS[delivery]} size={15} />

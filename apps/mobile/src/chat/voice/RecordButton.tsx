@@ -65,7 +65,7 @@ export function RecordButton({ recorder }: RecordButtonProps) {
           accessible
           role="button"
           aria-label={t(isBlocked ? 'voice.blocked' : 'voice.record')}
-          accessibilityActions={[{ name: 'activate' }]}
+          accessibilityActions={[{ name: 'activate', label: t('voice.record') }]}
           onAccessibilityAction={recorder.startLocked}
           style={[
             styles.button,

@@ -86,7 +86,7 @@ export function VoicePlayer({ trackId, durationSec, waveform, loadUri }: VoicePl
       failOffsetY: [-10, 10],
       onUpdate: seekToPointer,
     }),
-    useTapGesture({ runOnJS: true, onActivate: seekToPointer }),
+    useTapGesture({ runOnJS: true, testID: 'seek-tap', onActivate: seekToPointer }),
   );
 
   return (
@@ -102,10 +102,14 @@ export function VoicePlayer({ trackId, durationSec, waveform, loadUri }: VoicePl
       <GestureDetector gesture={seekGesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // On iOS, `role="slider"` does not enable the increment and decrement gestures.
+          accessibilityRole="adjustable"
           aria-label={t('voice.position')}
           aria-valuetext={formatDuration(positionMs / 1000)}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          accessibilityActions={[
+            { name: 'increment', label: t('voice.forward') },
+            { name: 'decrement', label: t('voice.rewind') },
+          ]}
           onAccessibilityAction={({ nativeEvent }) =>
             seekTo(
               positionMs +

@@ -82,7 +82,11 @@ export function useVoiceRecorder(onRecorded: (voiceNote: VoiceNote) => Promise<u
     send,
     discard,
     /** Records hands-free, as after a slide up. */
-    startLocked: () => void startRecording().catch(reportError),
+    startLocked: () => {
+      // Locking unmounts the button, so the previous press may never have been released.
+      isPressedRef.current = false;
+      startRecording().catch(reportError);
+    },
     press() {
       isPressedRef.current = true;
       startRecording().catch(reportError);

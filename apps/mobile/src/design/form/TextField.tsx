@@ -48,6 +48,7 @@ export function TextField({
         ) : null}
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
           {...inputProps}
           secureTextEntry={secureTextEntry && !isRevealed}

@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../Text';
 import { useTheme } from '../ThemeProvider';
 import { durations, radius, SCREEN_MARGIN, spacing } from '../tokens';
+import { SheetContainer, useHideUnderlay } from './modality';
 
 const ANIMATION = { duration: durations.normal };
 
@@ -62,6 +63,9 @@ function OpenSheet({
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  // Not the library's `bottomInset`: a presented sheet keeps its position when that prop changes.
+  const paddingBottom = spacing.lg + Math.max(keyboardHeight, insets.bottom);
+  useHideUnderlay();
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -101,7 +105,7 @@ function OpenSheet({
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? ['100%'] : undefined}
       topInset={insets.top + spacing.xl}
-      bottomInset={keyboardHeight}
+      containerComponent={SheetContainer}
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -112,10 +116,7 @@ function OpenSheet({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: spacing.lg + (keyboardHeight ? 0 : insets.bottom) },
-          ]}
+          style={[styles.content, { paddingBottom }]}
         >
           {title ? (
             <Text variant="heading" role="heading">

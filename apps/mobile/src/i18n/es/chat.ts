@@ -175,6 +175,8 @@ export const chat = {
     play: 'Reproducir',
     pause: 'Pausar',
     position: 'Posición del audio',
+    forward: 'Adelantar',
+    rewind: 'Retroceder',
     speed: 'Velocidad {{speed}}',
     permission: {
       title: 'Activa el micrófono',

@@ -17,6 +17,7 @@ export const design = {
   hideText: 'Ocultar',
   loadFailed: 'No pudimos cargar esto',
   loading: 'Cargando',
+  moreOptions: 'Más opciones',
   moveDown: 'Bajar {{name}}',
   moveUp: 'Subir {{name}}',
   noResults: {

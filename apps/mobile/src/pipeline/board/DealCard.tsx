@@ -1,4 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Deal } from '@/api/generated';
 import { getContactName } from '@/contacts/labels';
@@ -31,7 +32,7 @@ export function DealCard({ deal, isOverdue = false, style }: DealCardProps) {
         </Text>
         {deal.expectedClose && (
           <Badge
-            icon={Calendar}
+            icon={isOverdue ? TriangleAlert : Calendar}
             label={formatDate(deal.expectedClose, timeZone)}
             tone={isOverdue ? 'danger' : 'neutral'}
           />

@@ -37,6 +37,11 @@ export const DraggableDealCard = memo(function DraggableDealCard({
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { boardRef, position, targetIndex, liftDeal, dropDeal } = drag;
+  const label = t('board.cardLabel', {
+    title: deal.title,
+    amount: formatPesos(deal.amountCOP),
+    contact: getContactName(deal.contact),
+  });
   const liftThisDeal = () => liftDeal(deal);
 
   const gesture = usePanGesture({
@@ -75,11 +80,7 @@ export const DraggableDealCard = memo(function DraggableDealCard({
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View collapsable={false} style={styles.slot}>
         <Touchable
-          aria-label={t('board.cardLabel', {
-            title: deal.title,
-            amount: formatPesos(deal.amountCOP),
-            contact: getContactName(deal.contact),
-          })}
+          aria-label={isOverdue ? `${label}, ${t('deal.overdue')}` : label}
           accessibilityHint={t('board.cardHint')}
           accessibilityActions={[{ name: 'move', label: t('move.title') }]}
           onAccessibilityAction={() => onRequestMove(deal)}

@@ -1,5 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createAttachment, createChatMessage, MEGABYTE, pressButton, renderChat } from '@test/chat';
+import { usePlaybackStore } from '@/chat/voice/playback';
 
 describe('attachments', () => {
   async function pickFile(mimeType: string, sizeBytes: number) {
@@ -20,6 +23,19 @@ describe('attachments', () => {
 
     expect(await screen.findByText(/WhatsApp recibe hasta 5 MB/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Enviar' })).toBeDisabled();
+  });
+
+  it('shares the downloaded file', async () => {
+    const { native } = await renderChat({
+      messages: [createChatMessage({ attachments: [createAttachment()] })],
+    });
+    fireEvent(screen.getByText('Catálogo.pdf'), 'longPress');
+
+    await pressButton('Compartir');
+
+    await waitFor(() =>
+      expect(native.device.sharedFiles).toMatchObject([{ uri: 'file:///cache/Catálogo.pdf' }]),
+    );
   });
 
   it('shows an error when the storage permission is denied', async () => {
@@ -45,6 +61,8 @@ describe('voice notes', () => {
   });
   const messages = [createChatMessage({ body: '', attachments: [voiceNote] })];
 
+  beforeEach(() => usePlaybackStore.setState(usePlaybackStore.getInitialState()));
+
   it('shows the duration', async () => {
     await renderChat({ messages });
 
@@ -60,6 +78,54 @@ describe('voice notes', () => {
 
     expect(download.mock.calls[0]?.[0].url).toContain(`/attachments/${voiceNote.id}/preview`);
     expect(play).toHaveBeenCalledWith(expect.stringMatching(/\.m4a$/), expect.anything());
+  });
+
+  it('seeks to the tapped position of the waveform', async () => {
+    const { native } = await renderChat({ messages });
+    const seek = jest.spyOn(native.player, 'seek');
+    fireEvent(screen.getByLabelText('Posición del audio'), 'layout', {
+      nativeEvent: { layout: { width: 200 } },
+    });
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('seek-tap'), [{ state: State.ACTIVE, x: 50 }]),
+    );
+
+    await waitFor(() => expect(seek).toHaveBeenCalledWith(2000));
+  });
+
+  it('lets a screen reader advance five seconds', async () => {
+    const { native } = await renderChat({ messages });
+    const seek = jest.spyOn(native.player, 'seek');
+    await pressButton('Reproducir');
+
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(seek).toHaveBeenCalledWith(5000);
+  });
+
+  it('cycles the speed through 1.5, 2 and 1 while playing', async () => {
+    const { native } = await renderChat({ messages });
+    await pressButton('Reproducir');
+    const setSpeed = jest.spyOn(native.player, 'setSpeed').mockClear();
+
+    await pressButton('Velocidad 1×');
+    await pressButton('Velocidad 1,5×');
+    await pressButton('Velocidad 2×');
+
+    expect(setSpeed.mock.calls).toEqual([[1.5], [2], [1]]);
+  });
+
+  it('plays at the speed that was chosen beforehand', async () => {
+    const { native } = await renderChat({ messages });
+    await pressButton('Velocidad 1×');
+    const setSpeed = jest.spyOn(native.player, 'setSpeed').mockClear();
+
+    await pressButton('Reproducir');
+
+    expect(setSpeed.mock.calls).toEqual([[1.5]]);
   });
 
   it('offers the settings instead of recording when the microphone is denied', async () => {

@@ -106,6 +106,7 @@ export function ForwardAttachmentScreen({ route, navigation }: ScreenProps<'Forw
             keyExtractor={target => target.conversation.id}
             onEndReached={loadMore}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
           />
         )}
       </QueryView>

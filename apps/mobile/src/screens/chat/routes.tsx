@@ -20,11 +20,17 @@ export type ChatParamList = {
   QuickReplyForm: { quickReply: QuickReply } | undefined;
 };
 
+// From iOS 26, a swipe anywhere goes back, which competes with quoting, seeking and panning.
+const EDGE_BACK_GESTURE = { fullScreenGestureEnabled: false };
+
 export const chatRoutes: AreaRoutes = {
   screens: {
-    Chat: { component: ChatScreen, path: 'chat/:conversationId' },
+    Chat: { component: ChatScreen, path: 'chat/:conversationId', options: EDGE_BACK_GESTURE },
     ForwardAttachment: { component: ForwardAttachmentScreen },
-    ImageViewer: { component: ImageViewerScreen, options: { animation: 'fade' } },
+    ImageViewer: {
+      component: ImageViewerScreen,
+      options: { ...EDGE_BACK_GESTURE, animation: 'fade' },
+    },
     QuickReplies: { component: QuickRepliesScreen, path: 'quick-replies' },
     QuickReplyForm: { component: QuickReplyFormScreen },
   },
