@@ -1,0 +1,1 @@
+"""Scripted conversations that run before the assistant."""
