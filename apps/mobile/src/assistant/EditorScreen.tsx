@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FormScreen,
+  InlineError,
+  StackHeader,
+  Text,
+  useConfirm,
+  useDiscardPrompt,
+} from '@/design';
+import { applyApiError, FormError } from '@/forms';
+import { useAppNavigation } from '@/navigation';
+
+interface EditorScreenProps<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  title: string;
+  explanation?: string;
+  submitLabel?: string;
+  onSave: (values: Output) => Promise<unknown>;
+  deletion?: { label: string; question: string; message: string; run: () => Promise<unknown> };
+  children: ReactNode;
+}
+
+/** A form that closes once it is saved or deleted, and asks before discarding changes. */
+export function EditorScreen<Values extends FieldValues, Output>(
+  props: EditorScreenProps<Values, Output>,
+) {
+  const { form, title, explanation, submitLabel, onSave, deletion, children } = props;
+  const { t } = useTranslation('assistant');
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const allowLeave = useDiscardPrompt(isDirty);
+  const hasFieldErrors = Object.keys(errors).some(name => name !== 'root');
+
+  async function finishWith(request: Promise<unknown>) {
+    try {
+      await request;
+      allowLeave();
+      navigation.goBack();
+    } catch (error) {
+      applyApiError(form, error, 'assistant');
+    }
+  }
+
+  const deleteItem = useMutation({
+    mutationFn: (run: () => Promise<unknown>) => finishWith(run()),
+  });
+
+  async function confirmDeletion({ question, message, run }: NonNullable<typeof deletion>) {
+    const options = { title: question, message, confirmLabel: t('delete'), isDestructive: true };
+    if (await confirm(options)) {
+      deleteItem.mutate(run);
+    }
+  }
+
+  const footer = (
+    <>
+      {/* In a long form, the field with the error can be off screen. */}
+      {hasFieldErrors && <InlineError message={t('checkFields')} />}
+      <FormError control={form.control} />
+      <Button
+        label={submitLabel ?? t('save')}
+        isBusy={isSubmitting}
+        requiresNetwork
+        onPress={form.handleSubmit(values => finishWith(onSave(values)))}
+      />
+    </>
+  );
+
+  return (
+    <FormScreen header={<StackHeader title={title} />} footer={footer}>
+      {explanation ? <Text color="textMuted">{explanation}</Text> : null}
+      {children}
+      {deletion && (
+        <Button
+          variant="dangerLink"
+          icon={Trash}
+          label={deletion.label}
+          isBusy={deleteItem.isPending}
+          requiresNetwork
+          onPress={() => confirmDeletion(deletion)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,10 @@
+export { ActivityPanel } from './ActivityPanel';
+export { EditorScreen } from './EditorScreen';
+export { FormChoiceField } from './FormChoiceField';
+export { ProductImportReportView } from './ProductImportReportView';
+export * from './queries';
+export * from './schemas';
+export { SuggestionPanel } from './SuggestionPanel';
+export { AssistantBubble, CustomerBubble } from './TestChatBubbles';
+export { TrainingList } from './TrainingList';
+export { useTestChat } from './useTestChat';

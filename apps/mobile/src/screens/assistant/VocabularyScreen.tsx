@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useFieldArray, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EditorScreen, useUpdateAssistantConfig, vocabularySchema } from '@/assistant';
+import { Button, FormTextField, IconButton, Row } from '@/design';
+import type { ScreenProps } from '@/navigation';
+
+export function VocabularyScreen({ route }: ScreenProps<'AssistantVocabulary'>) {
+  const { t } = useTranslation('assistant');
+  const { synonyms } = route.params.config;
+  const updateConfig = useUpdateAssistantConfig();
+  const form = useForm({ resolver: zodResolver(vocabularySchema), defaultValues: { synonyms } });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'synonyms' });
+
+  return (
+    <EditorScreen
+      form={form}
+      title={t('vocabulary.title')}
+      explanation={t('vocabulary.explanation')}
+      onSave={values => updateConfig.mutateAsync(values)}
+    >
+      {fields.map(({ id }, index) => (
+        <Row key={id} align="flex-end">
+          {(['word', 'meaning'] as const).map(name => (
+            <FormTextField
+              key={name}
+              control={form.control}
+              name={`synonyms.${index}.${name}`}
+              label={t(`vocabulary.${name}`)}
+              isLabelHidden={index > 0}
+              autoCapitalize="none"
+              containerStyle={styles.field}
+            />
+          ))}
+          <IconButton
+            icon={X}
+            color="textMuted"
+            label={t('vocabulary.remove', { number: index + 1 })}
+            onPress={() => remove(index)}
+          />
+        </Row>
+      ))}
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t('vocabulary.add')}
+        onPress={() => append({ word: '', meaning: '' })}
+      />
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flex: 1, minWidth: 0, alignSelf: 'flex-start' } });

@@ -1,0 +1,103 @@
+import type { Page } from '@playwright/test';
+import {
+  captureScreen,
+  createAgent,
+  createOwner,
+  expect,
+  failRequests,
+  logInToDemo,
+  openApp,
+  openLink,
+  stallRequests,
+  test,
+} from '../support';
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).first().click();
+
+async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('assistant training', async ({ page }) => {
+  await openApp(page, await logInToDemo());
+  await openLink(page, 'assistant');
+  await captureWhenVisible(page, 'Aprobar', 'assistant-loaded');
+  const forms = {
+    knowledge: /^Sobre el negocio/,
+    style: /^Tono y horario/,
+    handoff: /^Pasar a una persona/,
+    vocabulary: /^Palabras propias/,
+    faq: 'Editar',
+  };
+  for (const [name, button] of Object.entries(forms)) {
+    await pressButton(page, button);
+    await captureScreen(page, `assistant-${name}-form`);
+    await pressButton(page, 'Volver');
+  }
+});
+
+test('assistant lists and test chat', async ({ page }) => {
+  await openApp(page, await logInToDemo());
+  await openLink(page, 'assistant/faqs');
+  await captureWhenVisible(page, /^¿.*domicilio/i, 'faqs-loaded');
+  await openLink(page, 'assistant/products');
+  await captureWhenVisible(page, /^Almoj/, 'products-loaded');
+  await pressButton(page, /^Almoj/);
+  await captureWhenVisible(page, 'Eliminar producto', 'product-form');
+  await openLink(page, 'assistant/test');
+  await captureScreen(page, 'assistant-test-empty');
+  await pressButton(page, '¿A qué hora abren?');
+  await expect(page.getByText(/^Sede:/).first()).toBeVisible();
+  await page.getByLabel('Escribe como un cliente').fill('¿Venden bicicletas?');
+  await pressButton(page, 'Enviar');
+  await captureWhenVisible(page, /Pasaría a tu equipo/, 'assistant-test-loaded');
+});
+
+test('bots', async ({ page }) => {
+  await openApp(page, await logInToDemo());
+  await openLink(page, 'bots');
+  await captureWhenVisible(page, 'Cotizar eventos', 'bots-loaded');
+  await pressButton(page, /^Cotizar eventos/);
+  await captureWhenVisible(page, 'Empieza con', 'bot-form');
+  await page.getByTestId('bot-step').nth(1).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'bot-steps');
+});
+
+test('assistant of a new workspace', async ({ page }) => {
+  const owner = await createOwner();
+  await openApp(page, owner);
+  await openLink(page, 'assistant');
+  await captureWhenVisible(page, /está apagado/, 'assistant-empty');
+  await openLink(page, 'assistant/products');
+  await captureWhenVisible(page, 'Enséñale qué vendes', 'products-empty');
+  await openLink(page, 'assistant/products/import');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Elegir archivo');
+  const buffer = Buffer.from('Nombre;Precio\nPandebono;2800\nTorta;$ 45.000\nRoscón;consultar\n');
+  await (await fileChooser).setFiles({ name: 'precios.csv', mimeType: 'text/csv', buffer });
+  await captureWhenVisible(page, 'Primeras filas', 'product-import-preview');
+  await openLink(page, 'bots');
+  await captureWhenVisible(page, 'Automatiza lo repetitivo', 'bots-empty');
+  const assigneeId = (await createAgent(owner)).session.member.id;
+  const steps = [{ key: 'assign', type: 'assign', assigneeId }];
+  const channelKinds = ['whatsapp'];
+  await owner.post('/bots', { name: 'Bienvenida', trigger: 'first_message', channelKinds, steps });
+  await owner.delete(`/members/${assigneeId}`);
+  await captureWhenVisible(page, /no tiene agente/, 'bots-invalid');
+});
+
+test('assistant-loading', async ({ page }) => {
+  await stallRequests(page, '/assistant');
+  await openApp(page, await logInToDemo());
+  await openLink(page, 'assistant');
+  await captureScreen(page, 'assistant-loading');
+});
+
+test('assistant-failed', async ({ page }) => {
+  await failRequests(page, '/assistant');
+  await openApp(page, await logInToDemo());
+  await openLink(page, 'assistant');
+  await captureWhenVisible(page, 'Reintentar', 'assistant-failed');
+});
