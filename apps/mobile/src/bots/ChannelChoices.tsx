@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getChannelName } from '@/conversations';
 import { Chip, ChipRow, Field } from '@/design';
 import { CHANNEL_KINDS, type BotFormControl } from './botForm';
 
 export function ChannelChoices({ control }: { control: BotFormControl }) {
-  const { t } = useTranslation(['bots', 'contacts']);
+  const { t } = useTranslation('bots');
   const { field, fieldState } = useController({ control, name: 'channelKinds' });
   return (
     <Field label={t('form.channels')} error={fieldState.error?.message}>
@@ -16,7 +17,7 @@ export function ChannelChoices({ control }: { control: BotFormControl }) {
           return (
             <Chip
               key={kind}
-              label={t(`contacts:channelNames.${kind}`)}
+              label={getChannelName(kind)}
               icon={isSelected ? Check : undefined}
               isSelected={isSelected}
               onPress={() => field.onChange(isSelected ? otherKinds : [...otherKinds, kind])}
