@@ -41,7 +41,7 @@ export function useAttachmentActions() {
     }
 
     return {
-      open(attachment: Attachment): void {
+      open: (attachment: Attachment): void => {
         if (attachment.kind === 'image' && attachment.hasPreview) {
           navigation.navigate('ImageViewer', { attachment });
         } else {

@@ -68,3 +68,24 @@ it("reads the picked time in the workspace's time zone", () => {
 
   expect(onConfirm).toHaveBeenCalledWith(new Date('2027-03-15T20:30:00Z'));
 });
+
+it("keeps an open picker's date when the value changes", () => {
+  const createPicker = (value: Date) => (
+    <DateTimePicker
+      isVisible
+      mode="datetime"
+      value={value}
+      isDark
+      confirmLabel="Listo"
+      cancelLabel="Cancelar"
+      onConfirm={jest.fn()}
+      onCancel={jest.fn()}
+    />
+  );
+  const initialDate = new Date('2027-03-15T20:30:00Z');
+  render(createPicker(initialDate));
+
+  screen.rerender(createPicker(new Date('2027-03-15T20:30:30Z')));
+
+  expect(screen.root).toHaveProp('date', initialDate);
+});

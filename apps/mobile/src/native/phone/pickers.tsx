@@ -1,6 +1,7 @@
 import { tz, TZDate } from '@date-fns/tz';
 import { Picker } from '@react-native-picker/picker';
 import { transpose } from 'date-fns';
+import { useState } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import type { DateTimePickerProps, SelectPickerProps } from '../components';
@@ -20,12 +21,17 @@ function shiftFromDeviceZone(date: Date, timeZone: string | undefined): Date {
  */
 export function DateTimePicker(props: DateTimePickerProps) {
   const { timeZone, minimumDate, maximumDate } = props;
+  // A new date would reset Android's open dialog, so `value` is followed only while it is closed.
+  const [initialValue, setInitialValue] = useState(props.value);
+  if (!props.isVisible && initialValue.getTime() !== props.value.getTime()) {
+    setInitialValue(props.value);
+  }
 
   return (
     <DateTimePickerModal
       isVisible={props.isVisible}
       mode={props.mode}
-      date={shiftToDeviceZone(props.value, timeZone)}
+      date={shiftToDeviceZone(initialValue, timeZone)}
       minimumDate={minimumDate && shiftToDeviceZone(minimumDate, timeZone)}
       maximumDate={maximumDate && shiftToDeviceZone(maximumDate, timeZone)}
       minuteInterval={props.minuteInterval}
