@@ -1,8 +1,11 @@
 """Steps that the Meta webhook, the Telegram webhook and the Telegram poller share."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from itertools import islice
 
 from flask import request
+from sqlalchemy import text
+from sqlalchemy.exc import OperationalError
 
 from alaorden.api.errors import ApiError
 from alaorden.channels.models import Channel
@@ -13,6 +16,8 @@ from alaorden.database import db
 
 # Meta's batches reach 3 MB.
 MAX_WEBHOOK_BYTES = 4 * 1024 * 1024
+UPDATES_PER_TRANSACTION = 25
+SET_LOCK_TIMEOUT = text("SET LOCAL lock_timeout = '100ms'")
 
 
 def read_webhook_payload() -> JsonObject:
@@ -23,8 +28,24 @@ def read_webhook_payload() -> JsonObject:
     return payload
 
 
-def commit_updates(channel: Channel, updates: Iterable[ChannelUpdate]) -> None:
-    """Commit each update alone: batches that lock several chats in one transaction deadlock."""
-    for update in updates:
-        apply_channel_updates(channel, [update])
+def try_commit_together(channel: Channel, updates: Sequence[ChannelUpdate]) -> bool:
+    """Give up after a short wait for a lock, since batches that share chats could deadlock."""
+    try:
+        db.session.execute(SET_LOCK_TIMEOUT)
+        apply_channel_updates(channel, updates)
         db.session.commit()
+    except OperationalError:
+        db.session.rollback()
+        return False
+    return True
+
+
+def commit_updates(channel: Channel, updates: Iterable[ChannelUpdate]) -> None:
+    """Commit the updates in order, several per transaction unless their chats are busy."""
+    remaining_updates = iter(updates)
+    while batch := list(islice(remaining_updates, UPDATES_PER_TRANSACTION)):
+        if len(batch) > 1 and try_commit_together(channel, batch):
+            continue
+        for update in batch:
+            apply_channel_updates(channel, [update])
+            db.session.commit()
