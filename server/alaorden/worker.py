@@ -4,6 +4,7 @@ import asyncio
 import logging
 import signal
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from threading import Event, Thread
 
 import procrastinate
@@ -84,7 +85,8 @@ async def consume_until_signal(app: Flask, config: Config) -> None:
             )
             await stop_requested.wait()
             consumers.cancel()
-            await asyncio.wait([consumers])
+            with suppress(asyncio.CancelledError):
+                await consumers
 
 
 def run_worker(app: Flask, config: Config) -> None:

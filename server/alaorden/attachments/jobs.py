@@ -21,8 +21,10 @@ from alaorden.jobs.queue import define_job
 from alaorden.realtime.events import publish_event
 from alaorden.realtime.models import EventType
 
+MAX_PROCESSING_ATTEMPTS = 8
 
-def announce_attachment(attachment: Attachment) -> None:
+
+def publish_attachment(attachment: Attachment) -> None:
     """Reload the row first, because a message may have claimed the upload meanwhile."""
     if message_id := lock_row(attachment).message_id:
         publish_event(attachment.workspace_id, EventType.MESSAGE_STATE, message_id)
@@ -48,10 +50,10 @@ def fail_pending_attachment(attachment_id: UUID) -> None:
     attachment = db.session.get(Attachment, attachment_id)
     if attachment and attachment.state is AttachmentState.PENDING:
         attachment.state = AttachmentState.FAILED
-        announce_attachment(attachment)
+        publish_attachment(attachment)
 
 
-@define_job(on_failure=fail_pending_attachment)
+@define_job(max_attempts=MAX_PROCESSING_ATTEMPTS, on_failure=fail_pending_attachment)
 def process_attachment(attachment_id: UUID) -> None:
     attachment = db.session.get(Attachment, attachment_id)
     if attachment is None:
@@ -60,4 +62,4 @@ def process_attachment(attachment_id: UUID) -> None:
         download_content(attachment, attachment.provider_reference)
     if attachment.state is AttachmentState.READY:
         create_preview(attachment)
-    announce_attachment(attachment)
+    publish_attachment(attachment)

@@ -72,3 +72,4 @@ class FailureReason(StrEnum):
     PROVIDER_REJECTED = auto()
     PROVIDER_UNAVAILABLE = auto()
     OUTCOME_UNKNOWN = auto()
+    OBSOLETE = auto()

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from alaorden.api.errors import ConflictError, FieldError
+from alaorden.attachments.files import MAX_ATTACHMENT_BYTES
 from alaorden.attachments.intake import claim_attachment
 from alaorden.attachments.models import Attachment
 from alaorden.attachments.outbound import choose_media_kind
@@ -61,6 +62,10 @@ def check_limits(draft: Draft, rules: ChannelRules) -> None:
         raise FieldError("attachmentIds", "too_many_files", f"The channel's limit is {limit}")
     for attachment in draft.attachments:
         choose_media_kind(attachment, rules)
+    # The worker holds all the files of an email in memory.
+    if sum(attachment.size_bytes for attachment in draft.attachments) > MAX_ATTACHMENT_BYTES:
+        message = f"The files of one message exceed {MAX_ATTACHMENT_BYTES} bytes in total"
+        raise FieldError("attachmentIds", "file_too_large", message)
     length = len(draft.body.encode()) if rules.counts_text_bytes else len(draft.body)
     limit = rules.max_caption_length if draft.attachments else rules.max_text_length
     if length > limit:

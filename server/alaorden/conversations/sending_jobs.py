@@ -5,7 +5,7 @@ from contextlib import ExitStack
 from uuid import UUID
 
 from alaorden.attachments.outbound import open_outbound_file
-from alaorden.channels.adapter import OutboundMessage
+from alaorden.channels.adapter import ChannelAccount, OutboundMessage
 from alaorden.channels.connection import mark_channel_error
 from alaorden.channels.errors import (
     AccountError,
@@ -28,7 +28,7 @@ logger = logging.getLogger(__name__)
 MAX_SEND_ATTEMPTS = 12
 
 
-def find_obstacle(message: Message) -> FailureReason | None:
+def find_failure_reason(message: Message) -> FailureReason | None:
     conversation = message.conversation
     if conversation.channel.status is ChannelStatus.DISCONNECTED:
         return FailureReason.CHANNEL_DISCONNECTED
@@ -40,8 +40,8 @@ def find_obstacle(message: Message) -> FailureReason | None:
 
 def enqueue_send(message: Message) -> None:
     """Enqueue the send job, or fail the message at once if it cannot be sent."""
-    if obstacle := find_obstacle(message):
-        fail_message(message, obstacle)
+    if reason := find_failure_reason(message):
+        fail_message(message, reason)
         return
     queue = QueueName.BULK if message.author is Author.CAMPAIGN else QueueName.INTERACTIVE
     lock = f"send:{queue}:{message.conversation_id}"
@@ -68,11 +68,10 @@ def build_outbound_message(message: Message, open_files: ExitStack) -> OutboundM
     )
 
 
-def request_send(message: Message) -> str:
+def request_send(message: Message, account: ChannelAccount) -> str:
     """Commit that the request has started, then make it while holding no lock."""
     message_sending.emit(message)
-    channel = message.conversation.channel
-    adapter, account = create_adapter(channel.kind), channel.to_account()
+    adapter = create_adapter(message.conversation.channel.kind)
     with ExitStack() as open_files:
         outbound_message = build_outbound_message(message, open_files)
         message.send_started_at = get_now()
@@ -81,16 +80,22 @@ def request_send(message: Message) -> str:
 
 
 def attempt_send(message: Message) -> None:
+    channel = message.conversation.channel
+    account = channel.to_account()
     try:
-        external_id = request_send(message)
+        external_id = request_send(message, account)
     except PermanentError as error:
         logger.info("Message %s was refused: %s", message.id, error)
         fail_message(lock_row(message), error.reason)
     except UnknownOutcomeError:
         fail_message(lock_row(message), FailureReason.OUTCOME_UNKNOWN)
     except AccountError as error:
-        mark_channel_error(lock_row(message.conversation.channel), error.code)
+        is_account_replaced = lock_row(channel).to_account() != account
         lock_row(message).send_started_at = None
+        if is_account_replaced:
+            db.session.commit()
+            raise RetryableError("The channel's account changed during the request") from error
+        mark_channel_error(channel, error.code)
     except RetryableError:
         lock_row(message).send_started_at = None
         db.session.commit()
@@ -100,12 +105,12 @@ def attempt_send(message: Message) -> None:
         advance_send_state(message, SendState.SENT)
 
 
-def abandon_message(message_id: UUID) -> None:
+def fail_unsent_message(message_id: UUID) -> None:
     if message := db.session.get(Message, message_id):
         fail_message(lock_row(message), FailureReason.PROVIDER_UNAVAILABLE)
 
 
-@define_job(max_attempts=MAX_SEND_ATTEMPTS, on_failure=abandon_message)
+@define_job(max_attempts=MAX_SEND_ATTEMPTS, on_failure=fail_unsent_message)
 def send_message(message_id: UUID) -> None:
     """While its channel is in `error`, the message stays queued; reconnecting enqueues it again."""
     message = db.session.get(Message, message_id)
@@ -118,7 +123,7 @@ def send_message(message_id: UUID) -> None:
         return
     if message.send_started_at is not None:
         fail_message(message, FailureReason.OUTCOME_UNKNOWN)
-    elif obstacle := find_obstacle(message):
-        fail_message(message, obstacle)
+    elif reason := find_failure_reason(message):
+        fail_message(message, reason)
     elif channel.status is ChannelStatus.CONNECTED:
         attempt_send(message)

@@ -6,13 +6,13 @@ from sqlalchemy import select
 
 from alaorden.appointments.jobs import enqueue_due_reminders, send_reminder
 from alaorden.appointments.models import Reminder
-from alaorden.channels.errors import PermanentError
+from alaorden.channels.errors import AccountError, PermanentError
 from alaorden.channels.types import FailureReason
 from alaorden.database import db
 from alaorden.jobs.queue import run_in_transaction
 from alaorden.message_templates.defaults import APPOINTMENT_REMINDER
 from tests.support.channels import create_template
-from tests.support.factories import create_contact, receive_message
+from tests.support.factories import create_channel, create_contact, receive_message
 from tests.support.jobs import run_jobs, run_tick
 
 
@@ -170,6 +170,33 @@ def test_provider_rejection_shows_its_reason(api, sends, template, post_appointm
 
     reminder = reload_appointment(api, appointment)["reminders"][0]
     assert (reminder["state"], reminder["failureReason"]) == ("failed", "recipient_unavailable")
+
+
+@pytest.fixture
+def delayed_appointment(sends, template, post_appointment, run_worker_at):
+    """An appointment whose first reminder is queued until WhatsApp is reconnected."""
+    appointment = post_appointment(remind=True)
+    sends.errors.append(AccountError("Token expired"))
+    run_worker_at("14T10:00")
+    return appointment
+
+
+@pytest.mark.parametrize(("reconnected_at", "expected_count"), [("14T12:00", 1), ("15T11:00", 0)])
+def test_queued_reminder_is_sent_only_while_it_is_current(
+    workspace, delayed_appointment, run_worker_at, reconnected_at, expected_count
+):
+    create_channel(workspace)
+
+    assert len(run_worker_at(reconnected_at)) == expected_count
+
+
+def test_queued_reminder_of_a_cancelled_appointment_is_not_sent(
+    api, workspace, delayed_appointment, run_worker_at
+):
+    api.delete(f"/appointments/{delayed_appointment['id']}")
+    create_channel(workspace)
+
+    assert run_worker_at("14T12:00") == []
 
 
 def test_contact_without_a_name_is_still_reminded(

@@ -6,8 +6,10 @@ import av
 import pytest
 
 from alaorden.attachments.cleanup_jobs import delete_attachments
+from alaorden.attachments.files import MAX_ATTACHMENT_BYTES
+from alaorden.attachments.jobs import MAX_PROCESSING_ATTEMPTS
 from alaorden.attachments.models import Attachment, AttachmentState
-from alaorden.channels.errors import PermanentError, RetryableError
+from alaorden.channels.errors import AccountError, PermanentError, RetryableError
 from alaorden.channels.types import ChannelKind, FailureReason, MediaKind
 from alaorden.channels.updates import InboundMedia
 from alaorden.channels.whatsapp.adapter import WhatsAppAdapter
@@ -85,6 +87,21 @@ def test_inbound_media_is_fetched_again_after_an_outage(whatsapp, downloads, tim
     assert attachment.state is AttachmentState.READY
 
 
+def test_media_that_arrived_with_an_expired_token_is_fetched_after_reconnecting(
+    workspace, whatsapp, downloads, time_machine
+):
+    downloads.extend([AccountError("Token expired")] * MAX_PROCESSING_ATTEMPTS + [b"%PDF"])
+    attachment = receive_media(whatsapp, MediaKind.DOCUMENT)
+    for _ in range(MAX_PROCESSING_ATTEMPTS):
+        run_jobs()
+        time_machine.move_to(get_now() + timedelta(hours=1))
+
+    create_channel(workspace)
+    run_jobs()
+
+    assert attachment.state is AttachmentState.READY
+
+
 def test_refused_inbound_media_is_marked_failed(whatsapp, downloads):
     downloads.append(PermanentError("Expired", FailureReason.MEDIA_REJECTED))
     attachment = receive_media(whatsapp, MediaKind.DOCUMENT)
@@ -120,6 +137,17 @@ def test_file_type_that_the_channel_rejects_is_refused(api, owner, workspace):
     response = send_files(api, conversation, create_attachment(owner, file_name="datos.zip"))
 
     assert response.json["fieldErrors"] == {"attachmentIds": "unsupported_file_type"}
+
+
+def test_files_of_one_email_share_the_size_limit(api, owner, workspace):
+    channel = create_channel(workspace, ChannelKind.EMAIL)
+    conversation = receive_message(channel).conversation
+    files = [create_attachment(owner), create_attachment(owner)]
+    files[0].size_bytes = MAX_ATTACHMENT_BYTES
+
+    response = send_files(api, conversation, *files)
+
+    assert response.json["fieldErrors"] == {"attachmentIds": "file_too_large"}
 
 
 def test_forwarded_file_outlives_the_original(api, owner, conversation, whatsapp):

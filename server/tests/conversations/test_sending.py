@@ -11,6 +11,7 @@ from alaorden.channels.errors import (
     UnknownOutcomeError,
 )
 from alaorden.channels.types import ChannelStatus, FailureReason, SendState
+from alaorden.channels.whatsapp.adapter import WhatsAppAdapter
 from alaorden.clock import get_now
 from alaorden.conversations.models import Author, ConversationStatus, Direction, Message
 from alaorden.conversations.sending_jobs import MAX_SEND_ATTEMPTS
@@ -155,6 +156,24 @@ def test_reconnecting_sends_the_waiting_messages_in_order(conversation, workspac
     run_jobs()
 
     assert sends.bodies == ["Primero", "Segundo"]
+
+
+def test_error_of_a_replaced_token_does_not_stop_the_new_one(
+    conversation, workspace, sends, monkeypatch, time_machine
+):
+    def reconnect_and_refuse(*arguments):
+        create_channel(workspace)
+        monkeypatch.setattr(WhatsAppAdapter, "send_message", sends.send_message)
+        raise AccountError("Token expired")
+
+    monkeypatch.setattr(WhatsAppAdapter, "send_message", reconnect_and_refuse)
+    queue_message(conversation, "Primero")
+
+    run_jobs()
+    time_machine.move_to(get_now() + timedelta(minutes=1))
+    run_jobs()
+
+    assert sends.bodies == ["Primero"]
 
 
 def test_disconnecting_fails_the_waiting_messages(conversation, whatsapp):

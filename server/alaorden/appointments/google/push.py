@@ -5,7 +5,7 @@ rate limit loses no progress.
 """
 
 from collections.abc import Sequence
-from uuid import UUID
+from uuid import UUID, uuid5
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, delete, or_, select
@@ -82,7 +82,7 @@ def _save_event(member: Member, client: CalendarClient, appointment_id: UUID) ->
             EventLink.member_id == member.id, EventLink.appointment_id == appointment.id
         )
     ) or EventLink(member_id=member.id, appointment_id=appointment.id)
-    link.event_id = _send_event(client, appointment, link.event_id)
+    link.event_id = _send_event(client, member, appointment, link.event_id)
     link.synced_revision = appointment.revision
     db.session.add(link)
 
@@ -94,11 +94,14 @@ def _save_event(member: Member, client: CalendarClient, appointment_id: UUID) ->
     publish_change(member.workspace_id, "appointments", appointment.id)
 
 
-def _send_event(client: CalendarClient, appointment: Appointment, event_id: str | None) -> str:
+def _send_event(
+    client: CalendarClient, member: Member, appointment: Appointment, event_id: str | None
+) -> str:
     """Create or update the appointment's event and return its ID."""
-    timezone = ZoneInfo(appointment.member.workspace.timezone)
+    timezone = ZoneInfo(member.workspace.timezone)
     schedule = build_schedule_fields(appointment.interval, timezone)
-    own_event_id = appointment.id.hex
+    # Members can share a Google account, where one's deletion must not remove the other's event.
+    own_event_id = uuid5(appointment.id, member.id.hex).hex
     # An event that was created in Google keeps its title and location.
     if event_id and event_id != own_event_id and client.patch_event(event_id, schedule):
         return event_id

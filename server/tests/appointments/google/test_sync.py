@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import delete
 
 from alaorden.appointments.google.models import EventLink
+from alaorden.appointments.google.sync import synchronize_member
 from alaorden.database import db
 from tests.support.jobs import run_jobs
 
@@ -80,6 +81,19 @@ def test_reassigning_moves_the_event_between_calendars(
     poll_google()
 
     assert (len(list_google_starts(account)), len(list_google_starts(agent_account))) == (0, 1)
+    assert api.get(appointment["path"]).json["status"] == "scheduled"
+
+
+def test_reassigning_within_a_shared_google_account_keeps_the_appointment(
+    api, agent, agent_api, appointment, connect_google, poll_google
+):
+    connect_google(agent_api, "camila@example.com")
+    api.patch(appointment["path"], {"memberId": agent.id})
+
+    synchronize_member(agent.id)
+    poll_google()
+    poll_google()
+
     assert api.get(appointment["path"]).json["status"] == "scheduled"
 
 

@@ -110,6 +110,7 @@ export const chat = {
     provider_rejected: 'El canal rechazó el mensaje.',
     provider_unavailable: 'El canal no respondió.',
     outcome_unknown: 'No pudimos confirmar el envío. Si reintentas, podría llegar dos veces.',
+    obsolete: 'No se envió porque la cita cambió o el recordatorio ya no llegaba a tiempo.',
   },
   refusals: {
     attachment_unavailable: 'El archivo todavía no está listo.',
