@@ -5,11 +5,14 @@ from datetime import timedelta
 import orjson
 from flask import Flask, Response, make_response
 from flask_jwt_extended import JWTManager
-from sqlalchemy.exc import OperationalError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from alaorden.api.blueprint import Api
-from alaorden.api.errors import register_error_handlers, render_database_outage
+from alaorden.api.errors import (
+    TRANSIENT_DATABASE_ERRORS,
+    register_error_handlers,
+    render_transient_error,
+)
 from alaorden.api.json_provider import OrjsonProvider
 from alaorden.api.request_rate import RequestRateLimit
 from alaorden.config import Config
@@ -27,8 +30,8 @@ def commit_successful_request(response: Response) -> Response:
     if response.status_code < 400:
         try:
             db.session.commit()
-        except OperationalError as error:
-            return make_response(render_database_outage(error))
+        except TRANSIENT_DATABASE_ERRORS as error:
+            return make_response(render_transient_error(error))
     return response
 
 

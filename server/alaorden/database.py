@@ -12,7 +12,9 @@ from uuid import UUID
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, DateTime, Enum, ForeignKey, MetaData, Text, func, make_url, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.exc import InvalidRequestError
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.orm.exc import StaleDataError
 from uuid6 import uuid7
 
 from alaorden.api.errors import NotFoundError
@@ -84,7 +86,10 @@ def insert_row(row: ModelT) -> ModelT:
 def lock_row(row: ModelT) -> ModelT:
     """Lock `row` until the transaction ends and reload its columns."""
     db.session.flush()
-    db.session.refresh(row, with_for_update={"key_share": True, "of": type(row)})
+    try:
+        db.session.refresh(row, with_for_update={"key_share": True, "of": type(row)})
+    except InvalidRequestError as error:
+        raise StaleDataError(f"The {type(row).__name__} row was deleted") from error
     return row
 
 

@@ -19,7 +19,7 @@ MAX_ATTEMPTS_PER_CLIENT = 600
 
 
 @cache
-def get_decoy_hash() -> str:
+def get_dummy_hash() -> str:
     """Return a hash to check for unknown users, so that the response time reveals nothing."""
     return generate_password_hash(secrets.token_hex())
 
@@ -36,7 +36,7 @@ def verify_credentials(email: str, password: str) -> Member:
     throttle_key = get_login_throttle_key(email)
     count_attempt(throttle_key, MAX_ATTEMPTS_PER_EMAIL, THROTTLE_WINDOW)
     user = find_user(email)
-    is_match = check_password_hash(user.password_hash if user else get_decoy_hash(), password)
+    is_match = check_password_hash(user.password_hash if user else get_dummy_hash(), password)
     member = db.session.scalar(
         select(Member).join(Member.user).where(User.email == email, Member.removed_at.is_(None))
     )

@@ -8,7 +8,7 @@ from werkzeug.security import check_password_hash, generate_password_hash
 from alaorden.accounts.login import (
     MAX_ATTEMPTS_PER_EMAIL,
     THROTTLE_WINDOW,
-    get_decoy_hash,
+    get_dummy_hash,
     get_login_throttle_key,
 )
 from alaorden.accounts.models import AuthSession, Member, PasswordReset, User
@@ -63,7 +63,7 @@ def reset_password(email: str, code: str, password: str) -> Member:
         .where(PasswordReset.email == email, PasswordReset.expires_at > get_now())
         .with_for_update()
     )
-    is_match = check_password_hash(code_hash or get_decoy_hash(), code)
+    is_match = check_password_hash(code_hash or get_dummy_hash(), code)
     user = find_user(email)
     if not is_match or user is None:
         raise FieldError("code", "invalid_reset_code", "code is incorrect or expired")

@@ -48,7 +48,7 @@ def rename_member(member: Member, display_name: str) -> Member:
 def change_role(member: Member, role: Role) -> Member:
     """`member` must come from `lock_member`."""
     if role is Role.AGENT:
-        _give_up_ownership(member)
+        _transfer_ownership(member)
     member.role = role
     _publish_member_change(member)
     # The role decides which conversations the member's lists contain.
@@ -58,7 +58,7 @@ def change_role(member: Member, role: Role) -> Member:
 
 def remove_member(member: Member) -> None:
     """Delete the login and keep the row for the history. `member` must come from `lock_member`."""
-    _give_up_ownership(member)
+    _transfer_ownership(member)
     user = db.session.get_one(User, member.user_id)
     member.removed_at = get_now()
     member.user = None
@@ -68,7 +68,7 @@ def remove_member(member: Member) -> None:
     _publish_member_change(member)
 
 
-def _give_up_ownership(member: Member) -> None:
+def _transfer_ownership(member: Member) -> None:
     if member.role is not Role.OWNER:
         return
     other_owners = [teammate for teammate in list_teammates(member) if teammate.role is Role.OWNER]

@@ -7,10 +7,13 @@ from typing import Any
 
 from flask import Flask, Response, jsonify
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
 from werkzeug.exceptions import HTTPException
 
 logger = logging.getLogger(__name__)
 
+# A lost connection, a deadlock, or a row that another transaction deleted during the request.
+TRANSIENT_DATABASE_ERRORS = (OperationalError, ObjectDeletedError, StaleDataError)
 FIELD_ERROR_CODE = re.compile(r"[a-z_]+(:\S+)?")
 CODES_BY_STATUS = {
     400: "bad_request",
@@ -87,13 +90,15 @@ def render_http_error(error: HTTPException) -> tuple[Response, int]:
     return render_api_error(ApiError(status, code, summary or error.name, field_errors))
 
 
-def render_database_outage(error: OperationalError) -> tuple[Response, int]:
-    """A lost connection or a deadlock rolled the request back, so the caller can repeat it."""
-    logger.warning("The database request failed with %s", type(error.orig).__name__)
-    return render_api_error(ApiError(503, "unavailable", "The database is unavailable; retry"))
+def render_transient_error(error: Exception) -> tuple[Response, int]:
+    """The request was rolled back, so the caller can repeat it."""
+    cause = error.orig if isinstance(error, OperationalError) else error
+    logger.warning("The database request failed with %s", type(cause).__name__)
+    return render_api_error(ApiError(503, "unavailable", "The database request failed; retry"))
 
 
 def register_error_handlers(app: Flask) -> None:
-    app.register_error_handler(OperationalError, render_database_outage)
+    for error_class in TRANSIENT_DATABASE_ERRORS:
+        app.register_error_handler(error_class, render_transient_error)
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPException, render_http_error)

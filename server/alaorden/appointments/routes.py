@@ -27,7 +27,7 @@ from alaorden.database import get_in_workspace
 blueprint = Blueprint("appointments", __name__)
 
 
-def load_appointment(appointment_id: UUID) -> Appointment:
+def get_own_appointment(appointment_id: UUID) -> Appointment:
     return get_in_workspace(Appointment, get_current_member().workspace_id, appointment_id)
 
 
@@ -79,7 +79,7 @@ def create_appointment(values: dict[str, Any]) -> Appointment:
 @require_member
 @blueprint.response(200, AppointmentSchema)
 def get_appointment(appointment_id: UUID) -> Appointment:
-    return load_appointment(appointment_id)
+    return get_own_appointment(appointment_id)
 
 
 @blueprint.patch("/appointments/<uuid:appointment_id>")
@@ -87,7 +87,7 @@ def get_appointment(appointment_id: UUID) -> Appointment:
 @blueprint.arguments(AppointmentUpdateSchema)
 @blueprint.response(200, AppointmentSchema)
 def update_appointment(changes: dict[str, Any], appointment_id: UUID) -> Appointment:
-    return scheduling.update_appointment(load_appointment(appointment_id), changes)
+    return scheduling.update_appointment(get_own_appointment(appointment_id), changes)
 
 
 @blueprint.delete("/appointments/<uuid:appointment_id>")
@@ -95,4 +95,4 @@ def update_appointment(changes: dict[str, Any], appointment_id: UUID) -> Appoint
 @blueprint.response(204)
 def cancel_appointment(appointment_id: UUID) -> None:
     """Cancel an appointment. It leaves the lists and can still be read by its ID."""
-    scheduling.cancel_appointment(load_appointment(appointment_id))
+    scheduling.cancel_appointment(get_own_appointment(appointment_id))

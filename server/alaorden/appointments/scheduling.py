@@ -54,7 +54,7 @@ def create_appointment(
         is_booked_by_assistant=is_booked_by_assistant,
     )
     replace_reminders(insert_row(appointment))
-    _announce_change(appointment)
+    _publish_appointment(appointment)
     return appointment
 
 
@@ -80,7 +80,7 @@ def update_appointment(appointment: Appointment, changes: dict[str, Any]) -> App
     if previous_member_id != appointment.member_id:
         appointment.google_event_id = None
         schedule_changed.emit(previous_member_id)
-    _announce_change(appointment)
+    _publish_appointment(appointment)
     return appointment
 
 
@@ -90,7 +90,7 @@ def cancel_appointment(appointment: Appointment) -> Appointment:
     if appointment.status is AppointmentStatus.SCHEDULED:
         appointment.status = AppointmentStatus.CANCELLED
         replace_reminders(appointment)
-        _announce_change(appointment)
+        _publish_appointment(appointment)
     return appointment
 
 
@@ -126,6 +126,6 @@ def _check_references(workspace_id: UUID, changes: dict[str, Any]) -> None:
         get_in_workspace(Branch, workspace_id, changes["branch_id"])
 
 
-def _announce_change(appointment: Appointment) -> None:
+def _publish_appointment(appointment: Appointment) -> None:
     schedule_changed.emit(appointment.member_id)
     publish_change(appointment.workspace_id, "appointments", appointment.id)

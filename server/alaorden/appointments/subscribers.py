@@ -29,7 +29,7 @@ def transfer_appointments(contact: Contact, duplicate: Contact) -> None:
 
 
 @contact_erasing.subscribe
-def announce_erased_appointments(contact: Contact) -> None:
+def publish_erased_appointments(contact: Contact) -> None:
     publish_change(contact.workspace_id, "appointments")
 
 
@@ -66,6 +66,6 @@ def check_reminder_send(message: Message) -> None:
 
 
 @send_state_changed.subscribe
-def announce_reminder_state(message: Message) -> None:
+def publish_reminder_state(message: Message) -> None:
     if message.author is Author.REMINDER:
         publish_change(message.workspace_id, "appointments")

@@ -1,3 +1,6 @@
+from io import BytesIO
+from zipfile import ZipFile
+
 import pytest
 
 from alaorden.accounts.hooks import member_removed
@@ -104,3 +107,11 @@ def test_merged_contact_keeps_the_duplicates_appointments(
 
     items = api.get("/appointments", query={"contactId": remaining.id}).json["items"]
     assert [item["id"] for item in items] == [appointment["id"]]
+
+
+def test_contact_export_lists_their_appointments_in_local_time(api, contact, post_appointment):
+    post_appointment("2027-03-15T10:00-05:00", title="Degustación")
+
+    archive = ZipFile(BytesIO(api.get(f"/contacts/{contact.id}/export").data))
+
+    assert '"Degustación";"2027-03-15 10:00"' in archive.read("citas.csv").decode()

@@ -144,6 +144,18 @@ def test_echo_that_precedes_the_send_response_adds_no_message(workspace):
     assert (count_rows(Message), reply.external_id) == (2, "mid.1")
 
 
+def test_echo_of_an_earlier_send_does_not_match_a_later_one_with_the_same_body(workspace):
+    instagram = create_channel(workspace, ChannelKind.INSTAGRAM)
+    conversation = receive_message(instagram).conversation
+    earlier, later = queue_message(conversation, "Listo"), queue_message(conversation, "Listo")
+    earlier.external_id, earlier.send_started_at = "mid.1", get_now()
+    later.send_started_at = get_now()
+
+    receive_message(instagram, "Listo", is_echo=True, external_id="mid.1")
+
+    assert (count_rows(Message), later.external_id) == (3, None)
+
+
 def test_older_edit_does_not_replace_a_newer_one(whatsapp):
     message = receive_message(whatsapp, external_id="wamid.A1")
     edits = [

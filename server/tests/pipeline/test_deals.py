@@ -1,3 +1,6 @@
+from io import BytesIO
+from zipfile import ZipFile
+
 import pytest
 from sqlalchemy import event, insert
 
@@ -119,3 +122,11 @@ def test_column_of_a_10000_deal_board_loads_one_page(api, owner, contact, stage_
 
     assert (len(page["items"]), len(loaded_deals)) == (20, 21)
     assert forecast["stageTotals"][0]["dealCount"] == 10_000
+
+
+def test_contact_export_lists_their_deals(api, contact, post_deal):
+    post_deal(45_000, "Cotizado", title="Torta")
+
+    archive = ZipFile(BytesIO(api.get(f"/contacts/{contact.id}/export").data))
+
+    assert '"Torta";"45000";"Cotizado"' in archive.read("negocios.csv").decode()

@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -38,6 +38,11 @@ class GoogleConnection(WorkspaceEntity):
     member: Mapped[Member] = relationship(lazy="joined", innerjoin=True)
 
 
+def derive_event_id(appointment_id: UUID, member_id: UUID) -> str:
+    """Members can share a Google account, so each has their own event for an appointment."""
+    return uuid5(appointment_id, member_id.hex).hex
+
+
 class EventLink(Entity):
     """Pairs an appointment with an event in a member's calendar.
 
@@ -56,6 +61,12 @@ class EventLink(Entity):
     synced_revision: Mapped[int]
 
     appointment: Mapped[Appointment | None] = relationship()
+
+    @property
+    def is_created_in_google(self) -> bool:
+        return self.appointment_id is not None and self.event_id != derive_event_id(
+            self.appointment_id, self.member_id
+        )
 
 
 class BusyTime(WorkspaceEntity):

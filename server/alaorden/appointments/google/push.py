@@ -5,7 +5,7 @@ rate limit loses no progress.
 """
 
 from collections.abc import Sequence
-from uuid import UUID, uuid5
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, delete, or_, select
@@ -14,7 +14,7 @@ from alaorden.accounts.models import Member
 from alaorden.appointments.google.client import CalendarClient
 from alaorden.appointments.google.errors import RequestRejectedError
 from alaorden.appointments.google.events import build_schedule_fields
-from alaorden.appointments.google.models import BusyTime, EventLink
+from alaorden.appointments.google.models import BusyTime, EventLink, derive_event_id
 from alaorden.appointments.models import Appointment, AppointmentStatus
 from alaorden.clock import get_now
 from alaorden.database import db
@@ -43,9 +43,16 @@ def _list_obsolete_link_ids(member: Member) -> Sequence[UUID]:
     is_current = EventLink.appointment.has(
         and_(Appointment.member_id == member.id, Appointment.status == AppointmentStatus.SCHEDULED)
     )
-    return db.session.scalars(
-        select(EventLink.id).where(EventLink.member_id == member.id, ~is_current)
-    ).all()
+    links = db.session.scalars(
+        select(EventLink).where(EventLink.member_id == member.id, ~is_current)
+    )
+    return [link.id for link in links.all() if not _is_reassigned_google_event(link)]
+
+
+def _is_reassigned_google_event(link: EventLink) -> bool:
+    """The member's own event stays, and its link keeps it from being imported again."""
+    is_reassigned = link.appointment is not None and link.appointment.member_id != link.member_id
+    return is_reassigned and link.is_created_in_google
 
 
 def _list_unsynced_ids(member: Member) -> Sequence[UUID]:
@@ -100,8 +107,7 @@ def _send_event(
     """Create or update the appointment's event and return its ID."""
     timezone = ZoneInfo(member.workspace.timezone)
     schedule = build_schedule_fields(appointment.interval, timezone)
-    # Members can share a Google account, where one's deletion must not remove the other's event.
-    own_event_id = uuid5(appointment.id, member.id.hex).hex
+    own_event_id = derive_event_id(appointment.id, member.id)
     # An event that was created in Google keeps its title and location.
     if event_id and event_id != own_event_id and client.patch_event(event_id, schedule):
         return event_id

@@ -211,6 +211,51 @@ def test_rescheduled_google_meeting_keeps_its_title(api, account, contact, poll_
     assert account.events["meeting"]["summary"] == "Cotización"
 
 
+@pytest.fixture
+def google_meeting(api, account, contact, poll_google):
+    """The path of an appointment that came from an event created in Google."""
+    account.save_event("meeting", **MEETING_WITH_CONTACT, **build_times(8))
+    poll_google()
+    return f"/appointments/{get_agenda(api)['appointments'][0]['id']}"
+
+
+def test_cancelling_a_google_meeting_deletes_its_event(api, account, google_meeting, poll_google):
+    api.delete(google_meeting)
+    poll_google()
+
+    assert account.list_confirmed_events() == []
+
+
+def test_reassigning_a_google_meeting_keeps_its_event(
+    api, agent, account, google_meeting, poll_google
+):
+    api.patch(google_meeting, {"memberId": agent.id})
+    poll_google()
+
+    assert len(account.list_confirmed_events()) == 1
+
+
+def test_full_listing_does_not_import_a_reassigned_meeting_again(
+    api, agent, google_meeting, poll_google
+):
+    api.patch(google_meeting, {"memberId": agent.id})
+    poll_google()
+
+    api.post("/google-calendar/synchronization")
+    poll_google()
+
+    assert len(get_agenda(api)["appointments"]) == 1
+
+
+def test_google_meeting_of_an_erased_contact_becomes_busy_time(
+    api, contact, google_meeting, poll_google
+):
+    api.delete(f"/contacts/{contact.id}")
+    poll_google()
+
+    assert len(get_agenda(api)["busyTimes"]) == 1
+
+
 def test_every_page_of_events_is_read(api, account, poll_google):
     account.page_size = 2
     for hour in range(5):
