@@ -32,5 +32,5 @@ def retry_failed_downloads(channel: Channel) -> None:
         )
     )
     for attachment in attachments.all():
-        attachment.state = AttachmentState.PENDING
+        attachment.state, attachment.transcript = AttachmentState.PENDING, None
         process_attachment.enqueue(attachment.id)

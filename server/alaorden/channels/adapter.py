@@ -11,6 +11,8 @@ from alaorden.channels.types import ChannelKind, MediaKind
 from alaorden.channels.updates import Customer, MessageDetails
 from alaorden.config import Config
 
+MEGABYTE = 1024 * 1024
+
 
 @dataclass(frozen=True, kw_only=True)
 class MediaRule:

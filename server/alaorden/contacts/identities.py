@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from alaorden.channels.types import ChannelKind
 from alaorden.channels.updates import Customer
+from alaorden.contacts.duplicates import fetch_address_owners
 from alaorden.contacts.limits import MAX_NAME_LENGTH
 from alaorden.contacts.models import Contact, ContactIdentity
 from alaorden.database import db, find_or_create, insert_row
@@ -36,6 +37,13 @@ def find_contact(workspace_id: UUID, customer: Customer) -> Contact | None:
     return None
 
 
+def find_address_owner(workspace_id: UUID, customer: Customer) -> Contact | None:
+    """Also match an identity on another channel, such as a phone that a merge displaced."""
+    address = customer.phone or customer.email
+    owner_id = fetch_address_owners(workspace_id, [address]).get(address) if address else None
+    return db.session.get(Contact, owner_id) if owner_id else None
+
+
 def fill_missing_name(contact: Contact, customer: Customer) -> None:
     """Use the provider's name only where staff have not entered one."""
     name = customer.name or customer.username
@@ -45,7 +53,7 @@ def fill_missing_name(contact: Contact, customer: Customer) -> None:
 
 
 def create_identity(workspace_id: UUID, kind: ChannelKind, customer: Customer) -> ContactIdentity:
-    contact = find_contact(workspace_id, customer)
+    contact = find_address_owner(workspace_id, customer)
     if contact is None:
         contact = insert_row(
             Contact(workspace_id=workspace_id, phone=customer.phone, email=customer.email)

@@ -1,13 +1,11 @@
-import secrets
-
-from flask import Response, request
+from flask import Response
 from marshmallow import fields
 from prometheus_client import CONTENT_TYPE_LATEST
 from sqlalchemy import select
 
 from alaorden.api.blueprint import Blueprint
-from alaorden.api.errors import ApiError
 from alaorden.api.schemas import ResponseSchema
+from alaorden.api.tokens import require_bearer_token
 from alaorden.config import get_config
 from alaorden.database import db
 from alaorden.operations.metrics import render_metrics
@@ -38,8 +36,5 @@ def get_readiness() -> dict[str, str]:
 @blueprint.response(200, {"type": "string"}, content_type="text/plain")
 def get_metrics() -> Response:
     """Return Prometheus metrics to a caller whose Bearer token is `METRICS_TOKEN`."""
-    token = get_config().metrics_token
-    header = request.headers.get("Authorization", "")
-    if not token or not secrets.compare_digest(header.encode(), f"Bearer {token}".encode()):
-        raise ApiError(401, "unauthorized", "The Bearer token must equal METRICS_TOKEN")
+    require_bearer_token(get_config().metrics_token, "METRICS_TOKEN")
     return Response(render_metrics(), content_type=CONTENT_TYPE_LATEST)

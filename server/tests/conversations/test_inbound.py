@@ -5,6 +5,7 @@ from alaorden.channels import updates
 from alaorden.channels.models import Channel
 from alaorden.channels.types import ChannelKind, MediaKind, SendState
 from alaorden.clock import get_now
+from alaorden.contacts.identities import resolve_identity
 from alaorden.contacts.models import Contact
 from alaorden.conversations.channel_updates import apply_channel_updates
 from alaorden.conversations.models import Conversation, ConversationStatus, Direction, Message
@@ -86,6 +87,14 @@ def test_message_attaches_to_the_contact_with_that_phone(workspace, whatsapp):
     contact = create_contact(workspace, "Anita", phone=ANA.phone)
 
     assert receive_message(whatsapp).conversation.contact is contact
+
+
+def test_phone_known_on_another_channel_creates_no_second_contact(workspace, conversation):
+    conversation.contact.phone = "+573005550199"
+
+    identity = resolve_identity(workspace.id, ChannelKind.PHONE, ANA)
+
+    assert identity.contact_id == conversation.contact_id
 
 
 def test_provider_name_does_not_replace_the_saved_name(workspace, whatsapp):

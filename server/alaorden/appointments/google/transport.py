@@ -1,23 +1,18 @@
-from functools import cache
 from typing import Any
 
 import httpx
 
 from alaorden.appointments.google.errors import GoogleUnavailableError
+from alaorden.channels.transport import get_http_client
 from alaorden.config import Config
 
 RATE_LIMIT_REASONS = {"rateLimitExceeded", "userRateLimitExceeded", "quotaExceeded"}
 
 
-@cache
-def _get_http_client() -> httpx.Client:
-    return httpx.Client()
-
-
 def send_request(config: Config, method: str, url: str, **options: Any) -> httpx.Response:
     """Return Google's response, or raise GoogleUnavailableError for a temporary failure."""
     try:
-        response = _get_http_client().request(
+        response = get_http_client().request(
             method, url, timeout=config.provider_timeout_seconds, **options
         )
     except httpx.TransportError as error:

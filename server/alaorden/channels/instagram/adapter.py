@@ -2,14 +2,12 @@
 
 from datetime import timedelta
 
-from alaorden.channels.adapter import ChannelRules, MediaRule, OutboundMessage
+from alaorden.channels.adapter import MEGABYTE, ChannelRules, MediaRule, OutboundMessage
 from alaorden.channels.errors import PermanentError
 from alaorden.channels.meta import messenger
 from alaorden.channels.meta.graph import GraphClient
 from alaorden.channels.types import ChannelKind, FailureReason, MediaKind
 from alaorden.channels.wire import JsonObject
-
-MEGABYTE = 1024 * 1024
 
 
 class InstagramAdapter(messenger.MessengerAdapter):

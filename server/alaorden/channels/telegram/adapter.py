@@ -7,6 +7,7 @@ import json
 from typing import IO
 
 from alaorden.channels.adapter import (
+    MEGABYTE,
     ChannelAccount,
     ChannelAdapter,
     ChannelRules,
@@ -24,7 +25,6 @@ from alaorden.channels.telegram.wire import MessageReference
 from alaorden.channels.types import ChannelKind, FailureReason, MediaKind
 from alaorden.channels.wire import Text, WireModel, parse_model
 
-MEGABYTE = 1024 * 1024
 FILE_FIELDS = {
     MediaKind.IMAGE: "photo",
     MediaKind.VIDEO: "video",

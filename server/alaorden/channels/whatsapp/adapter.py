@@ -10,6 +10,7 @@ from typing import IO
 from pydantic import Field
 
 from alaorden.channels.adapter import (
+    MEGABYTE,
     ChannelAccount,
     ChannelAdapter,
     ChannelRules,
@@ -25,7 +26,6 @@ from alaorden.channels.updates import TemplateUse
 from alaorden.channels.wire import JsonObject, Text, WireModel
 from alaorden.config import Config
 
-MEGABYTE = 1024 * 1024
 AUDIO_TYPES = ("audio/aac", "audio/amr", "audio/mpeg", "audio/mp4", "audio/ogg")
 DOCUMENT_TYPES = (
     "application/pdf",
