@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type { BotPage, Conversation } from '@/api/generated';
 import {
   createAgent,
@@ -9,11 +8,9 @@ import {
   openMoreEntry,
   test,
 } from './support';
+import { pressButton } from './support/controls';
 
 const CUSTOMER = { customerId: '573005550171', customerName: 'Laura Gómez' };
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).first().click();
 
 function buildAssigningBot(assigneeId: string) {
   return {

@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { BranchPage, CompanyProfile } from '@/api/generated';
 import { expect, openApp, openMoreEntry, signUp, test } from './support';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from './support/controls';
 
 async function addBranch(page: Page, name: string) {
   await pressButton(page, /^Agregar (otra )?sede$/);

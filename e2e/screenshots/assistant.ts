@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   captureScreen,
   createAgent,
@@ -11,14 +10,7 @@ import {
   stallRequests,
   test,
 } from '../support';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).first().click();
-
-async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
+import { captureWhenVisible, pressButton } from '../support/controls';
 
 test('assistant training', async ({ page }) => {
   await openApp(page, await logInToDemo());

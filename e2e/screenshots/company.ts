@@ -1,8 +1,6 @@
-import type { Page } from '@playwright/test';
 import {
   captureScreen,
   createOwner,
-  expect,
   failRequests,
   logInToDemo,
   openApp,
@@ -12,14 +10,7 @@ import {
   stallRequests,
   test,
 } from '../support';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
+import { captureWhenVisible, pressButton } from '../support/controls';
 
 test('wizard', async ({ page }) => {
   const owner = await signUp();

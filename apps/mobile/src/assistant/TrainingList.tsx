@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { usePagedList } from '@/api/usePagedList';
-import { Divider, ListSkeleton, QueryView, useRefreshControl } from '@/design';
+import { Divider, ListSkeleton, QueryView, spacing, useRefreshControl } from '@/design';
 
 interface TrainingListProps<Item extends { id: string }> {
   list: ReturnType<typeof usePagedList<Item>>;
@@ -34,8 +35,12 @@ export function TrainingList<Item extends { id: string }>(props: TrainingListPro
           keyboardDismissMode="on-drag"
           refreshControl={refreshControl}
           onEndReached={loadMore}
+          contentContainerStyle={styles.content}
         />
       )}
     </QueryView>
   );
 }
+
+// With the rows' own padding, this makes the screen margin.
+const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.xs } });

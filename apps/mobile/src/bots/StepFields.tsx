@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { BotStep } from '@/api/generated';
 import { FormSelectField, FormSwitchField, FormTagsField, FormTextField } from '@/design';
-import { useMembers } from '@/state';
+import { useMemberOptions } from '@/forms/useMemberOptions';
 import type { BotFormControl } from './botForm';
 
 interface StepProps {
@@ -82,7 +82,7 @@ function ConditionFields({ control, index }: StepProps) {
 
 function AssignFields({ control, index }: StepProps) {
   const { t } = useTranslation('bots');
-  const members = useMembers().data ?? [];
+  const options = useMemberOptions();
   return (
     <FormSelectField
       control={control}
@@ -90,7 +90,7 @@ function AssignFields({ control, index }: StepProps) {
       label={t('steps.assignee')}
       placeholder={t('steps.chooseAssignee')}
       hint={t('steps.assigneeHint')}
-      options={members.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+      options={options}
     />
   );
 }

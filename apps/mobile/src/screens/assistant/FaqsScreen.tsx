@@ -15,7 +15,7 @@ export function FaqsScreen({ navigation }: ScreenProps<'Faqs'>) {
       header={
         <StackHeader
           title={t('faqs.title')}
-          actions={<IconButton icon={Plus} variant="accent" {...addAction} />}
+          actions={<IconButton icon={Plus} variant="raised" {...addAction} />}
         />
       }
     >

@@ -53,7 +53,7 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
           actions={
             <Row>
               <IconButton icon={FileUp} variant="raised" {...importAction} />
-              <IconButton icon={Plus} variant="accent" {...addAction} />
+              <IconButton icon={Plus} variant="raised" {...addAction} />
             </Row>
           }
         />

@@ -23,7 +23,7 @@ export function BotsScreen({ navigation }: ScreenProps<'Bots'>) {
       header={
         <StackHeader
           title={t('title')}
-          actions={<IconButton icon={Plus} variant="accent" {...addAction} />}
+          actions={<IconButton icon={Plus} variant="raised" {...addAction} />}
         />
       }
     >
