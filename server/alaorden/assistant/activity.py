@@ -5,7 +5,7 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 
 from alaorden.accounts.models import Workspace
 from alaorden.assistant.models import ActivityKind, AssistantActivity
@@ -13,6 +13,7 @@ from alaorden.clock import get_now
 from alaorden.database import db
 
 REPORTED_DAY_COUNT = 7
+ACTIVITY_RETENTION = timedelta(days=30)
 
 
 @dataclass(frozen=True)
@@ -68,3 +69,8 @@ def summarize_activity(workspace: Workspace) -> ActivitySummary:
         orders=sum(day.orders for day in days),
         days=days,
     )
+
+
+def delete_old_activity() -> None:
+    cutoff = get_now() - ACTIVITY_RETENTION
+    db.session.execute(delete(AssistantActivity).where(AssistantActivity.created_at < cutoff))

@@ -13,7 +13,7 @@ from alaorden.company import models as company_models
 from alaorden.company.queries import get_company_profile, list_branches
 from alaorden.database import db
 
-CACHED_INDEX_COUNT = 64
+CACHED_INDEX_COUNT = 32
 
 
 def load_business_index(config: AssistantConfig) -> BusinessIndex:

@@ -1,8 +1,12 @@
 from datetime import timedelta
 
+from alaorden.assistant.jobs import prune_assistant_activity
+from alaorden.assistant.models import AssistantActivity
 from alaorden.conversations.models import Author
 from alaorden.conversations.outbound import Draft, create_note
+from tests.support.database import count_rows
 from tests.support.factories import build_customer, queue_message
+from tests.support.jobs import run_tick
 
 QUESTION = "¿Alquilan manteles?"
 ANSWER = "Sí, a $9.000 el día."
@@ -93,3 +97,13 @@ def test_summary_covers_the_last_seven_local_days(chat, api, clock):
     days = api.get("/assistant/summary").json["lastWeek"]["days"]
 
     assert [day["replies"] for day in days] == [1, 0, 0, 0, 0, 0, 0]
+
+
+def test_only_old_activity_is_pruned(chat, clock):
+    chat("hola")
+    clock.shift(timedelta(days=31))
+    chat("hola")
+
+    run_tick(prune_assistant_activity)
+
+    assert count_rows(AssistantActivity) == 1

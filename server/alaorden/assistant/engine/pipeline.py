@@ -102,6 +102,8 @@ def _compose_reply(turn: Turn, answers: list[Answer]) -> Reply:
             return create_handoff_reply(reason, tone)
         answers.append(Answer(turn.render("handoff_partial")))
     turn.state.has_greeted = True
+    # The customer's next message answers whatever the reply ends with.
+    answers.sort(key=lambda answer: answer.text.endswith("?"))
     lines = dict.fromkeys(line for answer in answers for line in answer.text.split("\n"))
     return Reply(
         text="\n".join(lines),

@@ -48,7 +48,11 @@ def _get_inherited_cues(turn: Turn, question: Question) -> frozenset[str]:
     state = turn.state
     own_cues = question.cues & (PRODUCT_CUES | ANSWER_TYPE_CUES | BRANCH_CUES | BOOKING_CUES)
     own_cues |= question.cues & {"permission", "obligation", "how"}
-    if own_cues or (question.clause.has_verb and not state.is_choosing_product):
+    subjects = question.subject_terms
+    is_new_quantity = bool(subjects) and all(term.word.number for term in subjects)
+    if own_cues or (
+        question.clause.has_verb and not (state.is_choosing_product or is_new_quantity)
+    ):
         return frozenset()
     if state.topic == "branch":
         names_branch = bool(find_named_branches(turn, question.clause.terms))
@@ -71,7 +75,15 @@ def _find_passages(turn: Turn, question: Question, cues: frozenset[str]) -> list
         context = (*context, create_clause(words, turn.today, has_question_mark=False))
     passages = turn.index.passages.find_answers(Question(clause, context))
     # A statement may be a remark or a report, so it needs a passage that fits every word.
-    return [match for match in passages if is_request(clause) or not match.has_miss]
+    is_lenient = is_request(clause) and not _asks_for_product(turn, question)
+    return [match for match in passages if is_lenient or not match.has_miss]
+
+
+def _asks_for_product(turn: Turn, question: Question) -> bool:
+    """Match "¿tienen llantas para moto?", which a passage about something else must not answer."""
+    heads = turn.index.catalog.heads
+    names_product = any(map(heads.find_documents, question.subject_terms[:1]))
+    return "sale" in question.cues or (names_product and bool(question.cues & {"offer", "price"}))
 
 
 def _route_branches(
@@ -127,14 +139,18 @@ def _route_products(
         return None
     is_bare_name = not question.clause.has_verb and not cues & {"question", "hypothesis"}
     is_product_question = is_bare_name or bool(cues & (PRODUCT_CUES | ANSWER_TYPE_CUES))
-    if not is_product_question or (passages and _prefers_passage(cues, mentions, passages[0])):
+    if not is_product_question or (
+        passages and _prefers_passage(cues, len(question.subject_terms), mentions, passages[0])
+    ):
         return None
     if cues & {"how", "permission"} and not cues & (PRODUCT_CUES - {"stock"}):
         return None
     return answer_products(turn, cues, mentions)
 
 
-def _prefers_passage(cues: frozenset[str], mentions: list[Mention], match: PassageMatch) -> bool:
+def _prefers_passage(
+    cues: frozenset[str], subject_count: int, mentions: list[Mention], match: PassageMatch
+) -> bool:
     """Choose between a product and a passage that both fit the question."""
     is_exact = all(item.names_head and len(item.candidates) == 1 for item in mentions)
     if cues & (ANSWER_TYPE_CUES - {"price"}):
@@ -143,8 +159,10 @@ def _prefers_passage(cues: frozenset[str], mentions: list[Mention], match: Passa
         return not match.has_miss and all(
             item.uses_description and not item.names_head for item in mentions
         )
-    if match.is_same_question:
-        return not is_exact
+    if match.is_same_question or (not match.has_miss and subject_count > 1):
+        return any(len(item.candidates) > 1 for item in mentions) or (
+            match.is_same_question and not is_exact
+        )
     return (
         not match.has_miss
         and not any(item.names_head for item in mentions)

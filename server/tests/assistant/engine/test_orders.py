@@ -30,6 +30,13 @@ def test_anything_but_a_plain_yes_places_no_order(ask, text):
     assert ask(ORDER, text).actions == ()
 
 
+def test_bare_list_is_taken_as_an_order(ask):
+    assert list_lines(ask("2 pandebonos y una almojábana", "sí")) == [
+        ("Pandebono", 2),
+        ("Almojábana", 1),
+    ]
+
+
 def test_acknowledging_a_quote_places_no_order(ask):
     assert ask("¿cuánto valen 2 pandebonos?", "ok").actions == ()
 

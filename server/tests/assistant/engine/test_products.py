@@ -47,6 +47,13 @@ def test_several_fitting_products_get_a_question(ask):
     assert ask("¿a cómo la torta de chocolate?").text.endswith("¿Cuál te interesa?")
 
 
+def test_choice_that_still_fits_two_products_gets_another_question(ask):
+    names = ("Torta de tres leches pequeña", "Torta de chocolate pequeña", "Torta de mora grande")
+    products = tuple(Product(name, name, 1000) for name in names)
+
+    assert len(ask("¿tienen tortas?", "la pequeña", products=products).sources) == 2
+
+
 def test_choice_keeps_the_quantity_that_was_asked_for(ask):
     assert "$184.000" in ask("¿cuánto valen 2 tortas de chocolate?", "la grande").text
 

@@ -17,6 +17,9 @@ from alaorden.assistant.engine.language.text import CLAUSE_DELIMITERS
 from alaorden.assistant.engine.language.words import Word
 
 _SCENARIO_START_CUES = frozenset({"explanation", "hypothesis"})
+_REQUEST_VERBS = frozenset(
+    {"querer", "necesitar", "desear", "buscar", "poder", "deber", "pedir", "llegar", "quedar"}
+)
 _THIRD_PERSON_PLURAL = re.compile(r"..[ae]n$")
 
 
@@ -70,6 +73,10 @@ def create_clause(words: list[Word], today: date, has_question_mark: bool) -> Cl
     cues = (find_cues(content) - SOCIAL_CUES) | social_cues
     if terms and _is_offer_verb(terms[0]):
         cues |= {"stock"}
+    if _is_bare_how_much(content, cues):
+        cues |= {"price"}
+    if _starts_in_first_person(content):
+        cues |= {"explanation"}
     return Clause(content, cues, terms, time_reference, has_question_mark)
 
 
@@ -93,6 +100,24 @@ def _is_offer_verb(term: Term) -> bool:
     )
 
 
+def _is_bare_how_much(words: list[Word], cues: frozenset[str]) -> bool:
+    """A "cuánto" that asks for nothing else asks for a price: "cuánto corte y barba"."""
+    starts_clause = any(word.text == "cuanto" for word in words[:2])
+    return starts_clause and not cues & {"not_price", "duration", "frequency"}
+
+
+def _starts_in_first_person(words: list[Word]) -> bool:
+    """Match the start of "manejo Uber" and "me motilo cada semana"."""
+    verb = next((word for word in words[:2] if word.text != "me"), None)
+    is_request_verb = verb is not None and not _REQUEST_VERBS.isdisjoint(verb.inflected_from)
+    return (
+        verb is not None
+        and verb.is_verb_form
+        and verb.text.endswith("o")
+        and not (is_request_verb or verb.text.endswith(("ndo", "ado", "ido", "rlo")))
+    )
+
+
 def _split_at_conjunctions(words: list[Word]) -> list[list[Word]]:
     """Split where a second question or an explanation starts."""
     starts = {m.indexes[0] for m in find_cue_matches(words) if m.label == "clause_start"}
@@ -105,6 +130,8 @@ def _split_scenario(clause: Clause, today: date) -> list[Clause]:
     opening_ends = [
         m.indexes[-1] for m in matches if m.label in _SCENARIO_START_CUES and m.indexes[0] <= 1
     ]
+    if _starts_in_first_person(clause.words):
+        opening_ends.append(1)
     starts = [
         match.indexes[0]
         for match in matches

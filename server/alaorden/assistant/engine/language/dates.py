@@ -31,7 +31,7 @@ _DAY_PART = re.compile(
     r"\b(?:(?:en|por|de) la|esta|de(?= noche| tarde)) (?P<part>mañana|tarde|noche)\b"
 )
 _CLOCK_TIME = re.compile(
-    r"\b(?P<prefix>(?:(?:a|de|desde|hasta|para|sobre|^y) las?|^las?|tipo) )?"
+    r"\b(?P<prefix>(?:(?:a|de|desde|hasta|para|sobre) las?|tipo) )?"
     r"(?P<hour>\d\d?|(?<=la )una)(?::(?P<minute>\d\d))?"
     r"(?: y (?P<fraction>media|cuarto|15|30|45))?"
     r"(?: (?P<suffix>am|pm|de la (?:mañana|tarde|noche)))?(?= |$)"

@@ -34,6 +34,7 @@ class Lexicon:
     vocabulary: frozenset[str]
     infinitives: frozenset[str]
     words_with_own_entry: frozenset[str]
+    adjectives: frozenset[str]
 
 
 def read_entries(file_name: str) -> Iterator[tuple[str, list[str]]]:
@@ -76,7 +77,12 @@ def load_lexicon() -> Lexicon:
         concept_patterns=concept_patterns,
         cue_patterns=cue_patterns,
         vocabulary=vocabulary,
-        words_with_own_entry=frozenset(concept_patterns.single_words | units),
+        words_with_own_entry=frozenset(concept_patterns.labels_by_word.keys() | units),
+        adjectives=frozenset(
+            word
+            for word, names in concept_patterns.labels_by_word.items()
+            if any(concepts[name].flags & {"modifier", "generic"} for name in names)
+        ),
         infinitives=frozenset(
             word
             for word in vocabulary

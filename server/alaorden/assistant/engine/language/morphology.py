@@ -108,9 +108,10 @@ def _iterate_infinitives(form: str) -> Iterator[str]:
 
 @lru_cache(maxsize=50_000)
 def get_stem(lemma: str) -> str:
-    # Snowball recognises the suffix -ción only with its accent.
+    # Snowball recognises -ción only with its accent, and keeps -ista and -ismo in short words.
+    word = re.sub(r"cion$", "ción", re.sub(r"(?<=...)(?:ic)?is[tm][ao]$", "o", lemma))
     with _stemmer_lock:
-        stem: str = _stemmer.stemWord(re.sub(r"cion$", "ción", lemma))
+        stem: str = _stemmer.stemWord(word)
     return stem if len(stem) >= 3 else lemma
 
 

@@ -89,6 +89,8 @@ def _read_first_value(words: list[Word], index: int) -> float | None:
             return 0.5
     if text == "docena":
         return 12
+    if text == "mil" and following and find_unit(following):
+        return 1000
     entry = _load_number_words().get(text, "")
     return float(entry) if entry.isdigit() else None
 

@@ -40,7 +40,7 @@ class PatternMatch:
 class PatternSet:
     def __init__(self) -> None:
         self.vocabulary: set[str] = set()
-        self.single_words: set[str] = set()
+        self.labels_by_word: dict[str, set[str]] = defaultdict(set)
         self._patterns_by_first_word: dict[str, list[Pattern]] = defaultdict(list)
 
     def add_pattern(self, label: str, source: str) -> None:
@@ -50,8 +50,8 @@ class PatternSet:
         pattern = Pattern(label, slots, source.startswith("^"), source.endswith("$"))
         for word in slots[0].alternatives:
             self._patterns_by_first_word[word].append(pattern)
-        if len(slots) == 1:
-            self.single_words |= slots[0].alternatives
+        for word in slots[0].alternatives if len(slots) == 1 else ():
+            self.labels_by_word[word].add(label)
         for slot in slots:
             self.vocabulary.update(filter(str.isalpha, slot.alternatives))
 

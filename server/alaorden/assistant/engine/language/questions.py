@@ -92,7 +92,14 @@ def _continues(previous: Clause, clause: Clause) -> bool:
         return False
     is_noun_phrase = "noun_phrase" in clause.cues and not clause.has_verb
     is_new_question = clause.has_question_mark and previous.has_question_mark
-    return is_noun_phrase and not is_new_question and "explanation" not in previous.cues
+    is_remark = (
+        not is_request(previous)
+        and "continuation" in clause.cues
+        and "noun_phrase" not in previous.cues
+    )
+    return (
+        is_noun_phrase and not (is_new_question or is_remark) and "explanation" not in previous.cues
+    )
 
 
 def _is_elliptical_question(clause: Clause) -> bool:

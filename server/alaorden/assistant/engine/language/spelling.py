@@ -15,7 +15,7 @@ from alaorden.assistant.engine.language.morphology import (
 )
 from alaorden.assistant.engine.language.words import Word
 
-MIN_COMPOUND_PART_LENGTH = 4
+MIN_COMPOUND_PART_LENGTH = 3
 MIN_LENGTH_FOR_ONE_EDIT = 5
 MIN_LENGTH_FOR_SUBSTITUTION = 7
 MIN_LENGTH_FOR_TWO_EDITS = 10
@@ -91,9 +91,9 @@ def _find_lexicon_word(token: str) -> Word | None:
     }
     lemma = next((item for item in lemmas if item in lexicon.vocabulary), None)
     if infinitives:
-        # "Corta" can be the feminine of "corto", but "llega" is not that of "llegó".
+        # "Corta" can be the feminine of "corto", but "regala" is not that of "regalo".
         is_participle = singular.endswith(("ada", "ida"))
-        masculines = masculines if is_participle else masculines & lexicon.words_with_own_entry
+        masculines = masculines if is_participle else masculines & lexicon.adjectives
         return Word(token, lemma or singular, frozenset(infinitives | masculines), True)
     return Word(token, lemma or singular, frozenset(masculines)) if lemma or masculines else None
 

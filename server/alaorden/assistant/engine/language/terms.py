@@ -35,6 +35,7 @@ class Term:
     is_negated: bool = False
     is_purpose: bool = False
     is_accompaniment: bool = False
+    is_alternative: bool = False
     follows_separator: bool = False
     previous_text: str = ""
     # For a number: its value in the base unit of its dimension, if a unit follows it.
@@ -132,15 +133,9 @@ def _select_labels(words: list[Word], matches: list[PatternMatch]) -> dict[int, 
             exact.setdefault(index, set()).add(match.label)
         elif not (is_noun and words[index].is_verb_form and match.label == _COMMON_WORD):
             inflected.setdefault(index, set()).add(match.label)
-    for index, labels in inflected.items():
-        # "Regala" is a form of an everyday verb, not the feminine of "regalo".
-        if _STOPWORD in labels:
-            inflected[index] = {_STOPWORD}
-        elif _COMMON_WORD in labels and not words[index].lemma.endswith(("ada", "ida")):
-            concepts = load_lexicon().concepts
-            inflected[index] = {name for name in labels if "modifier" in concepts[name].flags}
-            inflected[index].add(_COMMON_WORD)
-    return inflected | exact
+    # "Puede" is a form of "poder" before it is one of "podar".
+    auxiliaries = {index: {_STOPWORD} for index in inflected if _STOPWORD in inflected[index]}
+    return inflected | auxiliaries | exact
 
 
 def _select_phrases(matches: list[PatternMatch]) -> dict[int, tuple[set[str], tuple[int, ...]]]:
@@ -186,6 +181,7 @@ def _mark_role(term: Term, skipped_words: list[Word], previous: Term | None) -> 
         is_negated=follows_sin,
         is_purpose="para" in skipped or continues_purpose,
         is_accompaniment="con" in skipped,
+        is_alternative="o" in skipped,
         follows_separator=follows_separator,
         previous_text=skipped_words[-1].text if skipped_words else "",
     )

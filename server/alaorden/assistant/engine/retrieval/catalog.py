@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from alaorden.assistant.engine.language.analyzer import Analyzer
 from alaorden.assistant.engine.language.lexicon import load_lexicon
 from alaorden.assistant.engine.language.morphology import get_stem
+from alaorden.assistant.engine.language.numbers import find_unit
 from alaorden.assistant.engine.language.terms import COUNT_DIMENSION, Term, extract_terms
 from alaorden.assistant.engine.language.text import split_sentences
 from alaorden.assistant.engine.language.words import Word
@@ -37,6 +38,16 @@ class CatalogEntry:
     @property
     def terms(self) -> list[Term]:
         return self.name_terms + self.description_terms
+
+    @property
+    def has_number(self) -> bool:
+        return any(term.word.number for term in self.name_terms)
+
+    @property
+    def stems_without_numbers(self) -> frozenset[str]:
+        """Products that differ only in a measure have the same stems."""
+        words = (term.word for term in self.name_terms)
+        return frozenset(get_stem(w.lemma) for w in words if not (w.number or find_unit(w)))
 
     @property
     def is_bundle(self) -> bool:

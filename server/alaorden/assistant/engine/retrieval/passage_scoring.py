@@ -10,7 +10,7 @@ from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Quest
 from alaorden.assistant.engine.retrieval.query_terms import UNRELATED_PRODUCT_WEIGHT, QueryTerm
 from alaorden.assistant.engine.types import Source, SourceKind
 
-MIN_EVIDENCE = 0.55
+MIN_EVIDENCE = 0.7
 MIN_EVIDENCE_PER_MISS = 1.6
 ANSWER_TYPE_EVIDENCE = 0.2
 # A figure or a name given for the wrong thing misleads more than a related policy does.

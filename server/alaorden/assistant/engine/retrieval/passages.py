@@ -1,5 +1,7 @@
 """The index of FAQs and of the sentences of the free text."""
 
+import re
+
 from alaorden.assistant.engine.language.analyzer import Analyzer
 from alaorden.assistant.engine.language.cues import find_cues
 from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question
@@ -19,9 +21,11 @@ from alaorden.assistant.engine.types import Business, Source, SourceKind
 
 FAQ_ANSWER_WEIGHT = 0.85
 # A second passage is added when it scores almost as well as the first.
-RUNNER_UP_RATIO = 0.85
+RUNNER_UP_RATIO = 0.75
 # An accepted passage is dropped if a rejected one is much closer to the question.
 MIN_RATIO_TO_BEST = 0.6
+_PLACE_NAME = re.compile(r"(?<=[a-záéíóú,] )[A-ZÁÉÍÓÚ]\w+")
+_EXCEPTION = re.compile(r"\b(?:no|menos|excepto|salvo)\b", re.IGNORECASE)
 _FULFILMENT_CONCEPTS = frozenset({"delivery", "manufacture", "repair"})
 
 
@@ -31,8 +35,7 @@ class PassageIndex:
         self._index = TermIndex()
         self._analyzer = analyzer
         self._catalog = catalog
-        city_terms = extract_terms(analyzer.read_business_words(business.city))
-        self._city_concepts = {name for term in city_terms for name in term.concepts}
+        self._served_places = {word.lemma for word in analyzer.read_business_words(business.city)}
         for faq in business.faqs:
             self._add_passage(faq.answer, Source(SourceKind.FAQ, faq.id, faq.question))
         for sentence in _group_sentences(business.knowledge, analyzer):
@@ -40,7 +43,7 @@ class PassageIndex:
 
     def rank_passages(self, question: Question) -> list[PassageMatch]:
         """Return every passage that has anything in common with `question`, best first."""
-        query = prepare_query(question, self._index, self._catalog, self._city_concepts)
+        query = prepare_query(question, self._index, self._catalog, self._served_places)
         indexes = {index for item in query for index in item.strengths}
         asks_timing = bool(question.cues & TIMING_CUES)
         matches = [
@@ -72,6 +75,12 @@ class PassageIndex:
         if is_faq:
             answer_terms = extract_terms(self._analyzer.read_business_words(text))
             self._index.add_terms(index, answer_terms, FAQ_ANSWER_WEIGHT)
+        is_about_delivery = any(t.concepts & {"delivery", "arrival"} for t in title_terms)
+        if is_about_delivery and not _EXCEPTION.search(text):
+            names = " ".join(_PLACE_NAME.findall(text))
+            self._served_places |= {
+                word.lemma for word in self._analyzer.read_business_words(names)
+            }
         specific = [term for term in title_terms if not term.is_generic]
         question_cues = find_cues(title_words) & ANSWER_TYPE_CUES if is_faq else frozenset()
         is_about_fulfilment = all(term.concepts & _FULFILMENT_CONCEPTS for term in specific)
@@ -86,7 +95,7 @@ class PassageIndex:
                 question_cues=question_cues,
                 answer_types=find_answer_types(text),
                 names_product=any(map(self._catalog.heads.find_documents, specific)),
-                is_lead_time=is_about_fulfilment and "duration" in question_cues,
+                is_lead_time=is_about_fulfilment and bool(question_cues & TIMING_CUES),
             )
         )
 

@@ -13,7 +13,7 @@ from alaorden.assistant.engine.retrieval.product_ranking import (
 )
 
 # Purposes for which a business often has a different price.
-_PRICED_PURPOSES = frozenset({"child", "baby", "company"})
+_PRICED_PURPOSES = frozenset({"child", "baby"})
 
 
 @dataclass(frozen=True)
@@ -42,12 +42,14 @@ def match_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention |
     names_head = not candidates.isdisjoint(head_hits)
     if not names_head:
         candidates = _select_without_head(catalog, candidates, hits, required, hints)
+    if not candidates:
+        return _match_relative_size(catalog, terms, hints)
     best = rank_candidates(catalog, candidates, hits, head_hits, hints)
-    if not best or (ignored and len(best) > 1):
+    if ignored and len(best) > 1:
         return None
     # After dropping a word, or with only everyday words, the rest must name the product in full.
     is_vague = names_head and not required and not any(term.concepts for term in terms)
-    is_numbered = any(hit.term.word.number for hit in required)
+    is_numbered = len(required) > 1 and any(hit.term.word.number for hit in required)
     if (ignored or is_vague) and not (
         is_numbered or is_fully_named(catalog.entries[best[0]], terms)
     ):
@@ -62,6 +64,34 @@ def find_siblings(catalog: Catalog, focus: list[int]) -> set[int]:
     return {index for head in heads.values() for index in catalog.names.find_documents(head)}
 
 
+def _match_relative_size(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention | None:
+    """Read "el grande" where the sizes are measures: "Gaseosa 400 ml", "Gaseosa 1.5 L"."""
+    size = next((term for term in terms if term.concepts & {"small", "large"}), None)
+    others = [term for term in terms if term is not size]
+    if size is None:
+        return None
+    if any(not term.is_generic for term in others):
+        mention = match_phrase(catalog, others, hints)
+    else:
+        mention = Mention(_list_variants(catalog, hints.focus))
+    entries = [catalog.entries[index] for index in mention.candidates] if mention else []
+    if mention is None or not entries or not all(entry.has_number for entry in entries):
+        return None
+    if len(entries) == 1:
+        return mention if any(term.word.number for term in others) else None
+    if len({entry.stems_without_numbers for entry in entries}) > 1:
+        return None
+    select = min if "small" in size.concepts else max
+    index = select(mention.candidates, key=lambda index: catalog.entries[index].product.price_cop)
+    return replace(mention, candidates=[index])
+
+
+def _list_variants(catalog: Catalog, focus: list[int]) -> list[int]:
+    stems = {catalog.entries[index].stems_without_numbers for index in focus}
+    siblings = sorted(find_siblings(catalog, focus))
+    return [index for index in siblings if catalog.entries[index].stems_without_numbers in stems]
+
+
 def _select_required(hits: list[TermHit], names_head: bool) -> list[TermHit]:
     required = [h for h in hits if not (h.term.is_generic or h.term.is_negated or h.is_subject)]
     subjects = [hit for hit in hits if hit.is_subject]
@@ -74,7 +104,7 @@ def _select_required(hits: list[TermHit], names_head: bool) -> list[TermHit]:
 def _is_incidental(term: Term, terms: list[Term]) -> bool:
     """Return whether `term`, which no product mentions, leaves the product unchanged."""
     if term.is_generic or term.has_flag("strict"):
-        return False
+        return "complete" in term.concepts
     previous = next((other for other in terms if other.index == term.index - 1), None)
     if not term.is_purpose:
         # The unit in "el comedor de 6 sillas".
@@ -122,7 +152,7 @@ def _select_without_head(
 ) -> set[int]:
     """A phrase without a head noun is a follow-up ("el grande") or a nickname ("el skinny")."""
     names_variant = required or any(
-        hit.term.lemma == "sin" or (hit.term.concepts and hit.strengths) for hit in hits
+        hit.strengths and not hit.term.word.is_verb_form for hit in hits
     )
     if names_variant and (siblings := candidates & find_siblings(catalog, hints.focus)):
         return siblings
@@ -130,6 +160,12 @@ def _select_without_head(
     terms = [hit.term for hit in required + subjects]
     nouns = [term for term in terms if term.word.number is None and not term.has_flag("modifier")]
     if not nouns:
-        return candidates if len(candidates) == 1 and any(t.measure for t in terms) else set()
+        # "El de 15 kilos" and "4 corrientes", if only one product has that in its name.
+        marks = terms or [hit.term for hit in hits if "plain" in hit.term.concepts]
+        named = {i for term in marks for i in catalog.names.find_documents(term)} & candidates
+        is_plain_or_measure = any(term.measure or "plain" in term.concepts for term in marks)
+        return named if len(named) == 1 and is_plain_or_measure else set()
     is_in_name = any(candidates & catalog.names.find_documents(term).keys() for term in nouns)
-    return candidates if is_in_name or len(terms) > 1 or len(candidates) == 1 else set()
+    is_specific = not all(hit.is_subject for hit in required)
+    is_in_description = is_specific and (len(terms) > 1 or len(candidates) == 1)
+    return candidates if is_in_name or is_in_description else set()

@@ -45,19 +45,27 @@ def rank_candidates(
     context_scores = _score_context(catalog, hints.context_terms)
     mentions_bundle = any("bundle" in term.concepts for term in terms)
     is_elliptical = head_hits.isdisjoint(candidates)
-    focus = hints.focus if is_elliptical else []
-    focus_stems = {stem for index in focus for stem in entries[index].name_stems}
+    has_one_focus = is_elliptical and len(hints.focus) == 1
+    focus_stems = entries[hints.focus[0]].name_stems if has_one_focus else frozenset()
+    options = set(hints.focus) if len(hints.focus) > 1 else set()
+
+    def score_terms(index: int) -> float:
+        return sum(weight * found.get(index, 0) for weight, found in weighted_strengths)
+
+    # The product under discussion resembles itself most, so it stays only if nothing fits better.
+    if has_one_focus and score_terms(hints.focus[0]) < max(map(score_terms, candidates), default=0):
+        candidates = candidates - set(hints.focus)
     criteria: list[Callable[[int], float]] = [
+        lambda index: is_elliptical and index in options,
         lambda index: len(entries[index].name_stems & focus_stems),
-        lambda index: sum(weight * found.get(index, 0) for weight, found in weighted_strengths),
+        score_terms,
         lambda index: mentions_bundle or not entries[index].is_bundle,
         lambda index: index in head_hits,
         lambda index: context_scores[index],
         lambda index: is_fully_named(entries[index], terms),
-        lambda index: len(hints.focus) > 1 and index in hints.focus,
+        lambda index: index in options,
     ]
-    # "¿Y sin?" after one product asks for a different one.
-    best = sorted(candidates - set(focus) if len(focus) == 1 < len(candidates) else candidates)
+    best = sorted(candidates)
     for criterion in criteria:
         if len(best) <= 1:
             break

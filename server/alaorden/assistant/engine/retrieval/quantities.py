@@ -6,6 +6,8 @@ from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry
 MAX_QUANTITY = 9999
 MAX_PARTY_SIZE = 10
 SERVING_DIMENSION = "serving"
+_COUNT_INTRODUCERS = frozenset({"los", "las", "para", "por", "somos", "son", "tengo"})
+_BUYING_VERBS = frozenset({"llevar", "comprar", "pedir"})
 
 
 def find_leading_number(catalog: Catalog, terms: list[Term]) -> Term | None:
@@ -22,8 +24,9 @@ def find_leading_number(catalog: Catalog, terms: list[Term]) -> Term | None:
 
 def find_trailing_number(terms: list[Term]) -> Term | None:
     """Return the number in "la limpieza para los 3" or "el tour para 2 personas"."""
+    verb_indexes = {t.index for t in terms if not _BUYING_VERBS.isdisjoint(t.word.inflected_from)}
     for term in reversed(terms):
-        is_introduced = term.previous_text in ("los", "las", "para", "por", "somos", "son", "tengo")
+        is_introduced = term.previous_text in _COUNT_INTRODUCERS or term.index - 1 in verb_indexes
         counts_people = term.measure is None or term.measure[0] in (
             SERVING_DIMENSION,
             COUNT_DIMENSION,

@@ -50,8 +50,9 @@ class QueryTerm:
 
 
 def prepare_query(
-    question: Question, index: TermIndex, catalog: Catalog, city_concepts: set[str]
+    question: Question, index: TermIndex, catalog: Catalog, served_places: set[str]
 ) -> list[QueryTerm]:
+    """An answer need not repeat `served_places`, the lemmas of the city and the delivery area."""
     query: dict[frozenset[str] | str, QueryTerm] = {}
     for is_context, terms in ((False, question.clause.terms), (True, question.context_terms)):
         for term in terms:
@@ -62,7 +63,7 @@ def prepare_query(
             is_product = bool(catalog.names.find_documents(term))
             is_subject = catalog.is_business_subject(term)
             is_rare = len(strengths) <= MAX_PASSAGES_OF_RARE_TERM and not is_product
-            is_implied = is_subject or bool(term.concepts & city_concepts)
+            is_implied = is_subject or term.lemma in served_places
             query[identity] = QueryTerm(
                 term=term,
                 keys=frozenset(get_search_keys(term)),
@@ -92,11 +93,21 @@ def _weigh_miss(term: Term, question: Question, is_context: bool) -> float:
         return math.inf
     if is_context:
         return 0 if question.subject_terms else CONTEXT_MISS_FACTOR * _get_base_weight(term)
+    # Paying and sending are how most things are obtained: "¿toca pagar inscripción?"
+    others = [other for other in question.subject_terms if not _is_transaction_verb(other)]
+    if term.is_alternative or (others and _is_transaction_verb(term)):
+        return CONTEXT_MISS_FACTOR * _get_base_weight(term)
     # The first specific word is usually what the question asks for: "¿dan clases de panadería?"
-    is_focus = term is question.subject_terms[0] or term.previous_text in _FORMS_OF_HAVING
+    is_focus = (
+        term is (others or question.subject_terms)[0] or term.previous_text in _FORMS_OF_HAVING
+    )
     if is_focus and term.word.number is not None and not term.measure:
         return FOCUS_MISS_FACTOR * MODIFIER_WEIGHT
     return _get_base_weight(term) * (FOCUS_MISS_FACTOR if is_focus else OTHER_MISS_FACTOR)
+
+
+def _is_transaction_verb(term: Term) -> bool:
+    return term.word.is_verb_form and term.concepts in ({"payment"}, {"delivery"})
 
 
 def _get_base_weight(term: Term) -> float:

@@ -121,8 +121,8 @@ class _BookingDialogue:
         turn, reference = self._turn, message.time_reference
         if reference.has_invalid_date or draft.operation == "cancel":
             return NO_ANSWER
-        if hour := _find_bare_hour(message):
-            reference = parse_time_reference([Word("las", "las"), hour], turn.today)
+        if not reference.word_indexes and (hour := _find_bare_hour(message)):
+            reference = parse_time_reference([Word("tipo", "tipo"), hour], turn.today)
         turn.state.booking = draft
         draft.day = reference.days[0] if reference.days else draft.day
         draft.times = reference.times or ([] if reference.hour_range else draft.times)
@@ -131,6 +131,8 @@ class _BookingDialogue:
                 draft.times = [draft.offered_starts[index].time()]
         branches = turn.index.business.branches
         named = find_named_branches(turn, message.terms) or branches
+        if "first_option" in message.cues and draft.branch_id is None:
+            named = named[:1]
         if draft.operation == "book" and len(named) == 1:
             draft.branch_id = named[0].id
         if draft.operation == "book" and branches and draft.branch_id is None:

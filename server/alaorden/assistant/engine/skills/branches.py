@@ -105,7 +105,8 @@ def _describe_hours(
     if asks_holidays and not includes_holiday:
         template_name = "closed_on_holidays" if branch.closed_on_holidays else "open_on_holidays"
         texts.append(turn.render(template_name, place=place))
-    if "open_now" in cues and days in ([], [turn.today]) and not asks_holidays:
+    is_about_now = days in ([], [turn.today]) and not question.clause.time_reference.times
+    if "open_now" in cues and is_about_now and not asks_holidays:
         return _describe_current_status(turn, branch)
     return " ".join(texts) or turn.render("weekly_hours", place=place, hours=_format_week(branch))
 

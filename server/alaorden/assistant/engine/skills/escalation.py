@@ -19,6 +19,10 @@ def detect_escalation(clauses: list[Clause]) -> HandoffReason | None:
     if "fault" in facts and ("past_purchase" in facts or not any(map(is_request, clauses))):
         return HandoffReason.COMPLAINT
     asks_something = cues & (REQUEST_CUES - {"stock"}) or any(c.has_question_mark for c in clauses)
+    # What "they" did, told without a question, is a report: "atendieron a otro".
+    tells_past_event = any(w.text.endswith(("aron", "eron")) for c in clauses for w in c.words)
+    if tells_past_event and not any(map(is_request, clauses)) and "thanks" not in cues:
+        return HandoffReason.COMPLAINT
     if "own_case" in facts or (
         "past_purchase" in facts and not asks_something and "thanks" not in cues
     ):

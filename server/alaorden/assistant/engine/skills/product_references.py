@@ -12,6 +12,8 @@ from alaorden.assistant.engine.retrieval.product_ranking import Hints
 from alaorden.assistant.engine.skills.products import PRODUCT_CUES
 from alaorden.assistant.engine.turn import Turn
 
+_CONTAINER_CONCEPTS = frozenset({"plan", "bundle", "box"})
+
 
 def resolve_products(turn: Turn, question: Question) -> list[Mention]:
     catalog, state = turn.index.catalog, turn.state
@@ -43,7 +45,8 @@ def _resolve_relative_to(catalog: Catalog, question: Question, focus: list[int])
     subjects = question.subject_terms
     if "other_one" in question.cues and not subjects:
         named = find_mentions(catalog, question.clause.terms, Hints([], focus))
-        return named or find_other_product(catalog, focus)
+        is_other = bool(named) and named[0].candidates != focus
+        return named if is_other else find_other_product(catalog, focus)
     is_described = all(
         focus[0]
         in catalog.find_products(term) | catalog.find_products(replace(term, is_negated=True))
@@ -67,7 +70,14 @@ def _complete_from_context(catalog: Catalog, question: Question, focus: list[int
     """Resolve "se me quebró la pantalla, ¿cuánto vale el arreglo?" from both of its clauses."""
     numbers = [term for term in question.clause.terms if term.word.number is not None]
     own_terms = [term for term in question.subject_terms if term not in numbers]
-    for clause in reversed(question.context):
+    # In "vi los croissants, ¿hacen cajas para regalo?" the question has a topic of its own.
+    has_own_topic = any(
+        not catalog.find_products(term)
+        if term in own_terms
+        else term.concepts & _CONTAINER_CONCEPTS
+        for term in question.clause.terms
+    )
+    for clause in [] if has_own_topic else reversed(question.context):
         terms = list(
             dropwhile(lambda t: not (t.word.number or catalog.find_products(t)), clause.terms)
         )

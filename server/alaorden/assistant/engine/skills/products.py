@@ -39,9 +39,10 @@ def answer_products(turn: Turn, cues: frozenset[str], mentions: list[Mention]) -
     quantities = [mention.quantity or pending_quantity for mention in mentions]
     lines = [OrderLine(item, count or 1) for item, count in zip(products, quantities, strict=True)]
     state.quantities = {line.product.id: line.quantity for line in lines if line.quantity > 1}
-    is_order = "take_it" in cues or (
-        "order" in cues and (any(quantities) or not cues & {"price", "stock", "details"})
-    )
+    # "2 buñuelos y un tinto" is an order unless it comes with a question.
+    is_enquiry = bool(cues & {"price", "stock", "details"})
+    order_signs = ["order" in cues, any(quantities), not is_enquiry]
+    is_order = "take_it" in cues or sum(order_signs) >= 2
     if is_order or state.quantities or (len(lines) > 1 and "price" in cues):
         return _answer_total(turn, lines, cues, is_order)
     has_details = bool(asked_types or "details" in cues)
@@ -96,16 +97,19 @@ def _ask_which(
     state.is_choosing_product, state.pending_quantity = True, quantity
     listed = sorted(options, key=lambda product: not product.in_stock)[:MAX_LISTED_PRODUCTS]
     template_name = "choose_product" if len(listed) == len(options) else "choose_among_many"
+    lines = _format_lines(turn, listed, has_details=bool(cues & {"count", "details", "duration"}))
     texts = [_describe_product(turn, product, cues, has_details=False) for product in known]
-    texts.append(turn.render(template_name, lines=_format_lines(turn, listed), count=len(options)))
+    texts.append(turn.render(template_name, lines=lines, count=len(options)))
     return Answer(" ".join(texts), create_product_sources(known + listed))
 
 
-def _format_lines(turn: Turn, products: list[Product]) -> str:
+def _format_lines(turn: Turn, products: list[Product], has_details: bool = False) -> str:
     return "\n".join(
         turn.render(
             "product_line" if product.in_stock else "product_line_sold_out",
-            name=product.name,
+            name=f"{product.name} ({product.description})"
+            if has_details and product.description
+            else product.name,
             price=format_pesos(product.price_cop),
         )
         for product in products

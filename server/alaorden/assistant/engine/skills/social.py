@@ -35,7 +35,9 @@ def is_small_talk(turn: Turn, message: Clause) -> bool:
 
 
 def answer_small_talk(turn: Turn, message: Clause) -> Answer:
-    if "help" in message.cues or ("greeting" in message.cues and "thanks" not in message.cues):
+    if "start_order" in message.cues:
+        template_name = "ask_for_order"
+    elif "help" in message.cues or ("greeting" in message.cues and "thanks" not in message.cues):
         template_name = "offer_help" if turn.state.has_greeted else "welcome"
     elif "thanks" in message.cues:
         template_name = "acknowledge_thanks"
