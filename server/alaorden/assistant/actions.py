@@ -20,9 +20,7 @@ from alaorden.assistant.engine.types import (
 from alaorden.assistant.models import ActivityKind
 from alaorden.assistant.scheduling import CalendarScheduler
 from alaorden.contacts.models import Contact
-from alaorden.pipeline.deals import create_deal
-
-MAX_TITLE_LENGTH = 120
+from alaorden.pipeline.deals import MAX_TITLE_LENGTH, create_deal
 
 
 def describe_order(order: PlaceOrder) -> str:

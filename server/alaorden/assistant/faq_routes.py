@@ -17,11 +17,11 @@ from alaorden.database import get_in_workspace
 blueprint = Blueprint("assistant_faqs", __name__)
 
 
-def find_faq(faq_id: UUID) -> AssistantFaq:
+def get_own_faq(faq_id: UUID) -> AssistantFaq:
     return get_in_workspace(AssistantFaq, get_current_member().workspace_id, faq_id)
 
 
-def find_suggestion(suggestion_id: UUID) -> SuggestedFaq:
+def get_own_suggestion(suggestion_id: UUID) -> SuggestedFaq:
     return get_in_workspace(SuggestedFaq, get_current_member().workspace_id, suggestion_id)
 
 
@@ -46,7 +46,7 @@ def create_faq(question: str, answer: str) -> AssistantFaq:
 @require_owner
 @blueprint.response(200, FaqSchema)
 def get_faq(faq_id: UUID) -> AssistantFaq:
-    return find_faq(faq_id)
+    return get_own_faq(faq_id)
 
 
 @blueprint.patch("/assistant/faqs/<uuid:faq_id>")
@@ -54,14 +54,14 @@ def get_faq(faq_id: UUID) -> AssistantFaq:
 @blueprint.arguments(FaqChangesSchema)
 @blueprint.response(200, FaqSchema)
 def update_faq(changes: dict[str, str], faq_id: UUID) -> AssistantFaq:
-    return faqs.update_faq(find_faq(faq_id), changes)
+    return faqs.update_faq(get_own_faq(faq_id), changes)
 
 
 @blueprint.delete("/assistant/faqs/<uuid:faq_id>")
 @require_owner
 @blueprint.response(204)
 def delete_faq(faq_id: UUID) -> None:
-    faqs.delete_faq(find_faq(faq_id))
+    faqs.delete_faq(get_own_faq(faq_id))
 
 
 @blueprint.get("/assistant/suggestions")
@@ -78,11 +78,11 @@ def list_suggested_faqs(cursor: str | None, limit: int) -> Page[SuggestedFaq]:
 @blueprint.arguments(FaqInputSchema, as_kwargs=True)
 @blueprint.response(201, FaqSchema)
 def approve_suggested_faq(suggestion_id: UUID, question: str, answer: str) -> AssistantFaq:
-    return suggestions.approve_suggestion(find_suggestion(suggestion_id), question, answer)
+    return suggestions.approve_suggestion(get_own_suggestion(suggestion_id), question, answer)
 
 
 @blueprint.delete("/assistant/suggestions/<uuid:suggestion_id>")
 @require_owner
 @blueprint.response(204)
 def dismiss_suggested_faq(suggestion_id: UUID) -> None:
-    suggestions.dismiss_suggestion(find_suggestion(suggestion_id))
+    suggestions.dismiss_suggestion(get_own_suggestion(suggestion_id))

@@ -25,7 +25,7 @@ from alaorden.spreadsheets.reader import MAX_FILE_BYTES
 blueprint = Blueprint("assistant_products", __name__)
 
 
-def find_product(product_id: UUID) -> AssistantProduct:
+def get_own_product(product_id: UUID) -> AssistantProduct:
     return get_in_workspace(AssistantProduct, get_current_member().workspace_id, product_id)
 
 
@@ -60,7 +60,7 @@ def import_products(file: FileStorage, dry_run: bool) -> product_import.ImportRe
 @require_owner
 @blueprint.response(200, ProductSchema)
 def get_product(product_id: UUID) -> AssistantProduct:
-    return find_product(product_id)
+    return get_own_product(product_id)
 
 
 @blueprint.patch("/assistant/products/<uuid:product_id>")
@@ -68,11 +68,11 @@ def get_product(product_id: UUID) -> AssistantProduct:
 @blueprint.arguments(ProductChangesSchema)
 @blueprint.response(200, ProductSchema)
 def update_product(changes: dict[str, Any], product_id: UUID) -> AssistantProduct:
-    return products.update_product(find_product(product_id), changes)
+    return products.update_product(get_own_product(product_id), changes)
 
 
 @blueprint.delete("/assistant/products/<uuid:product_id>")
 @require_owner
 @blueprint.response(204)
 def delete_product(product_id: UUID) -> None:
-    products.delete_product(find_product(product_id))
+    products.delete_product(get_own_product(product_id))

@@ -7,7 +7,6 @@ from alaorden.assistant.configuration import get_assistant_config, update_assist
 from alaorden.assistant.faqs import count_faqs
 from alaorden.assistant.models import AssistantConfig
 from alaorden.assistant.products import count_products
-from alaorden.assistant.rehearsal import RehearsalReply, rehearse_reply
 from alaorden.assistant.schemas import (
     AssistantConfigInputSchema,
     AssistantConfigSchema,
@@ -15,6 +14,7 @@ from alaorden.assistant.schemas import (
     TestChatInputSchema,
     TestChatReplySchema,
 )
+from alaorden.assistant.simulation import SimulatedReply, simulate_reply
 from alaorden.assistant.suggestions import count_suggestions
 from alaorden.config import get_config
 
@@ -54,5 +54,5 @@ def get_assistant_summary() -> dict[str, object]:
 @require_owner
 @blueprint.arguments(TestChatInputSchema, as_kwargs=True)
 @blueprint.response(200, TestChatReplySchema)
-def send_test_chat_message(text: str, dialogue_token: str | None) -> RehearsalReply:
-    return rehearse_reply(get_current_member().workspace, text, dialogue_token)
+def send_test_chat_message(text: str, dialogue_token: str | None) -> SimulatedReply:
+    return simulate_reply(get_current_member().workspace, text, dialogue_token)

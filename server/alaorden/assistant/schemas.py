@@ -10,7 +10,7 @@ from alaorden.assistant import limits
 from alaorden.assistant.engine.pipeline import MAX_MESSAGE_LENGTH
 from alaorden.assistant.engine.types import AddressForm, HandoffReason, SourceKind, ToneStyle
 from alaorden.assistant.product_import import RowErrorCode
-from alaorden.assistant.rehearsal import SkippedAction
+from alaorden.assistant.simulation import SkippedAction
 from alaorden.company.schemas import ClockTime
 
 MAX_DIALOGUE_TOKEN_LENGTH = 100_000

@@ -198,6 +198,12 @@ def test_without_a_window_replies_only_while_closed(
     assert len(sends.bodies) == expected_count
 
 
+def test_opt_out_request_gets_no_ai_reply(chat):
+    chat("BAJA")
+
+    assert fetch_all(Message, Message.author == Author.AI) == []
+
+
 def test_sticker_gets_no_reply(chat, sends):
     sticker = InboundMedia(kind=MediaKind.STICKER, content=b"sticker", mime_type="image/webp")
 

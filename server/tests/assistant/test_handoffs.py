@@ -4,7 +4,7 @@ from unittest.mock import create_autospec
 import pytest
 
 from alaorden.assistant.automation import bot_runner
-from alaorden.assistant.automation.jobs import abandon_burst
+from alaorden.assistant.automation.jobs import hand_off_failed_burst
 from alaorden.assistant.automation.rules import CHAT_REPLY_LIMIT
 from alaorden.channels.types import MediaKind, MessageKind
 from alaorden.channels.updates import InboundMedia
@@ -99,7 +99,7 @@ def test_chat_replies_stop_at_the_limit(chat, sends):
 def test_job_that_keeps_failing_hands_off(assistant, whatsapp):
     message = receive_message(whatsapp)
 
-    abandon_burst(message.conversation_id, message.id)
+    hand_off_failed_burst(message.conversation_id, message.id)
 
     assert list_notice_codes() == ["handoff_low_confidence"]
 

@@ -37,7 +37,12 @@ def load_burst(conversation_id: UUID) -> Burst:
         .order_by(PendingMessage.sequence)
         .execution_options(populate_existing=True)
     ).all()
-    visible = [item for item in pending if item.message.deleted_at is None]
+    # An opt-out request loses `allows_automatic_reply` after its job is scheduled.
+    visible = [
+        item
+        for item in pending
+        if item.message.allows_automatic_reply and not item.message.deleted_at
+    ]
     messages = sorted((item.message for item in visible), key=lambda message: message.created_at)
     return Burst(
         message_ids=tuple(item.message_id for item in pending),

@@ -29,7 +29,7 @@ def schedule_reply(message: Message) -> None:
     answer_burst.configure(run_at=now + delay).enqueue(message.conversation_id, message.id)
 
 
-def abandon_burst(conversation_id: UUID, message_id: UUID) -> None:
+def hand_off_failed_burst(conversation_id: UUID, message_id: UUID) -> None:
     """After repeated errors a person takes over, so that the customer is not left unanswered."""
     conversation = db.session.get(Conversation, conversation_id)
     if conversation is None:
@@ -41,7 +41,7 @@ def abandon_burst(conversation_id: UUID, message_id: UUID) -> None:
         hand_off(conversation, workspace, HandoffReason.LOW_CONFIDENCE, customer_text=None)
 
 
-@define_job(max_attempts=3, on_failure=abandon_burst)
+@define_job(max_attempts=3, on_failure=hand_off_failed_burst)
 def answer_burst(conversation_id: UUID, message_id: UUID) -> None:
     conversation = db.session.get(Conversation, conversation_id)
     if conversation is None:

@@ -25,7 +25,6 @@ from alaorden.assistant.engine.pipeline import create_handoff_reply
 from alaorden.assistant.engine.types import HandoffReason, PlaceOrder, Reply
 from alaorden.assistant.models import ActivityKind, AssistantConfig
 from alaorden.assistant.replying import Responder
-from alaorden.campaigns.opt_out_phrases import is_opt_out_request
 from alaorden.conversations.lifecycle import update_conversation
 from alaorden.conversations.models import Author, Conversation
 from alaorden.conversations.outbound import create_notice
@@ -62,7 +61,7 @@ def _respond_without_assistant(
     """Return False only if the assistant has to answer `burst`."""
     bots = get_bot_runner()
     is_empty = not burst.text and not burst.has_unreadable_content
-    if is_empty or is_opt_out_request(burst.text) or is_agent_active(conversation):
+    if is_empty or is_agent_active(conversation):
         return True
     if not is_window_open(conversation, Author.AI) or not _has_replies_left(conversation, config):
         return True

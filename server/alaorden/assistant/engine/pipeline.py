@@ -8,7 +8,7 @@ from alaorden.assistant.engine.language.questions import Question, group_questio
 from alaorden.assistant.engine.language.text import contains_keyword
 from alaorden.assistant.engine.phrasing import format_pesos, render_template
 from alaorden.assistant.engine.retrieval.business_index import BusinessIndex
-from alaorden.assistant.engine.routing import answer_question
+from alaorden.assistant.engine.routing.router import answer_question
 from alaorden.assistant.engine.skills.booking import continue_booking
 from alaorden.assistant.engine.skills.escalation import detect_escalation
 from alaorden.assistant.engine.skills.orders import continue_order

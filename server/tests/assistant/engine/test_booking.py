@@ -61,6 +61,10 @@ def test_yes_after_another_topic_asks_again(ask):
     assert ask("cita el jueves a las 3 en Chapinero", "¿reciben nequi?", "ok").actions == ()
 
 
+def test_question_about_a_product_interrupts_the_booking(ask):
+    assert "$2.800" in ask("cita en Chapinero", "¿tienen pandebono para mañana?").text
+
+
 def test_impossible_date_is_not_booked(ask):
     assert ask("cita el 31 de febrero a las 3 en Chapinero").handoff_reason
 

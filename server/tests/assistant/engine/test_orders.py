@@ -51,6 +51,16 @@ def test_product_is_added_to_the_order(ask):
     assert list_lines(reply) == [("Pandebono", 2), ("Almojábana", 1)]
 
 
+def test_added_product_is_kept_after_choosing_its_size(ask):
+    reply = ask(ORDER, "y una torta de chocolate", "la grande", "sí")
+
+    assert list_lines(reply) == [("Pandebono", 2), ("Torta de chocolate grande", 1)]
+
+
+def test_yes_to_a_choice_of_products_places_no_order(ask):
+    assert ask(ORDER, "y una torta de chocolate", "sí").actions == ()
+
+
 def test_new_quantity_replaces_the_old_one(ask):
     assert list_lines(ask(ORDER, "mejor 5", "sí")) == [("Pandebono", 5)]
 

@@ -5,6 +5,8 @@ from typing import Literal
 
 from alaorden.assistant.engine.language.clauses import Clause
 from alaorden.assistant.engine.language.dates import parse_time_reference
+from alaorden.assistant.engine.language.questions import Question
+from alaorden.assistant.engine.language.terms import Term
 from alaorden.assistant.engine.language.words import Word
 from alaorden.assistant.engine.phrasing import (
     format_day,
@@ -12,7 +14,7 @@ from alaorden.assistant.engine.phrasing import (
     format_time_with_article,
     join_items,
 )
-from alaorden.assistant.engine.skills.branches import find_named_branches
+from alaorden.assistant.engine.skills.branches import find_named_branches, list_unexplained_terms
 from alaorden.assistant.engine.skills.social import is_confirmation, is_refusal
 from alaorden.assistant.engine.state import BookingDraft
 from alaorden.assistant.engine.turn import NO_ANSWER, Answer, Turn
@@ -30,6 +32,7 @@ from alaorden.assistant.engine.types import (
 BOOKING_CUES = frozenset({"book", "move_appointment", "cancel_appointment", "own_appointment"})
 SEARCH_DAY_COUNT = 14
 OFFERED_SLOT_COUNT = 3
+_BOOKING_CONCEPTS = frozenset({"appointment", "cancel", "reschedule", "exchange", "layaway"})
 _SOURCES = (Source(SourceKind.CALENDAR, None, "Agenda"),)
 _ORDINAL_INDEXES = {"first_option": 0, "second_option": 1, "last_option": -1}
 
@@ -70,7 +73,15 @@ def continue_booking(turn: Turn, message: Clause) -> Answer | None:
     return dialogue.advance(draft, message)
 
 
+def list_other_terms(turn: Turn, clause: Clause) -> list[Term]:
+    """Return the specific terms that name neither the appointment, its time nor a branch."""
+    terms = list_unexplained_terms(turn, Question(clause))
+    return [term for term in terms if term.concepts.isdisjoint(_BOOKING_CONCEPTS)]
+
+
 def _answers_booking_question(turn: Turn, message: Clause) -> bool:
+    if any(term.word.number is None for term in list_other_terms(turn, message)):
+        return False
     return bool(
         message.time_reference.word_indexes
         or message.cues & _ORDINAL_INDEXES.keys()

@@ -15,16 +15,20 @@ def detect_escalation(clauses: list[Clause]) -> HandoffReason | None:
         return HandoffReason.URGENT
     if "anger" in cues or "grievance" in facts:
         return HandoffReason.COMPLAINT
+    has_request = any(map(is_request, clauses))
     # A fault alone is an ordinary enquiry for a repair shop or a clinic.
-    if "fault" in facts and ("past_purchase" in facts or not any(map(is_request, clauses))):
+    if "fault" in facts and ("past_purchase" in facts or not has_request):
         return HandoffReason.COMPLAINT
-    asks_something = cues & (REQUEST_CUES - {"stock"}) or any(c.has_question_mark for c in clauses)
-    # What "they" did, told without a question, is a report: "atendieron a otro".
-    tells_past_event = any(w.text.endswith(("aron", "eron")) for c in clauses for w in c.words)
-    if tells_past_event and not any(map(is_request, clauses)) and "thanks" not in cues:
-        return HandoffReason.COMPLAINT
-    if "own_case" in facts or (
-        "past_purchase" in facts and not asks_something and "thanks" not in cues
-    ):
+    if "own_case" in facts or _is_report(clauses, facts):
         return HandoffReason.LOW_CONFIDENCE
     return None
+
+
+def _is_report(clauses: list[Clause], facts: set[str]) -> bool:
+    """Match a past event told without a question or thanks: "atendieron a otro"."""
+    if "thanks" in facts or any(clause.has_question_mark for clause in clauses):
+        return False
+    if "past_purchase" in facts:
+        return all(clause.cues.isdisjoint(REQUEST_CUES - {"stock"}) for clause in clauses)
+    has_past_tense = any(w.text.endswith(("aron", "eron")) for c in clauses for w in c.words)
+    return has_past_tense and not any(map(is_request, clauses))

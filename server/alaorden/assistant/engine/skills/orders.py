@@ -32,6 +32,7 @@ def propose_order(turn: Turn, quantities: dict[str, int]) -> Answer:
     if order is None:
         turn.state.order = None
         return NO_ANSWER
+    turn.state.booking = None
     turn.state.order = OrderDraft(quantities=quantities, quoted_total_cop=order.total_cop)
     return Answer(
         f"{describe_total(turn, order)} {turn.render('order_ask_confirmation')}",
@@ -50,7 +51,8 @@ def continue_order(turn: Turn, message: Clause) -> Answer | None:
     if not is_confirmation(message):
         return None
     order = _create_order(turn, draft.quantities)
-    if order is None or order.total_cop != draft.quoted_total_cop:
+    was_asked_something_else, turn.state.is_choosing_product = turn.state.is_choosing_product, False
+    if order is None or order.total_cop != draft.quoted_total_cop or was_asked_something_else:
         return propose_order(turn, draft.quantities)
     turn.state.order = None
     turn.state.topic = None

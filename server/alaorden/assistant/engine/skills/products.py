@@ -29,7 +29,7 @@ def answer_products(turn: Turn, cues: frozenset[str], mentions: list[Mention]) -
     state = turn.state
     pending_quantity = state.pending_quantity if state.is_choosing_product else None
     state.topic, state.topic_text = "product", ", ".join(group[0].name for group in groups)
-    state.cues = sorted(cues & (PRODUCT_CUES | ANSWER_TYPE_CUES))
+    state.cues = sorted(cues & (PRODUCT_CUES | ANSWER_TYPE_CUES | {"addition"}))
     state.is_choosing_product, state.pending_quantity, state.quantities = False, None, {}
     for mention, group in zip(mentions, groups, strict=True):
         if len(group) > 1:
@@ -39,10 +39,7 @@ def answer_products(turn: Turn, cues: frozenset[str], mentions: list[Mention]) -
     quantities = [mention.quantity or pending_quantity for mention in mentions]
     lines = [OrderLine(item, count or 1) for item, count in zip(products, quantities, strict=True)]
     state.quantities = {line.product.id: line.quantity for line in lines if line.quantity > 1}
-    # "2 buñuelos y un tinto" is an order unless it comes with a question.
-    is_enquiry = bool(cues & {"price", "stock", "details"})
-    order_signs = ["order" in cues, any(quantities), not is_enquiry]
-    is_order = "take_it" in cues or sum(order_signs) >= 2
+    is_order = _is_order(cues, has_quantity=any(quantities))
     if is_order or state.quantities or (len(lines) > 1 and "price" in cues):
         return _answer_total(turn, lines, cues, is_order)
     has_details = bool(asked_types or "details" in cues)
@@ -76,6 +73,13 @@ def answer_catalog(turn: Turn, question: Question) -> Answer | None:
     template_name = "catalog_sample" if len(products) > len(listed) else "catalog"
     text = turn.render(template_name, lines=_format_lines(turn, listed))
     return Answer(text, create_product_sources(listed))
+
+
+def _is_order(cues: frozenset[str], has_quantity: bool) -> bool:
+    """Match "2 buñuelos y un tinto" and "deme 6, ¿cuánto es?", but not "quiero el precio"."""
+    if cues & {"price", "stock", "details"}:
+        return "take_it" in cues or ("order" in cues and has_quantity)
+    return has_quantity or bool(cues & {"order", "take_it"})
 
 
 def _list_candidates(turn: Turn, mention: Mention, cues: frozenset[str]) -> list[Product]:

@@ -25,7 +25,7 @@ class SkippedAction(StrEnum):
 
 
 @dataclass(frozen=True)
-class RehearsalReply:
+class SimulatedReply:
     text: str
     sources: tuple[Source, ...]
     handoff_reason: HandoffReason | None
@@ -38,7 +38,7 @@ class _Dialogue(BaseModel):
     history: list[ChatTurn] = []
 
 
-def rehearse_reply(workspace: Workspace, text: str, dialogue_token: str | None) -> RehearsalReply:
+def simulate_reply(workspace: Workspace, text: str, dialogue_token: str | None) -> SimulatedReply:
     serializer = URLSafeSerializer(get_config().secret_key, salt=f"test-chat:{workspace.id}")
     try:
         dialogue = _Dialogue.model_validate(
@@ -55,7 +55,7 @@ def rehearse_reply(workspace: Workspace, text: str, dialogue_token: str | None) 
         SkippedAction.ORDER if isinstance(action, PlaceOrder) else SkippedAction.BOOKING
         for action in reply.actions
     )
-    return RehearsalReply(
+    return SimulatedReply(
         text=reply.text,
         sources=reply.sources,
         handoff_reason=reply.handoff_reason,

@@ -1,0 +1,46 @@
+"""Tells a question that a product's data answers from one that only mentions a product."""
+
+from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question
+from alaorden.assistant.engine.retrieval.passage_scoring import PassageMatch
+from alaorden.assistant.engine.retrieval.product_matching import Mention
+from alaorden.assistant.engine.skills.branches import BRANCH_CUES
+from alaorden.assistant.engine.skills.product_references import resolve_products
+from alaorden.assistant.engine.skills.products import PRODUCT_CUES, answer_products
+from alaorden.assistant.engine.turn import Answer, Turn
+
+
+def route_products(
+    turn: Turn, question: Question, cues: frozenset[str], passages: list[PassageMatch]
+) -> Answer | None:
+    mentions = resolve_products(turn, question) if _is_product_question(question, cues) else []
+    if not mentions or (passages and _prefers_passage(question, cues, mentions, passages[0])):
+        return None
+    return answer_products(turn, cues, mentions)
+
+
+def _is_product_question(question: Question, cues: frozenset[str]) -> bool:
+    asks_about_use = bool(cues & {"how", "permission"}) and not cues & (PRODUCT_CUES - {"stock"})
+    if asks_about_use or cues & (BRANCH_CUES | {"haggling"}):
+        return False
+    is_bare_name = not question.clause.has_verb and not cues & {"question", "hypothesis"}
+    return is_bare_name or bool(cues & (PRODUCT_CUES | ANSWER_TYPE_CUES))
+
+
+def _prefers_passage(
+    question: Question, cues: frozenset[str], mentions: list[Mention], match: PassageMatch
+) -> bool:
+    """When both fit, the passage wins if the products were named only loosely."""
+    if cues & (ANSWER_TYPE_CUES - {"price"}):
+        return True
+    if match.has_miss:
+        return False
+    is_ambiguous = any(len(mention.candidates) > 1 for mention in mentions)
+    names_head = any(mention.names_head for mention in mentions)
+    is_only_described = not names_head and all(mention.uses_description for mention in mentions)
+    if "price" in cues:
+        return is_only_described
+    if match.is_same_question:
+        return is_ambiguous or not names_head
+    if len(question.subject_terms) > 1:
+        return is_ambiguous
+    return is_only_described or (is_ambiguous and not names_head)
