@@ -639,6 +639,7 @@ def upgrade() -> None:
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("compressed_rows", sa.LargeBinary(), nullable=False),
         sa.Column("sheet_name", sa.Text(), nullable=True),
         sa.Column("sheet_names", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("columns", postgresql.JSONB(astext_type=sa.Text()), nullable=False),

@@ -142,3 +142,10 @@ def test_whatsapp_resume_keeps_an_opt_out_made_elsewhere(api, whatsapp, conversa
     api.patch(f"/contacts/{conversation.contact_id}", {"optOut": True})
     apply_channel_updates(whatsapp, [OptOutUpdate(customer=factories.ANA, opt_out=False)])
     assert conversation.contact.opt_out
+
+
+def test_search_results_continue_on_the_next_page(api, workspace):
+    for name in ["Ana Rojas", "Diego Torres", "Luz Rojas"]:
+        factories.create_contact(workspace, name)
+    cursor = api.get("/contacts", query={"q": "rojas", "limit": 1}).json["nextCursor"]
+    assert list_names(api, q="rojas", cursor=cursor) == ["Luz Rojas"]

@@ -3,7 +3,7 @@ import io
 import pytest
 
 from alaorden.contacts.imports import batches, jobs
-from alaorden.contacts.models import Contact
+from alaorden.contacts.models import Contact, OptOutSource
 from tests.support import factories
 from tests.support.api_client import ApiClient
 from tests.support.database import count_rows, fetch_all
@@ -125,15 +125,15 @@ def test_interrupted_import_continues_after_its_last_batch(api, monkeypatch):
     preview = preview_file(api, HEADER + "Ana;3005550101\nLuz;3005550102")
     start_import(api, preview)
     monkeypatch.setattr(jobs, "BATCH_SIZE", 1)
-    copy_contacts = batches.copy_contacts
+    insert_records = batches.insert_records
 
-    def fail_on_second_batch(contacts):
+    def fail_on_second_batch(workspace_id, contacts):
         if contacts[0].name == "Luz":
             raise ConnectionError
-        copy_contacts(contacts)
+        insert_records(workspace_id, contacts)
 
     with monkeypatch.context() as patch:
-        patch.setattr(batches, "copy_contacts", fail_on_second_batch)
+        patch.setattr(batches, "insert_records", fail_on_second_batch)
         with pytest.raises(ConnectionError):
             run_jobs()
     run_jobs()
@@ -162,3 +162,11 @@ def test_export_imports_into_another_workspace_unchanged(api, workspace):
     import_file(ApiClient(factories.create_owner()), api.get("/contacts/export").data)
     (copy,) = fetch_all(Contact, Contact.workspace_id != workspace.id)
     assert {name: getattr(copy, name) for name in columns} == columns
+
+
+def test_completing_a_contact_keeps_the_origin_of_their_opt_out(api, workspace):
+    contact = factories.create_contact(
+        workspace, phone="+573005550101", opt_out=True, opt_out_source=OptOutSource.REPLY
+    )
+    import_file(api, HEADER + "Ana;3005550101;ana@example.com;;sí")
+    assert (contact.email, contact.opt_out_source) == ("ana@example.com", OptOutSource.REPLY)

@@ -3,50 +3,32 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import insert
 
 from alaorden.clock import get_now
 from alaorden.contacts import limits
 from alaorden.contacts.duplicates import fetch_address_owners, lock_addresses
 from alaorden.contacts.imports.columns import ContactColumn
 from alaorden.contacts.imports.models import ContactImport, SkippedRow
+from alaorden.contacts.imports.records import (
+    ContactRecord,
+    insert_records,
+    lock_records,
+    update_records,
+)
 from alaorden.contacts.imports.rows import (
     ContactRow,
     SkippedRowError,
     SkipReason,
     parse_contact_row,
 )
-from alaorden.contacts.models import Contact, OptOutSource
+from alaorden.contacts.models import OptOutSource
 from alaorden.contacts.notes import append_notes
-from alaorden.contacts.opt_out import record_opt_out
 from alaorden.contacts.tags import TagVocabulary
-from alaorden.database import db, generate_id
+from alaorden.database import db
 from alaorden.spreadsheets.reader import Row
 
 MAX_REPORTED_VALUE_LENGTH = 120
-COPIED_COLUMNS = (
-    "id",
-    "workspace_id",
-    "created_at",
-    "name",
-    "phone",
-    "email",
-    "tags",
-    "notes",
-    "opt_out",
-    "opt_out_at",
-    "opt_out_source",
-)
-
-
-def copy_contacts(contacts: Sequence[Contact]) -> None:
-    """Insert with COPY, which takes a third of the time of the session's INSERT."""
-    statement = f"COPY contacts ({', '.join(COPIED_COLUMNS)}) FROM STDIN"
-    with db.session.connection().connection.cursor().copy(statement) as copy:
-        for contact in contacts:
-            values = {name: getattr(contact, name) for name in COPIED_COLUMNS}
-            values["opt_out_source"] = contact.opt_out_source and contact.opt_out_source.value
-            copy.write_row(list(values.values()))
 
 
 class BatchImporter:
@@ -61,12 +43,13 @@ class BatchImporter:
         ]
         self.vocabulary = TagVocabulary(self.workspace_id)
         self.seen_contact_ids: set[UUID] = set()
-        self.contacts_by_address: dict[str, Contact] = {}
-        self.new_contacts: list[Contact] = []
+        self.contacts_by_address: dict[str, ContactRecord] = {}
+        self.new_contacts: list[ContactRecord] = []
+        self.changed_contacts: dict[UUID, ContactRecord] = {}
         self.skipped_rows: list[dict[str, object]] = []
 
     def import_batch(self, rows: Sequence[Row]) -> None:
-        self.new_contacts, self.skipped_rows = [], []
+        self.new_contacts, self.changed_contacts, self.skipped_rows = [], {}, []
         contact_rows: dict[int, ContactRow] = {}
         for row in rows:
             try:
@@ -81,8 +64,8 @@ class BatchImporter:
             except SkippedRowError as error:
                 self.skip_row(row_number, error)
 
-        db.session.flush()
-        copy_contacts(self.new_contacts)
+        insert_records(self.workspace_id, self.new_contacts)
+        update_records(self.changed_contacts.values())
         if self.skipped_rows:
             db.session.execute(insert(SkippedRow), self.skipped_rows)
 
@@ -101,20 +84,14 @@ class BatchImporter:
         lock_addresses(self.workspace_id)
         addresses = {address for row in rows for address in (row.phone, row.email) if address}
         owner_ids = fetch_address_owners(self.workspace_id, addresses)
-        statement = (
-            select(Contact)
-            .where(Contact.id.in_(set(owner_ids.values())))
-            .with_for_update(key_share=True)
-            .execution_options(populate_existing=True)
-        )
-        contacts = {contact.id: contact for contact in db.session.scalars(statement)}
+        contacts = lock_records(set(owner_ids.values()))
         self.contacts_by_address = {
             address: contacts[owner_id]
             for address, owner_id in owner_ids.items()
             if owner_id in contacts
         }
 
-    def find_contact(self, row: ContactRow) -> Contact | None:
+    def find_contact(self, row: ContactRow) -> ContactRecord | None:
         """Match by phone, then by email. People with different phones may share an email."""
         if row.phone in self.contacts_by_address:
             return self.contacts_by_address[row.phone]
@@ -124,37 +101,31 @@ class BatchImporter:
     def import_row(self, row: ContactRow) -> None:
         contact = self.find_contact(row)
         if contact is None:
-            contact = self.build_contact()
+            contact = ContactRecord()
             self.complete_contact(contact, row)
+            self.apply_opt_out(contact, row)
+            self.changed_contacts.pop(contact.id)
             self.new_contacts.append(contact)
             self.contact_import.created_count += 1
         else:
-            has_changed = self.complete_contact(contact, row)
+            # First, so that it holds even if the rest of the row is refused.
+            self.apply_opt_out(contact, row)
+            self.complete_contact(contact, row)
             if contact.id in self.seen_contact_ids:
                 raise SkippedRowError(SkipReason.DUPLICATE_ROW, row.label)
-            if has_changed:
+            if contact.id in self.changed_contacts:
                 self.contact_import.updated_count += 1
             else:
                 self.contact_import.unchanged_count += 1
         self.seen_contact_ids.add(contact.id)
 
-    def build_contact(self) -> Contact:
-        return Contact(
-            id=generate_id(),
-            workspace_id=self.workspace_id,
-            created_at=get_now(),
-            name="",
-            tags=[],
-            notes="",
-            opt_out=False,
-        )
+    def apply_opt_out(self, contact: ContactRecord, row: ContactRow) -> None:
+        if row.opt_out and not contact.opt_out:
+            contact.opt_out, contact.opt_out_at = True, get_now()
+            contact.opt_out_source = OptOutSource.IMPORT.value
+            self.changed_contacts[contact.id] = contact
 
-    def complete_contact(self, contact: Contact, row: ContactRow) -> bool:
-        """Add what `contact` lacks and return whether anything changed."""
-        is_new_opt_out = row.opt_out and not contact.opt_out
-        if is_new_opt_out:
-            record_opt_out(contact, True, OptOutSource.IMPORT)
-
+    def complete_contact(self, contact: ContactRecord, row: ContactRow) -> None:
         is_email_free = row.email not in self.contacts_by_address
         email = contact.email or (row.email if is_email_free else None)
         notes = append_notes(contact.notes, [row.notes, row.email if row.email != email else None])
@@ -169,4 +140,5 @@ class BatchImporter:
         contact.name, contact.phone, contact.email, contact.tags, contact.notes = values
         for address in filter(None, (contact.phone, contact.email)):
             self.contacts_by_address[address] = contact
-        return is_new_opt_out or values != previous_values
+        if values != previous_values:
+            self.changed_contacts[contact.id] = contact

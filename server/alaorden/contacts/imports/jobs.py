@@ -9,15 +9,16 @@ from sqlalchemy import delete
 
 from alaorden.clock import get_now
 from alaorden.contacts.imports.batches import BatchImporter
-from alaorden.contacts.imports.columns import COLUMN_ALIASES, ContactColumn, complete_mapping
+from alaorden.contacts.imports.columns import COLUMN_ALIASES, complete_mapping
 from alaorden.contacts.imports.models import ContactImport, ImportColumn, ImportStatus
+from alaorden.contacts.imports.row_storage import compress_rows, iter_stored_rows
 from alaorden.contacts.limits import MAX_IMPORT_ROW_COUNT
 from alaorden.database import db, lock_row
 from alaorden.jobs.background import define_tick
 from alaorden.jobs.queue import QueueName, define_job
 from alaorden.realtime.events import publish_change
 from alaorden.spreadsheets.errors import SpreadsheetError, SpreadsheetErrorCode
-from alaorden.spreadsheets.reader import Table, open_table
+from alaorden.spreadsheets.reader import open_table
 
 BATCH_SIZE = 1000
 INFERENCE_ROW_COUNT = 50
@@ -26,21 +27,18 @@ MAX_SAMPLE_LENGTH = 60
 RETENTION = timedelta(days=7)
 
 
-def open_import_table(contact_import: ContactImport) -> Table[ContactColumn]:
-    return open_table(
+def build_preview(contact_import: ContactImport) -> None:
+    """Read every row, so that a file past a limit is refused before anything is imported."""
+    table = open_table(
         BytesIO(contact_import.content),
         COLUMN_ALIASES,
         max_row_count=MAX_IMPORT_ROW_COUNT,
         sheet_name=contact_import.sheet_name,
     )
-
-
-def build_preview(contact_import: ContactImport) -> None:
-    """Read every row, so that a file past a limit is refused before anything is imported."""
-    table = open_import_table(contact_import)
+    compressed_rows = compress_rows(table.iter_rows())
     samples: list[list[str]] = [[] for _ in table.headers]
     row_count = 0
-    for row in table.iter_rows():
+    for row in iter_stored_rows(compressed_rows):
         row_count += 1
         for column_samples, cell in zip(samples, row.cells, strict=True):
             if cell and len(column_samples) < SAMPLE_COUNT:
@@ -48,12 +46,14 @@ def build_preview(contact_import: ContactImport) -> None:
     if row_count == 0 and len(table.sheet_names) <= 1:
         raise SpreadsheetError(SpreadsheetErrorCode.EMPTY_FILE, "file has only a header")
 
-    mapping = complete_mapping(table.mapping, list(islice(table.iter_rows(), INFERENCE_ROW_COUNT)))
+    mapping = complete_mapping(
+        table.mapping, list(islice(iter_stored_rows(compressed_rows), INFERENCE_ROW_COUNT))
+    )
     contact_import.columns = [
         ImportColumn(header=header[:MAX_SAMPLE_LENGTH], samples=column_samples, field=field)
         for header, column_samples, field in zip(table.headers, samples, mapping, strict=True)
     ]
-    contact_import.row_count = row_count
+    contact_import.compressed_rows, contact_import.row_count = compressed_rows, row_count
     contact_import.sheet_name = table.sheet.name or None
     contact_import.sheet_names = table.sheet_names
     contact_import.status = ImportStatus.READY
@@ -62,7 +62,7 @@ def build_preview(contact_import: ContactImport) -> None:
 def end_import(contact_import: ContactImport, error_code: str | None = None) -> None:
     contact_import.status = ImportStatus.FAILED if error_code else ImportStatus.DONE
     contact_import.error_code = error_code
-    contact_import.content = b""
+    contact_import.content = contact_import.compressed_rows = b""
     if contact_import.processed_count:
         publish_change(contact_import.workspace_id, "contacts")
 
@@ -92,7 +92,7 @@ def run_import(import_id: UUID) -> None:
         return
     importer = BatchImporter(contact_import)
     processed_count = contact_import.processed_count
-    rows = islice(open_import_table(contact_import).iter_rows(), processed_count, None)
+    rows = islice(iter_stored_rows(contact_import.compressed_rows), processed_count, None)
     while batch := list(islice(rows, BATCH_SIZE)):
         if lock_row(contact_import).processed_count != processed_count:
             return  # Another worker has taken over.

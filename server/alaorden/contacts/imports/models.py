@@ -27,7 +27,7 @@ class ImportColumn(TypedDict):
 
 
 class ContactImport(WorkspaceEntity):
-    """An uploaded spreadsheet. `content` is cleared when the import ends."""
+    """An uploaded spreadsheet. `content` and `compressed_rows` are cleared when it ends."""
 
     __tablename__ = "contact_imports"
     __table_args__ = (Index(None, "workspace_id"),)
@@ -36,6 +36,7 @@ class ContactImport(WorkspaceEntity):
     status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.READING)
     file_name: Mapped[str]
     content: Mapped[bytes] = mapped_column(deferred=True)
+    compressed_rows: Mapped[bytes] = mapped_column(deferred=True, default=b"")
     sheet_name: Mapped[str | None]
     sheet_names: Mapped[list[str]] = mapped_column(default=list)
     columns: Mapped[list[ImportColumn]] = mapped_column(JSONB, default=list)

@@ -207,6 +207,7 @@ export const campaigns = {
     bounced: 'El correo rebotó. Revisa la dirección.',
     provider_rejected: 'El canal rechazó el mensaje.',
     provider_unavailable: 'El canal no respondió.',
+    obsolete: 'El mensaje ya no estaba vigente.',
     outcome_unknown: 'No pudimos confirmar el envío. No lo repetimos para que no llegue dos veces.',
   },
   sales: {
