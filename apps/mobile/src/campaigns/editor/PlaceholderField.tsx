@@ -1,8 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, Column, TextField, type TextFieldProps } from '@/design';
+import {
+  Chip,
+  ChipRow,
+  Column,
+  TextField,
+  useCursorInsertion,
+  type TextFieldProps,
+} from '@/design';
 import { formatPlaceholder, PLACEHOLDERS } from '../placeholders';
 import type { CampaignFormValues } from './campaignForm';
 
@@ -26,13 +32,7 @@ export function PlaceholderField({
   const { t } = useTranslation('campaigns');
   const { field, fieldState } = useController({ control, name, defaultValue: '' });
   const { ref, value, onChange, onBlur } = field;
-  // Counted from the end, so that it stays right while text is inserted before it.
-  const charactersAfterCursor = useRef(0);
-
-  function insertText(text: string) {
-    const cursor = value.length - charactersAfterCursor.current;
-    onChange(value.slice(0, cursor) + text + value.slice(cursor));
-  }
+  const { trackSelection, insertText } = useCursorInsertion(value, onChange);
 
   return (
     <Column gap="xs">
@@ -43,9 +43,7 @@ export function PlaceholderField({
         error={fieldState.error?.message}
         onChangeText={onChange}
         onBlur={onBlur}
-        onSelectionChange={({ nativeEvent: { selection } }) => {
-          charactersAfterCursor.current = Math.max(0, value.length - selection.end);
-        }}
+        onSelectionChange={trackSelection}
       />
       <ChipRow wrap>
         {PLACEHOLDERS.map(placeholder => {
