@@ -6,6 +6,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from alaorden.accounts.models import Workspace
+from alaorden.assistant.business_data import load_business_index
 from alaorden.assistant.configuration import get_assistant_config
 from alaorden.assistant.engine.state import DialogueState
 from alaorden.assistant.engine.types import BookAppointment, HandoffReason, MoveAppointment, Reply
@@ -65,6 +66,10 @@ class CallDialogue:
             text = f"{settings.greeting or prompts.DEFAULT_GREETING}\n{text}"
         _append_line(call, Speaker.ASSISTANT, text)
         return Opening(choose_voice(settings), recording, text)
+
+    def preload_business(self) -> None:
+        """Fill the engine's caches, so that the first answer is as quick as the others."""
+        load_business_index(get_assistant_config(self._get_call().workspace_id))
 
     def offer_help(self) -> Turn:
         call = self._get_call()

@@ -1,8 +1,11 @@
 """Converts between audio files and the PCM format of a phone call."""
 
 import wave
+from collections.abc import Iterable
 from io import BytesIO
 from typing import IO
+
+import av
 
 from alaorden.media.audio import decode_mono
 from alaorden.media.containers import open_container
@@ -14,11 +17,23 @@ BYTES_PER_SECOND = SAMPLE_RATE * SAMPLE_BYTES
 
 def decode_pcm(source: IO[bytes]) -> bytes:
     with open_container(source) as container:
-        # A plane is padded beyond its last sample.
-        return b"".join(
-            bytes(frame.planes[0])[: frame.samples * SAMPLE_BYTES]
-            for frame in decode_mono(container, SAMPLE_RATE)
-        )
+        return _join_frames(decode_mono(container, SAMPLE_RATE))
+
+
+def resample_wav(content: bytes) -> bytes:
+    """Convert a 16-bit mono WAV file, without the format probing that dominates `decode_pcm`."""
+    with wave.open(BytesIO(content)) as reader:
+        samples, sample_rate = reader.readframes(reader.getnframes()), reader.getframerate()
+    frame = av.AudioFrame("s16", "mono", len(samples) // SAMPLE_BYTES)
+    frame.sample_rate = sample_rate
+    frame.planes[0].update(samples)
+    resampler = av.AudioResampler("s16", "mono", SAMPLE_RATE)
+    return _join_frames([*resampler.resample(frame), *resampler.resample(None)])
+
+
+def _join_frames(frames: Iterable[av.AudioFrame]) -> bytes:
+    # A plane is padded beyond its last sample.
+    return b"".join(bytes(frame.planes[0])[: frame.samples * SAMPLE_BYTES] for frame in frames)
 
 
 def encode_wav(pcm: bytes) -> bytes:

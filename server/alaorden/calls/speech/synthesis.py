@@ -7,7 +7,7 @@ from io import BytesIO
 
 import httpx
 
-from alaorden.calls.speech.pcm import decode_pcm
+from alaorden.calls.speech.pcm import decode_pcm, resample_wav
 from alaorden.config import Config
 
 ESPEAK_VOICES = ("es-419+f3", "es-419")
@@ -39,7 +39,7 @@ def _run_espeak(voice: str, sentence: str) -> bytes:
         check=True,
         timeout=SYNTHESIS_TIMEOUT_SECONDS,
     )
-    return decode_pcm(BytesIO(result.stdout))
+    return resample_wav(result.stdout)
 
 
 @cache

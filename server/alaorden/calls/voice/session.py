@@ -4,6 +4,7 @@ import asyncio
 import logging
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
+from threading import Lock
 from typing import TypeVar
 from uuid import UUID
 
@@ -20,10 +21,13 @@ from alaorden.config import Config
 from alaorden.database import db
 
 SILENCE_TIMEOUT_SECONDS = 7.0
+# Steps are bound by the GIL, so more threads would only open more database connections.
+STEP_THREAD_COUNT = 4
 
 ResultT = TypeVar("ResultT")
 
 logger = logging.getLogger(__name__)
+_step_executor = ThreadPoolExecutor(STEP_THREAD_COUNT)
 
 
 class CallSession:
@@ -35,19 +39,14 @@ class CallSession:
         self._dialogue = CallDialogue(call_id)
         self._listener = listener
         self._player = player
-        # One thread keeps the steps in order, also when a hang-up interrupts one.
-        self._executor = ThreadPoolExecutor(max_workers=1)
+        # A step that a hang-up interrupts keeps running, and `end_call` must wait for it.
+        self._step_lock = Lock()
 
     async def run_call(self) -> None:
-        try:
-            if opening := await self._run_step(self._dialogue.answer_call):
-                await self._run_answered_call(opening)
-            else:
-                logger.warning("Refused call %s, which is not registered", self._dialogue.call_id)
-        finally:
-            self._executor.shutdown(wait=False)
-
-    async def _run_answered_call(self, opening: Opening) -> None:
+        opening = await self._run_step(self._dialogue.answer_call)
+        if opening is None:
+            logger.warning("Refused call %s, which is not registered", self._dialogue.call_id)
+            return
         has_failed = True
         try:
             async with asyncio.timeout(MAX_CALL_DURATION.total_seconds()):
@@ -70,7 +69,10 @@ class CallSession:
 
     async def _converse(self, opening: Opening) -> None:
         self._player.enqueue_audio(opening.recording)
-        await self._speak(opening.voice, opening.text)
+        await asyncio.gather(
+            self._speak(opening.voice, opening.text),
+            self._run_step(self._dialogue.preload_business),
+        )
         self._listener.accepts_speech = True
         self._dialogue.understands_speech = self._listener.is_recognizing
         turn = await self._run_step(self._dialogue.offer_help)
@@ -120,9 +122,9 @@ class CallSession:
 
     async def _run_step(self, step: Callable[[], ResultT]) -> ResultT:
         def run_and_commit() -> ResultT:
-            with self._app.app_context():
+            with self._step_lock, self._app.app_context():
                 result = step()
                 db.session.commit()
                 return result
 
-        return await asyncio.get_running_loop().run_in_executor(self._executor, run_and_commit)
+        return await asyncio.get_running_loop().run_in_executor(_step_executor, run_and_commit)
