@@ -61,6 +61,13 @@ def create_contact(workspace_id: UUID, **values: Any) -> Contact:
     return update_contact(insert_row(Contact(workspace_id=workspace_id)), **values)
 
 
+def lock_for_deletion(contact: Contact) -> Contact:
+    """Also block new rows that refer to `contact`, which the cascade would delete unnoticed."""
+    lock_addresses(contact.workspace_id)
+    db.session.execute(select(Contact.id).filter_by(id=contact.id).with_for_update())
+    return lock_row(contact)
+
+
 def delete_contact_row(contact: Contact) -> None:
     """Delete in SQL, so that PostgreSQL's cascades apply instead of the session's."""
     db.session.flush()
@@ -70,5 +77,5 @@ def delete_contact_row(contact: Contact) -> None:
 
 def erase_contact(contact: Contact) -> None:
     """Delete the contact with their messages, files and other features' rows."""
-    contact_erasing.emit(lock_row(contact))
+    contact_erasing.emit(lock_for_deletion(contact))
     delete_contact_row(contact)

@@ -5,7 +5,7 @@ from sqlalchemy import update
 from alaorden.api.errors import FieldError
 from alaorden.channels.types import ChannelKind
 from alaorden.contacts.duplicates import lock_addresses
-from alaorden.contacts.editing import delete_contact_row, publish_contact
+from alaorden.contacts.editing import delete_contact_row, lock_for_deletion, publish_contact
 from alaorden.contacts.hooks import contacts_merging
 from alaorden.contacts.identities import resolve_contact_identity
 from alaorden.contacts.limits import MAX_NOTES_LENGTH, MAX_TAG_COUNT
@@ -56,7 +56,7 @@ def merge_contacts(contact: Contact, duplicate: Contact) -> Contact:
     if contact.id == duplicate.id:
         raise FieldError("sourceId", "invalid", "sourceId must be another contact")
     lock_addresses(contact.workspace_id)
-    changes = combine_fields(lock_row(contact), lock_row(duplicate))
+    changes = combine_fields(lock_row(contact), lock_for_deletion(duplicate))
     move_identities(contact, duplicate)
     contacts_merging.emit(contact, duplicate)
     delete_contact_row(duplicate)

@@ -2,13 +2,17 @@ import io
 import zipfile
 
 import pytest
+from sqlalchemy import text
+from sqlalchemy.exc import OperationalError
 
 from alaorden.attachments.models import Attachment
 from alaorden.channels.types import ChannelKind, MediaKind
 from alaorden.channels.updates import Customer, InboundMedia
 from alaorden.config import get_config
+from alaorden.contacts import merging
 from alaorden.contacts.models import Contact
 from alaorden.conversations.models import Message
+from alaorden.database import db
 from alaorden.media.storage import get_storage
 from tests.support import factories
 from tests.support.database import count_rows
@@ -69,6 +73,18 @@ def test_contact_of_another_workspace_cannot_be_merged(api, workspace):
     assert (
         merge_contacts(api, factories.create_contact(workspace).id, foreign.id).status_code == 404
     )
+
+
+def test_no_row_can_be_added_to_the_duplicate_during_a_merge(workspace, monkeypatch):
+    contact, duplicate = factories.create_contact(workspace), factories.create_contact(workspace)
+    db.session.commit()
+    # Stops before the deletion, whose cascade would remove a row added since the transfers.
+    monkeypatch.setattr(merging, "delete_contact_row", lambda contact: None)
+    merging.merge_contacts(contact, duplicate)
+
+    foreign_key_check = text("SELECT FROM contacts WHERE id = :id FOR KEY SHARE NOWAIT")
+    with db.engine.connect() as connection, pytest.raises(OperationalError):
+        connection.execute(foreign_key_check, {"id": duplicate.id})
 
 
 def test_deleting_a_contact_erases_their_messages_and_files(api, whatsapp):
