@@ -1,6 +1,7 @@
 """Base schemas and field types. Python names are snake_case and JSON names are camelCase."""
 
 from collections.abc import Mapping
+from datetime import UTC, datetime
 from enum import StrEnum
 from functools import partial
 from typing import Any
@@ -12,6 +13,8 @@ from alaorden.text import UNSTORABLE_CHARACTERS
 fields.Field.default_error_messages |= {"required": "required", "null": "required"}
 
 MAX_EMAIL_LENGTH = 254
+EARLIEST_INSTANT = datetime(2000, 1, 1, tzinfo=UTC)
+LATEST_INSTANT = datetime(2100, 1, 1, tzinfo=UTC)
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -57,6 +60,18 @@ class EmailAddress(Text):
         self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **kwargs: Any
     ) -> str:
         return super()._deserialize(value, attr, data, **kwargs).lower()
+
+
+def check_instant_range(instant: datetime) -> None:
+    if not EARLIEST_INSTANT <= instant < LATEST_INSTANT:
+        raise ValidationError("out_of_range")
+
+
+class Instant(fields.AwareDateTime):
+    """A bounded time, because time zone arithmetic overflows near the ends of `datetime`."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(validate=check_instant_range, **kwargs)
 
 
 class Choice(fields.Enum[StrEnum]):

@@ -4,7 +4,6 @@ from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from alaorden.accounts.models import Member
-from alaorden.appointments.intervals import Interval, iterate_slots
 from alaorden.appointments.models import Appointment, AppointmentType
 from alaorden.appointments.queries import fetch_agenda
 from alaorden.appointments.scheduling import create_appointment, lock_calendar, update_appointment
@@ -12,6 +11,7 @@ from alaorden.clock import get_now
 from alaorden.company.models import Branch
 from alaorden.company.opening_hours import get_opening_intervals
 from alaorden.contacts.models import Contact
+from alaorden.intervals import Interval, iterate_slots
 
 SLOT_STEP = timedelta(minutes=30)
 MINIMUM_NOTICE = timedelta(minutes=30)
@@ -92,8 +92,7 @@ def move_to_free_slot(appointment: Appointment, start: datetime) -> Appointment:
 
 
 def _list_open_intervals(member: Member, branch: Branch, day: date) -> list[Interval]:
-    intervals = get_opening_intervals(branch, day, member.workspace.timezone)
-    return [Interval(interval.start, interval.end) for interval in intervals]
+    return get_opening_intervals(branch, day, member.workspace.timezone)
 
 
 def _keep_free_slots(

@@ -6,12 +6,12 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, tex
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from alaorden.accounts.models import Member
-from alaorden.appointments.intervals import Interval
 from alaorden.channels.types import FailureReason, SendState
 from alaorden.company.models import Branch
 from alaorden.contacts.models import Contact
 from alaorden.conversations.models import Message
 from alaorden.database import Entity, WorkspaceEntity
+from alaorden.intervals import Interval
 
 MAX_TITLE_LENGTH = 120
 MIN_DURATION_MIN = 5

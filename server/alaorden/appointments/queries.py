@@ -8,11 +8,11 @@ from sqlalchemy import Select, select
 
 from alaorden.accounts.models import Workspace
 from alaorden.appointments.google.models import BusyTime
-from alaorden.appointments.intervals import Interval
 from alaorden.appointments.models import MAX_DURATION_MIN, Appointment, AppointmentStatus
 from alaorden.clock import get_now
 from alaorden.company.opening_hours import get_holiday_name
 from alaorden.database import db
+from alaorden.intervals import Interval
 
 
 @dataclass(frozen=True)

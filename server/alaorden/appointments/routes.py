@@ -6,7 +6,6 @@ from alaorden.accounts.access import get_current_member, require_member
 from alaorden.api.blueprint import Blueprint
 from alaorden.api.paging import Page, paginate_entities
 from alaorden.appointments import scheduling
-from alaorden.appointments.intervals import Interval
 from alaorden.appointments.models import Appointment
 from alaorden.appointments.queries import Agenda, fetch_agenda, select_scheduled_appointments
 from alaorden.appointments.reminder_delivery import ReminderPreview, preview_reminders
@@ -23,6 +22,7 @@ from alaorden.appointments.schemas import (
 )
 from alaorden.contacts.models import Contact
 from alaorden.database import get_in_workspace
+from alaorden.intervals import Interval
 
 blueprint = Blueprint("appointments", __name__)
 

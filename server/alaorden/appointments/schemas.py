@@ -1,10 +1,10 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from alaorden.api.paging import PageQuerySchema, PageSchema
-from alaorden.api.schemas import ApiSchema, Choice, ResponseSchema, Text
+from alaorden.api.schemas import ApiSchema, Choice, Instant, ResponseSchema, Text
 from alaorden.appointments.models import (
     MAX_DURATION_MIN,
     MAX_TITLE_LENGTH,
@@ -19,17 +19,6 @@ from alaorden.contacts.label_schemas import ContactLabelSchema
 
 MAX_NOTES_LENGTH = 2000
 MAX_AGENDA_RANGE = timedelta(days=62)
-EARLIEST_INSTANT = datetime(2000, 1, 1, tzinfo=UTC)
-LATEST_INSTANT = datetime(2100, 1, 1, tzinfo=UTC)
-
-
-def check_instant_range(instant: datetime) -> None:
-    if not EARLIEST_INSTANT <= instant < LATEST_INSTANT:
-        raise ValidationError("invalid")
-
-
-def build_instant_field(**options: Any) -> fields.AwareDateTime:
-    return fields.AwareDateTime(validate=check_instant_range, **options)
 
 
 def build_duration_field(**options: Any) -> fields.Integer:
@@ -81,7 +70,7 @@ class AppointmentUpdateSchema(ApiSchema):
     type = Choice(AppointmentType)
     title = Text(MAX_TITLE_LENGTH, allow_empty=True)
     notes = Text(MAX_NOTES_LENGTH, allow_empty=True)
-    start = build_instant_field()
+    start = Instant()
     duration_min = build_duration_field()
     remind = fields.Boolean()
 
@@ -89,13 +78,13 @@ class AppointmentUpdateSchema(ApiSchema):
 class AppointmentCreateSchema(AppointmentUpdateSchema):
     contact_id = fields.UUID(required=True)
     type = Choice(AppointmentType, required=True)
-    start = build_instant_field(required=True)
+    start = Instant(required=True)
     duration_min = build_duration_field(required=True)
 
 
 class AgendaQuerySchema(ApiSchema):
-    start = build_instant_field(required=True)
-    end = build_instant_field(required=True)
+    start = Instant(required=True)
+    end = Instant(required=True)
     member_id = fields.UUID()
 
     @validates_schema
@@ -124,7 +113,7 @@ class AgendaSchema(ResponseSchema):
 
 class ReminderPreviewQuerySchema(ApiSchema):
     contact_id = fields.UUID(required=True)
-    start = build_instant_field(required=True)
+    start = Instant(required=True)
 
 
 class ReminderPreviewSchema(ResponseSchema):

@@ -1,9 +1,7 @@
-from datetime import UTC, datetime
-
 from marshmallow import fields, validate
 
 from alaorden.api.paging import PageQuerySchema, PageSchema
-from alaorden.api.schemas import ApiSchema, Choice, EmailAddress, ResponseSchema, Text
+from alaorden.api.schemas import ApiSchema, Choice, EmailAddress, Instant, ResponseSchema, Text
 from alaorden.attachments.schemas import AttachmentSchema
 from alaorden.campaigns.editing import MAX_NAME_LENGTH
 from alaorden.campaigns.metrics import Metric
@@ -12,10 +10,6 @@ from alaorden.channels.types import ChannelKind, FailureReason
 from alaorden.contacts.schemas import PhoneNumber, TagList
 
 MAX_DAILY_LIMIT = 1_000_000
-# Time zone arithmetic overflows near the ends of `datetime`'s range.
-PLAUSIBLE_TIME = validate.Range(
-    datetime(2000, 1, 1, tzinfo=UTC), datetime(2100, 1, 1, tzinfo=UTC), error="out_of_range"
-)
 
 
 class CampaignUpdateSchema(ApiSchema):
@@ -97,9 +91,7 @@ class CampaignPageSchema(PageSchema):
 class AudienceQuerySchema(ApiSchema):
     channel_id = fields.UUID(required=True)
     segment_tags = TagList(load_default=list)
-    scheduled_at = fields.AwareDateTime(
-        load_default=None, allow_none=False, validate=PLAUSIBLE_TIME
-    )
+    scheduled_at = Instant(load_default=None, allow_none=False)
 
 
 class CampaignExclusionSchema(ResponseSchema):

@@ -3,15 +3,13 @@
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-import holidays
+from alaorden.company.opening_hours import get_holiday_name
 
 COLOMBIA_TIMEZONE = ZoneInfo("America/Bogota")
 WEEKDAY_HOURS = (time(7), time(19))
 SATURDAY_HOURS = (time(8), time(15))
 SATURDAY = 6
 SUNDAY = 7
-
-_HOLIDAYS = holidays.country_holidays("CO")
 
 
 def is_sending_permitted(moment: datetime) -> bool:
@@ -30,6 +28,6 @@ def get_next_sending_time(moment: datetime) -> datetime:
 
 
 def _get_permitted_hours(day: date) -> tuple[time, time] | None:
-    if day.isoweekday() == SUNDAY or day in _HOLIDAYS:
+    if day.isoweekday() == SUNDAY or get_holiday_name(day):
         return None
     return SATURDAY_HOURS if day.isoweekday() == SATURDAY else WEEKDAY_HOURS

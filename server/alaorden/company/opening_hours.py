@@ -5,7 +5,6 @@ open on it, and leaves the previous night's interval running past midnight.
 """
 
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from functools import cache
 from itertools import pairwise
@@ -13,6 +12,8 @@ from typing import Protocol
 from zoneinfo import ZoneInfo
 
 import holidays
+
+from alaorden.intervals import Interval
 
 MINUTES_PER_DAY = 24 * 60
 MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
@@ -38,22 +39,12 @@ class BranchSchedule(Protocol):
     def closed_on_holidays(self) -> bool: ...
 
 
-@dataclass(frozen=True, order=True)
-class OpeningInterval:
-    """Includes `start` and excludes `end`; both are timezone-aware."""
-
-    start: datetime
-    end: datetime
-
-
 def get_holiday_name(day: date) -> str | None:
     """Return the Spanish name of the Colombian public holiday on `day`, if there is one."""
     return _load_holidays(day.year).get(day)
 
 
-def get_opening_intervals(
-    branch: BranchSchedule, day: date, timezone: str
-) -> list[OpeningInterval]:
+def get_opening_intervals(branch: BranchSchedule, day: date, timezone: str) -> list[Interval]:
     """Return the intervals that open on the local date `day`, earliest first."""
     if branch.closed_on_holidays and get_holiday_name(day):
         return []
@@ -62,7 +53,7 @@ def get_opening_intervals(
         if hours.weekday == day.isoweekday() % 7:
             start = datetime.combine(day, hours.opens, ZoneInfo(timezone))
             end = start + timedelta(minutes=_get_duration_minutes(hours))
-            intervals.append(OpeningInterval(start, end))
+            intervals.append(Interval(start, end))
     return sorted(intervals)
 
 

@@ -10,7 +10,7 @@ from alaorden.accounts.schemas import MAX_NAME_LENGTH
 from alaorden.api.paging import PageSchema
 from alaorden.api.schemas import ApiSchema, EmailAddress, ResponseSchema, Text
 from alaorden.company.branches import MAX_BRANCH_COUNT
-from alaorden.contacts.phones import InvalidPhoneError, normalize_phone
+from alaorden.contacts.schemas import PhoneNumber
 
 PROFILE_STEP_COUNT = 4
 MAX_INTERVALS_PER_WEEK = 28
@@ -31,19 +31,6 @@ class Nit(Text):
         if match is None or nit.calc_check_digit(match[1]) != match[2]:
             raise ValidationError("invalid_nit")
         return text
-
-
-class BusinessPhone(Text):
-    def __init__(self) -> None:
-        super().__init__(40, allow_none=True)
-
-    def _deserialize(
-        self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **kwargs: Any
-    ) -> str:
-        try:
-            return normalize_phone(super()._deserialize(value, attr, data, **kwargs))
-        except InvalidPhoneError as error:
-            raise ValidationError("invalid_phone") from error
 
 
 class ClockTime(fields.Field[time]):
@@ -86,7 +73,7 @@ class CompanyProfileUpdateSchema(ApiSchema):
     city = Text(MAX_NAME_LENGTH, allow_empty=True)
     catalog_summary = Text(MAX_CATALOG_SUMMARY_LENGTH, allow_empty=True)
     nit = Nit(30, allow_none=True)
-    phone = BusinessPhone()
+    phone = PhoneNumber(allow_none=True)
     email = EmailAddress(allow_none=True)
     website = Text(MAX_ADDRESS_LENGTH, allow_none=True)
 
@@ -116,7 +103,7 @@ class BranchPageSchema(PageSchema):
 class BranchUpdateSchema(ApiSchema):
     name = Text(MAX_NAME_LENGTH)
     address = Text(MAX_ADDRESS_LENGTH, allow_empty=True)
-    phone = BusinessPhone()
+    phone = PhoneNumber(allow_none=True)
     closed_on_holidays = fields.Boolean()
     hours = fields.List(
         fields.Nested(OpeningHoursSchema), validate=validate.Length(max=MAX_INTERVALS_PER_WEEK)

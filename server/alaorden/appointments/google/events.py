@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from alaorden.appointments.intervals import Interval
+from alaorden.intervals import Interval
 
 
 @dataclass(frozen=True)

@@ -8,7 +8,6 @@ from sqlalchemy.orm import joinedload
 from alaorden.accounts.models import Member
 from alaorden.appointments.google.events import GoogleEvent
 from alaorden.appointments.google.models import BusyTime, EventLink
-from alaorden.appointments.intervals import Interval
 from alaorden.appointments.models import (
     MAX_DURATION_MIN,
     MAX_TITLE_LENGTH,
@@ -24,6 +23,7 @@ from alaorden.appointments.scheduling import (
 from alaorden.clock import get_now
 from alaorden.contacts.models import Contact
 from alaorden.database import db
+from alaorden.intervals import Interval
 from alaorden.realtime.events import publish_change
 from alaorden.text import remove_unstorable_characters
 

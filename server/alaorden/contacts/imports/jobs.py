@@ -67,12 +67,12 @@ def end_import(contact_import: ContactImport, error_code: str | None = None) -> 
         publish_change(contact_import.workspace_id, "contacts")
 
 
-def abandon_import(import_id: UUID) -> None:
+def fail_import(import_id: UUID) -> None:
     if contact_import := db.session.get(ContactImport, import_id):
         end_import(contact_import, "import_interrupted")
 
 
-@define_job(queue=QueueName.BULK, max_attempts=3, on_failure=abandon_import)
+@define_job(queue=QueueName.BULK, max_attempts=3, on_failure=fail_import)
 def read_import(import_id: UUID) -> None:
     contact_import = db.session.get(ContactImport, import_id)
     if contact_import is None or contact_import.status is not ImportStatus.READING:
@@ -84,7 +84,7 @@ def read_import(import_id: UUID) -> None:
         end_import(contact_import, error.code)
 
 
-@define_job(queue=QueueName.BULK, max_attempts=3, on_failure=abandon_import)
+@define_job(queue=QueueName.BULK, max_attempts=3, on_failure=fail_import)
 def run_import(import_id: UUID) -> None:
     """Commit each batch with the counts, so that a restarted job continues after the last one."""
     contact_import = db.session.get(ContactImport, import_id)
