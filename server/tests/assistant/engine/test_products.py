@@ -86,6 +86,16 @@ def test_total_never_leaves_out_an_unknown_item(ask):
     assert ask("2 buñuelos, una almojábana y 2 pandebonos cuánto es").handoff_reason
 
 
+def test_two_products_are_not_quoted_as_the_bundle_that_includes_them(ask):
+    products = (
+        Product("1", "Hemograma", 22000),
+        Product("2", "Glicemia", 12000),
+        Product("3", "Chequeo", 85000, "Hemograma, glicemia y orina"),
+    )
+
+    assert "$34.000" in ask("hemograma y glicemia cuánto es", products=products).text
+
+
 def test_budget_lists_only_affordable_products(ask):
     sources = ask("¿qué tienen por menos de 5 lucas?").sources
 

@@ -20,6 +20,7 @@ _SCENARIO_START_CUES = frozenset({"explanation", "hypothesis"})
 _REQUEST_VERBS = frozenset(
     {"querer", "necesitar", "desear", "buscar", "poder", "deber", "pedir", "llegar", "quedar"}
 )
+_PAST_ACTION_ON_CUSTOMER = re.compile(r"\b(?:me|nos) (?:l[ao]s? )?\w+[ae]ron\b")
 _THIRD_PERSON_PLURAL = re.compile(r"..[ae]n$")
 
 
@@ -73,6 +74,8 @@ def create_clause(words: list[Word], today: date, has_question_mark: bool) -> Cl
     cues = (find_cues(content) - SOCIAL_CUES) | social_cues
     if terms and _is_offer_verb(terms[0]):
         cues |= {"stock"}
+    if _PAST_ACTION_ON_CUSTOMER.search(" ".join(word.text for word in content)):
+        cues |= {"past_purchase"}
     if _is_bare_how_much(content, cues):
         cues |= {"price"}
     if _starts_in_first_person(content):

@@ -36,7 +36,7 @@ _ROOT_CHANGES = [
     ]
 ]
 _RAISED_VOWEL = re.compile(r"i(?=(?:[^aeiou]+|gu)$)")
-_DIMINUTIVE = re.compile(r"(.{2,}?)(ec|c)?(?:it|(?<=t)ic)([oa])$")
+_DIMINUTIVE = re.compile(r"(.{2,}?)(ec|c)?(?:it|(?<=t)ic|(?<=tr)ic)([oa])$")
 _SOUND_RULES = [
     (re.compile(pattern), replacement)
     for pattern, replacement in [

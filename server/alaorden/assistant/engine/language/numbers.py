@@ -87,6 +87,8 @@ def _read_first_value(words: list[Word], index: int) -> float | None:
             return 1
         if text in _HALF and following.text != "dia":
             return 0.5
+    if text in _HALF and following is None and index > 0 and words[index - 1].text == "de":
+        return 0.5
     if text == "docena":
         return 12
     if text == "mil" and following and find_unit(following):

@@ -32,6 +32,7 @@ class Term:
     is_generic: bool = False
     # The words of one phrase ("tarjeta de regalo") share a total weight of 1.
     weight: float = 1
+    is_in_phrase: bool = False
     is_negated: bool = False
     is_purpose: bool = False
     is_accompaniment: bool = False
@@ -46,6 +47,16 @@ class Term:
     def parent_concepts(self) -> frozenset[str]:
         concepts = load_lexicon().concepts
         return frozenset(parent for name in self.concepts for parent in concepts[name].satisfies)
+
+    @property
+    def is_transaction_verb(self) -> bool:
+        """Paying and sending are how most things are obtained: "¿toca pagar inscripción?"."""
+        return self.word.is_verb_form and self.concepts in ({"payment"}, {"delivery"})
+
+    @property
+    def is_plain_number(self) -> bool:
+        """A number in a phrase, such as the age in "tiene 15", has a concept."""
+        return self.word.number is not None and not self.concepts
 
     def has_flag(self, flag: str) -> bool:
         return any(flag in load_lexicon().concepts[name].flags for name in self.concepts)
@@ -111,9 +122,11 @@ def extract_terms(words: list[Word], generic_indexes: Collection[int] = ()) -> l
             if index not in (content or indexes[-1:]):
                 continue
             labels, weight = phrase_labels, 1 / max(len(content), 1)
-        if labels == {_STOPWORD} or not words[index].text[0].isalnum():
+        if (labels == {_STOPWORD} and words[index].number is None) or not words[index].text[
+            0
+        ].isalnum():
             continue
-        term = _create_term(words, index, labels, weight)
+        term = replace(_create_term(words, index, labels, weight), is_in_phrase=index in phrases)
         previous = terms[-1] if terms else None
         term = _mark_role(term, words[previous.index + 1 if previous else 0 : index], previous)
         terms.append(replace(term, is_generic=True) if index in generic_indexes else term)
@@ -156,7 +169,9 @@ def _create_term(words: list[Word], index: int, labels: set[str], weight: float)
     if concepts:
         is_generic = all("generic" in load_lexicon().concepts[name].flags for name in concepts)
     else:
-        is_generic = bool(labels or find_unit(word)) or word.lemma.endswith(("mente", "isimo"))
+        is_generic = bool(
+            (labels and word.number is None) or find_unit(word)
+        ) or word.lemma.endswith(("mente", "isimo"))
     term = Term(word, index, word.lemma, concepts, is_generic, weight)
     if word.number is None:
         return term

@@ -131,7 +131,11 @@ class Catalog:
             CatalogEntry(product, name_terms, description_terms, stems, head, parents)
         )
         # "Combo" in "Combo familiar" is generic, but it also says what the product is.
-        containers = [term for term in name_terms[:1] if term.is_generic and term.concepts]
+        containers = [
+            term
+            for term in name_terms[:1]
+            if term.is_generic and (term.concepts or find_unit(term.word))
+        ]
         self.heads.add_terms(index, [head, *containers] if head else [])
         self.names.add_terms(index, name_terms)
         for words, terms, weight in (

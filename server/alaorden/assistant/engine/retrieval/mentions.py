@@ -66,9 +66,16 @@ def _read_next_product(
         # In "manos y pies tradicional", the last word also describes the first product.
         later_terms = [t for segment in segments[count:] for t in segment if not t.word.number]
         phrase_hints = replace(hints, context_terms=hints.context_terms + later_terms)
-        if mention := _resolve_phrase(catalog, phrase, phrase_hints):
+        mention = _resolve_phrase(catalog, phrase, phrase_hints)
+        # Two products that a bundle's description lists are still two products.
+        lists_products = mention and mention.uses_description and not mention.names_head
+        if mention and not (count > 1 and lists_products and _names_head(catalog, segments[0])):
             return mention, count
     return None, 1
+
+
+def _names_head(catalog: Catalog, terms: list[Term]) -> bool:
+    return any(map(catalog.heads.find_documents, terms))
 
 
 def _resolve_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention | None:

@@ -7,6 +7,7 @@ for (misses), and it contains the type of answer that was asked for.
 from dataclasses import dataclass
 
 from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question
+from alaorden.assistant.engine.language.terms import RELATED_STRENGTH
 from alaorden.assistant.engine.retrieval.query_terms import UNRELATED_PRODUCT_WEIGHT, QueryTerm
 from alaorden.assistant.engine.types import Source, SourceKind
 
@@ -60,7 +61,14 @@ def score_passage(passage: Passage, query: list[QueryTerm], question: Question) 
     asked_types = question.cues & ANSWER_TYPE_CUES
     coverage = _measure_topic_coverage(passage, hits)
 
-    is_restatement = coverage == 1 and not miss and asked_types == passage.question_cues
+    is_literal = all(
+        i.strengths[passage.index] > RELATED_STRENGTH
+        for i in hits
+        if not (i.term.is_generic or i.is_context)
+    )
+    is_restatement = (
+        coverage == 1 and is_literal and not miss and asked_types == passage.question_cues
+    )
     asks_lead_time = bool(asked_types & TIMING_CUES) and "lasting" not in question.cues
     is_same_question = (passage.source.kind is SourceKind.FAQ and is_restatement) or (
         passage.is_lead_time and asks_lead_time and not own_miss
@@ -69,7 +77,7 @@ def score_passage(passage: Passage, query: list[QueryTerm], question: Question) 
     evidence += ANSWER_TYPE_EVIDENCE if asked_types and not miss else 0
     miss *= FIGURE_MISS_FACTOR if asked_types & FIGURE_CUES else 1
     has_evidence = evidence >= max(MIN_EVIDENCE, miss * MIN_EVIDENCE_PER_MISS)
-    is_accepted = asked_types <= passage.answer_types | passage.question_cues and (
+    is_accepted = _has_answer_type(passage, asked_types) and (
         is_same_question or (has_evidence and _has_anchor(hits, own_miss, asked_types))
     )
     score = (
@@ -80,6 +88,12 @@ def score_passage(passage: Passage, query: list[QueryTerm], question: Question) 
         - MISS_PENALTY * min(miss, MAX_PENALIZED_MISS)
     )
     return PassageMatch(passage, score, is_accepted, is_same_question and is_accepted, miss > 0)
+
+
+def _has_answer_type(passage: Passage, asked_types: frozenset[str]) -> bool:
+    """An FAQ answers the type of question that it asks, but a price always needs its figure."""
+    required_types = asked_types - {"when"} if "duration" in asked_types else asked_types
+    return required_types <= passage.answer_types | (passage.question_cues - {"price"})
 
 
 def _measure_topic_coverage(passage: Passage, hits: list[QueryTerm]) -> float:
@@ -98,14 +112,16 @@ def _has_anchor(hits: list[QueryTerm], own_miss: float, asked_types: frozenset[s
     # Context breaks ties, but it cannot carry a question that has a subject of its own.
     if misses_own_subject and all(item.is_context for item in specific):
         return False
-    if any(not (item.is_product or item.is_subject or item.term.word.number) for item in specific):
+    if any(
+        not (item.is_product or item.is_subject or item.term.is_plain_number) for item in specific
+    ):
         return True
     if misses_own_subject or (own_miss and "price" in asked_types):
         return False
-    if "origin" in asked_types:
+    if asked_types & {"origin", "clock_time", "frequency"}:
         return bool(specific)
     product_weight = sum(item.term.weight for item in specific if not item.is_subject)
     has_topic = any(i.term.concepts - {"price", "extra"} for i in hits if i.term.is_generic)
     if "price" in asked_types:
-        return product_weight > 1 or (has_topic and not specific)
+        return product_weight > 1 or has_topic
     return has_topic or product_weight > 1 or (product_weight > 0 and len(hits) > 1)

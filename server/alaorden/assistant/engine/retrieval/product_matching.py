@@ -27,6 +27,7 @@ class Mention:
 
 
 def match_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention | None:
+    terms = [t for t in terms if not (t.is_transaction_verb and "payment" in t.concepts)]
     hits = [TermHit(t, catalog.find_products(t), catalog.is_business_subject(t)) for t in terms]
     ignored = [hit for hit in hits if not hit.strengths and _is_incidental(hit.term, terms)]
     head_hits = {index for term in terms for index in catalog.heads.find_documents(term)}
@@ -48,7 +49,9 @@ def match_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention |
     if ignored and len(best) > 1:
         return None
     # After dropping a word, or with only everyday words, the rest must name the product in full.
-    is_vague = names_head and not required and not any(term.concepts for term in terms)
+    is_vague = (
+        names_head and not required and not any(t.concepts or find_unit(t.word) for t in terms)
+    )
     is_numbered = len(required) > 1 and any(hit.term.word.number for hit in required)
     if (ignored or is_vague) and not (
         is_numbered or is_fully_named(catalog.entries[best[0]], terms)
@@ -160,11 +163,13 @@ def _select_without_head(
     terms = [hit.term for hit in required + subjects]
     nouns = [term for term in terms if term.word.number is None and not term.has_flag("modifier")]
     if not nouns:
-        # "El de 15 kilos" and "4 corrientes", if only one product has that in its name.
+        # "El de 15 kilos" and "la familiar", if only one product has that in its name.
         marks = terms or [hit.term for hit in hits if "plain" in hit.term.concepts]
+        marks = [term for term in marks if term.concepts or term.measure]
         named = {i for term in marks for i in catalog.names.find_documents(term)} & candidates
-        is_plain_or_measure = any(term.measure or "plain" in term.concepts for term in marks)
-        return named if len(named) == 1 and is_plain_or_measure else set()
+        is_nickname = not hints.focus or any(term.measure for term in marks)
+        is_size_only = all(term.concepts & {"small", "medium", "large"} for term in marks)
+        return named if len(named) == 1 and is_nickname and not is_size_only else set()
     is_in_name = any(candidates & catalog.names.find_documents(term).keys() for term in nouns)
     is_specific = not all(hit.is_subject for hit in required)
     is_in_description = is_specific and (len(terms) > 1 or len(candidates) == 1)

@@ -14,6 +14,8 @@ GENERIC_WEIGHT = 0.2
 GENERIC_CONCEPT_WEIGHT = 0.4
 MODIFIER_WEIGHT = 0.5
 CONTEXT_FACTOR = 0.7
+# A word of a phrase means something else on its own: "cancelar con Nequi" and "cancelar".
+PHRASE_WORD_FACTOR = 0.55
 RARE_TERM_FACTOR = 1.45
 MAX_PASSAGES_OF_RARE_TERM = 2
 RARITY_SLOPE = 0.35
@@ -59,17 +61,22 @@ def prepare_query(
             identity = term.concepts if term.weight == 1 and term.concepts else term.lemma
             if identity in query:
                 continue
-            strengths = index.find_documents(term)
+            strengths = index.find_documents(term, PHRASE_WORD_FACTOR if term.is_in_phrase else 1)
             is_product = bool(catalog.names.find_documents(term))
             is_subject = catalog.is_business_subject(term)
             is_rare = len(strengths) <= MAX_PASSAGES_OF_RARE_TERM and not is_product
+            is_side_remark = "payment" in term.concepts and _is_side_remark(
+                term, question, is_context
+            )
+            hit_weight = (
+                GENERIC_CONCEPT_WEIGHT if is_side_remark else _weigh_hit(term, is_subject, is_rare)
+            )
             is_implied = is_subject or term.lemma in served_places
             query[identity] = QueryTerm(
                 term=term,
                 keys=frozenset(get_search_keys(term)),
                 strengths=strengths,
-                weight=_weigh_hit(term, is_subject, is_rare)
-                * (CONTEXT_FACTOR if is_context else 1),
+                weight=hit_weight * (CONTEXT_FACTOR if is_context else 1),
                 miss_weight=0 if is_implied else _weigh_miss(term, question, is_context),
                 is_context=is_context,
                 is_product=is_product,
@@ -78,11 +85,17 @@ def prepare_query(
     return list(query.values())
 
 
+def _is_side_remark(term: Term, question: Question, is_context: bool) -> bool:
+    """Match "pagar" in "¿puedo entrenar antes de pagar?", which is not about payment methods."""
+    has_other_subject = is_context or len(question.subject_terms) > 1
+    return term.is_transaction_verb and not term.is_in_phrase and has_other_subject
+
+
 def _weigh_hit(term: Term, is_subject: bool, is_rare: bool) -> float:
     """A word that only one or two passages have says more than a broad topic does."""
     if is_subject:
         return (GENERIC_WEIGHT if term.has_flag("subject") else MODIFIER_WEIGHT) * term.weight
-    is_narrow = not (term.is_generic or term.has_flag("broad") or term.word.number)
+    is_narrow = not (term.is_generic or term.has_flag("broad") or term.is_plain_number)
     return _get_base_weight(term) * (RARE_TERM_FACTOR if is_narrow and is_rare else 1)
 
 
@@ -93,9 +106,8 @@ def _weigh_miss(term: Term, question: Question, is_context: bool) -> float:
         return math.inf
     if is_context:
         return 0 if question.subject_terms else CONTEXT_MISS_FACTOR * _get_base_weight(term)
-    # Paying and sending are how most things are obtained: "¿toca pagar inscripción?"
-    others = [other for other in question.subject_terms if not _is_transaction_verb(other)]
-    if term.is_alternative or (others and _is_transaction_verb(term)):
+    others = [other for other in question.subject_terms if not other.is_transaction_verb]
+    if term.is_alternative or (others and term.is_transaction_verb):
         return CONTEXT_MISS_FACTOR * _get_base_weight(term)
     # The first specific word is usually what the question asks for: "¿dan clases de panadería?"
     is_focus = (
@@ -106,13 +118,9 @@ def _weigh_miss(term: Term, question: Question, is_context: bool) -> float:
     return _get_base_weight(term) * (FOCUS_MISS_FACTOR if is_focus else OTHER_MISS_FACTOR)
 
 
-def _is_transaction_verb(term: Term) -> bool:
-    return term.word.is_verb_form and term.concepts in ({"payment"}, {"delivery"})
-
-
 def _get_base_weight(term: Term) -> float:
     if term.is_generic:
         return (GENERIC_CONCEPT_WEIGHT if term.concepts else GENERIC_WEIGHT) * term.weight
-    if term.word.number is not None:
+    if term.is_plain_number:
         return GENERIC_WEIGHT
     return term.weight * (MODIFIER_WEIGHT if term.has_flag("modifier") else 1)

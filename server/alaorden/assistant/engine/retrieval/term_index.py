@@ -16,10 +16,14 @@ class TermIndex:
                 postings = self._postings[key]
                 postings[document_index] = max(postings.get(document_index, 0), strength * weight)
 
-    def find_documents(self, term: Term) -> dict[int, float]:
-        """Return the strength, from 0 to 1, with which each document satisfies `term`."""
+    def find_documents(self, term: Term, literal_factor: float = 1) -> dict[int, float]:
+        """Return the strength, from 0 to 1, with which each document satisfies `term`.
+
+        `literal_factor` scales the matches on the word itself, as opposed to its concepts.
+        """
         strengths: dict[int, float] = {}
         for key, key_strength in get_search_keys(term).items():
+            key_strength *= 1 if key.startswith(("concept:", "kind_of:")) else literal_factor
             for document_index, strength in self._postings.get(key, {}).items():
                 if strength * key_strength > strengths.get(document_index, 0):
                     strengths[document_index] = strength * key_strength

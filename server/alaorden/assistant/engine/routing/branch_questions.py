@@ -48,7 +48,9 @@ def _implies_hours(turn: Turn, question: Question, cues: frozenset[str], has_pas
     if "clock_time" in cues:
         names_branch = bool(find_named_branches(turn, question.clause.terms))
         return topic != "passage" or has_day or names_branch
-    asks_presence = "visit" in cues or ("stock" in cues and topic != "product")
+    asks_presence = "visit" in cues or (
+        "stock" in cues and "question" not in cues and topic != "product"
+    )
     return (has_day or "holiday_mention" in cues) and asks_presence and not has_passage
 
 

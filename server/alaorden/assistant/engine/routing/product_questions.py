@@ -30,7 +30,7 @@ def _prefers_passage(
     question: Question, cues: frozenset[str], mentions: list[Mention], match: PassageMatch
 ) -> bool:
     """When both fit, the passage wins if the products were named only loosely."""
-    if cues & (ANSWER_TYPE_CUES - {"price"}):
+    if cues & (ANSWER_TYPE_CUES - {"price"}) or "service_charge" in cues:
         return True
     if match.has_miss:
         return False

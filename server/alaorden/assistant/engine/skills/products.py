@@ -22,7 +22,7 @@ def answer_products(turn: Turn, cues: frozenset[str], mentions: list[Mention]) -
     groups = [_list_candidates(turn, mention, cues) for mention in mentions]
     products = [product for group in groups for product in group]
     asked_types = (cues & ANSWER_TYPE_CUES) - {"price"}
-    if any(not asked_types <= find_answer_types(item.description) for item in products):
+    if asked_types and any(asked_types - find_answer_types(p.description) for p in products):
         return None
     if "contents" in cues and not all(product.description for product in products):
         return None

@@ -19,6 +19,9 @@ def is_small_talk(turn: Turn, message: Clause) -> bool:
         return False
     if not message.cues & _CONVERSATIONAL_CUES:
         return not message.words
+    # Without its accent, the "si" of a condition reads like a yes.
+    if message.has_verb and message.cues & _CONVERSATIONAL_CUES <= {"affirmation", "negation"}:
+        return False
     subjects = [term for term in message.terms if not term.is_generic]
     is_follow_up = message.has_question_mark or "continuation" in message.cues
     if is_follow_up and message.terms and "help" not in message.cues:
