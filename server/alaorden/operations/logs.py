@@ -22,3 +22,5 @@ def configure_logging(level: str = "INFO") -> None:
     logging.basicConfig(level=level, handlers=[handler], force=True)
     for name in QUIET_LOGGERS:
         logging.getLogger(name).setLevel(logging.WARNING)
+    # It warns whenever a tick is skipped because the previous one is still running.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
