@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { installValidationMessages } from '@/forms/validationMessages';
 
@@ -14,6 +15,8 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Query notifies its observers from a timer, which is outside the test's `act` scope.
+notifyManager.setNotifyFunction(notify => act(notify));
 configure({ asyncUtilTimeout: 10_000 });
 setUpTests();
 installValidationMessages();
