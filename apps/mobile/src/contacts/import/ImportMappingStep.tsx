@@ -83,6 +83,7 @@ export function ImportMappingStep({ contactImport, onRestart }: ImportMappingSte
         onChange={setMapping}
       />
       <TagsField
+        includesDraft
         label={t('import.tags')}
         placeholder={t('import.tagsPlaceholder')}
         value={tags}

@@ -19,6 +19,8 @@ export interface TagsFieldProps extends FieldProps {
   suggestions?: readonly string[];
   placeholder?: string;
   maxLength?: number;
+  /** Includes the text being typed in `value`. Pressing a submit button does not blur the input. */
+  includesDraft?: boolean;
 }
 
 /** A list of short texts. A comma, the return key or leaving the field adds the typed one. */
@@ -27,28 +29,42 @@ export function TagsField({
   onChange,
   suggestions = [],
   maxLength = 40,
+  includesDraft = false,
   ...fieldProps
 }: TagsFieldProps) {
   const { t } = useTranslation('design');
   const [text, setText] = useState('');
+  const [draftTag, setDraftTag] = useState<string | null>(null);
+  const addedTags = value.filter(tag => tag !== draftTag);
   const hasTag = (tags: readonly string[], tag: string) =>
     tags.some(other => normalizeForSearch(other) === normalizeForSearch(tag));
   const offeredTags = suggestions
     .filter(
-      tag => !hasTag(value, tag) && normalizeForSearch(tag).includes(normalizeForSearch(text)),
+      tag => !hasTag(addedTags, tag) && normalizeForSearch(tag).includes(normalizeForSearch(text)),
     )
     .slice(0, MAX_SUGGESTION_COUNT);
 
   function addTags(input: string) {
-    const tags = [...value];
+    const tags = [...addedTags];
     for (const tag of input.split(',').map(part => part.trim())) {
       if (tag && !hasTag(tags, tag)) {
         tags.push(tag);
       }
     }
     setText('');
-    if (tags.length > value.length) {
+    setDraftTag(null);
+    if (tags.length > addedTags.length || draftTag !== null) {
       onChange(tags);
+    }
+  }
+
+  function changeDraft(input: string) {
+    setText(input);
+    if (includesDraft) {
+      const tag = input.trim();
+      const isNewTag = tag !== '' && !hasTag(addedTags, tag);
+      setDraftTag(isNewTag ? tag : null);
+      onChange(isNewTag ? [...addedTags, tag] : addedTags);
     }
   }
 
@@ -60,7 +76,7 @@ export function TagsField({
         maxLength={maxLength}
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={input => (input.includes(',') ? addTags(input) : setText(input))}
+        onChangeText={input => (input.includes(',') ? addTags(input) : changeDraft(input))}
         onSubmitEditing={() => addTags(text)}
         onBlur={() => addTags(text)}
         trailing={
@@ -75,7 +91,7 @@ export function TagsField({
         }
       />
       <ChipRow wrap>
-        {value.map(tag => (
+        {addedTags.map(tag => (
           <Chip
             key={tag}
             isSelected

@@ -155,6 +155,7 @@ export function FormTagsField<Values extends FieldValues, Output>({
   return (
     <TagsField
       {...props}
+      includesDraft
       value={field.value ?? []}
       onChange={field.onChange}
       error={fieldState.error?.message}
