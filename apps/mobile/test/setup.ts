@@ -15,8 +15,12 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
-// React Query notifies its observers from a timer, which is outside the test's `act` scope.
+// React Query and FlashList update state from timers, which run outside the test's `act` scope.
 notifyManager.setNotifyFunction(notify => act(notify));
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = callback =>
+  requestFrame(timestamp => act(() => callback(timestamp)));
+
 configure({ asyncUtilTimeout: 10_000 });
 setUpTests();
 installValidationMessages();

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createSession } from '@test/factories';
 import { createPage, type FakeRequest } from '@test/fakeApi';
 import { renderWithProviders, type RenderOptions } from '@test/render';
@@ -11,6 +12,11 @@ const wonStage = createStage({ name: 'Ganado', kind: 'won', probability: 100 });
 const deals = Array.from({ length: 20 }, (_, index) =>
   createDeal({ title: `Pedido ${index}`, stageId: newStage.id, amountCOP: 1000 }),
 );
+
+beforeAll(() => {
+  // Reanimated's `useScrollOffset` requires a native view tag, which the ScrollView mock lacks.
+  jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
+});
 
 /** A board whose first stage has 10,000 deals. A move's request never gets a response. */
 async function renderBoard(options: RenderOptions = {}) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createId, createMember, createSession } from '@test/factories';
 import { createErrorResponse, createPage, NETWORK_FAILURE, type FakeHandler } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
@@ -26,7 +26,7 @@ function renderTeam(handlers: Record<string, FakeHandler> = {}) {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('removes a member after a confirmation that names the consequence', async () => {
