@@ -20,8 +20,6 @@ import {
 import { createPage, type FakeRequest } from './fakeApi';
 import { renderRoute, type RenderOptions } from './render';
 
-const FIRST_RENDER_TIMEOUT_MS = 30_000;
-
 export const MEGABYTE = 1024 * 1024;
 export const CONVERSATION_ID = createId();
 
@@ -115,7 +113,7 @@ export async function renderChat({
       ...handlers,
     },
   });
-  await screen.findByTestId('message-list', {}, { timeout: FIRST_RENDER_TIMEOUT_MS });
+  await screen.findByTestId('message-list');
   return { ...result, conversation };
 }
 

@@ -21,6 +21,7 @@ const requestFrame = globalThis.requestAnimationFrame;
 globalThis.requestAnimationFrame = callback =>
   requestFrame(timestamp => act(() => callback(timestamp)));
 
-configure({ asyncUtilTimeout: 10_000 });
+// With a cold cache, the first query in a file also waits for lazily loaded modules to transform.
+configure({ asyncUtilTimeout: 30_000 });
 setUpTests();
 installValidationMessages();

@@ -5,8 +5,6 @@ import { createPage, type FakeHandler, type FakeRequest } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
 import { chatRoutes } from './routes';
 
-const LOAD_TIMEOUT = { timeout: 30_000 };
-
 function renderPicker(conversations: FakeHandler) {
   renderRoute(chatRoutes, 'ForwardAttachment', {
     params: { attachment: createAttachment() },
@@ -21,12 +19,12 @@ it('finds a chat that is not among the recent ones', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Buscar un chat'), 'diego');
 
-  expect(await screen.findByText('Diego Torres', {}, LOAD_TIMEOUT)).toBeOnTheScreen();
+  expect(await screen.findByText('Diego Torres')).toBeOnTheScreen();
 });
 
 it('explains why a chat with a closed window cannot be chosen', async () => {
   renderPicker(createPage([createConversation({ windowEndsAt: '2020-01-01T00:00:00+00:00' })]));
 
-  expect(await screen.findByText(/Se cerró el plazo/, {}, LOAD_TIMEOUT)).toBeOnTheScreen();
+  expect(await screen.findByText(/Se cerró el plazo/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Laura Gómez/ })).toBeNull();
 });
