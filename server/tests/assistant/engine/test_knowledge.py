@@ -1,6 +1,6 @@
 import pytest
 
-from alaorden.assistant.engine.types import SourceKind
+from alaorden.assistant.engine.types import Faq, SourceKind
 
 
 @pytest.mark.parametrize(
@@ -32,6 +32,19 @@ def test_paraphrase_finds_the_passage(ask, text, expected_text):
 )
 def test_related_passage_that_lacks_the_answer_is_not_used(ask, text):
     assert ask(text).handoff_reason
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [("vivo en Bogotá, ¿cuánto es el envío?", "Son $5.000."), ("¿envían a Cali?", "Son $15.000.")],
+)
+def test_delivery_price_depends_on_the_customers_city(ask, text, expected_text):
+    faqs = (
+        Faq("1", "¿Cuánto vale el domicilio en Bogotá?", "Son $5.000."),
+        Faq("2", "¿Envían a otras ciudades?", "Son $15.000."),
+    )
+
+    assert ask(text, faqs=faqs).text == expected_text
 
 
 def test_each_question_of_a_message_is_answered(ask):

@@ -74,6 +74,7 @@ def test_size_that_the_product_lacks_is_not_taken_from_another(ask):
         ("cuánto vale media docena de pandebonos", "$16.800"),
         ("2 pandebonos, una almojábana y 2 croissants cuánto es", "$22.500"),
         ("2 pandebonos\n1 almojábana\ncuánto sería", "$8.700"),
+        ("cuánto vale un par de pandebonos", "$5.600"),
         ("cuánto valen 6 donas", "$18.000"),
         ("cuánto valen 2 libras de café", "$54.000"),
     ],
@@ -94,6 +95,12 @@ def test_two_products_are_not_quoted_as_the_bundle_that_includes_them(ask):
     )
 
     assert "$34.000" in ask("hemograma y glicemia cuánto es", products=products).text
+
+
+def test_pair_of_shoes_is_one_product(ask):
+    products = (Product("1", "Tenis blancos", 90000),)
+
+    assert "$180.000" not in ask("cuánto vale un par de tenis", products=products).text
 
 
 def test_budget_lists_only_affordable_products(ask):

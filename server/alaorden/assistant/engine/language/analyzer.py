@@ -25,7 +25,7 @@ class Analyzer:
         return merge_numbers([self._speller.read_business_word(token) for token in tokens])
 
     def read_customer_words(self, text: str) -> list[Word]:
-        tokens = self._replace_synonyms(_expand_abbreviations(text))
+        tokens = self._speller.join_compounds(self._replace_synonyms(_expand_abbreviations(text)))
         tokens = [part for token in tokens for part in self._speller.split_compound(token)]
         return merge_numbers([self._speller.read_customer_word(token) for token in tokens])
 

@@ -80,6 +80,7 @@ def list_diminutive_bases(word: str) -> list[str]:
     root, infix, gender = match[1], match[2] or "", match[3]
     full_root = re.sub(r"gu$", "g", re.sub(r"qu$", "c", root + infix))
     bases = [full_root + gender, f"{full_root}e", full_root, re.sub(r"c$", "z", full_root) + gender]
+    bases.append(root + infix + gender)
     if infix:
         bases += [root, re.sub(r"c$", "z", full_root)]
     return [base for base in bases if len(base) > 2]

@@ -1,5 +1,6 @@
 """Maps a token to a word of the lexicon or of the business's own texts."""
 
+import re
 from collections.abc import Iterable
 from functools import cache, lru_cache
 
@@ -38,6 +39,17 @@ class Speller:
         correction = self._find_correction(token)
         return self.read_business_word(correction) if correction else _create_word(token)
 
+    def join_compounds(self, tokens: list[str]) -> list[str]:
+        """Join "quebrada seca" if the business writes it as one word."""
+        joined: list[str] = []
+        for token in tokens:
+            is_long = bool(joined) and min(len(joined[-1]), len(token)) >= MIN_COMPOUND_PART_LENGTH
+            if is_long and get_singular(joined[-1] + token) in self._business_lemmas:
+                joined[-1] += token
+            else:
+                joined.append(token)
+        return joined
+
     def split_compound(self, token: str) -> list[str]:
         """Split "sofacama" if it is unknown and the business uses both halves."""
         if get_singular(token) not in self._business_lemmas and not _find_lexicon_word(token):
@@ -56,6 +68,12 @@ class Speller:
         return next((word for word in words if not word.is_verb_form), None)
 
     def _find_correction(self, token: str) -> str | None:
+        # The coast drops the d of participles: "lavao".
+        restored = re.sub(r"(?<=..a)(?=os?$)", "d", token)
+        if restored != token and (
+            _find_lexicon_word(restored) or get_singular(restored) in self._business_lemmas
+        ):
+            return restored
         keys = [get_sound_key(token), get_sound_key(get_singular(token))]
         for sounds in (self._business_sounds, _index_lexicon_by_sound()):
             for key in keys:

@@ -11,6 +11,7 @@ from alaorden.assistant.engine.retrieval.product_matching import (
 )
 from alaorden.assistant.engine.retrieval.product_ranking import Hints, rank_candidates
 from alaorden.assistant.engine.retrieval.quantities import (
+    asks_for_two,
     can_count,
     find_leading_number,
     find_trailing_number,
@@ -82,6 +83,8 @@ def _resolve_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mentio
     if count := find_leading_number(catalog, terms):
         return _resolve_counted_phrase(catalog, terms, count, hints)
     if mention := match_phrase(catalog, terms, hints):
+        if asks_for_two(terms, [catalog.entries[index] for index in mention.candidates]):
+            return replace(mention, quantity=2)
         return (
             _set_party_size(catalog, mention, find_trailing_number(hints.context_terms)) or mention
         )

@@ -51,6 +51,7 @@ class PassageMatch:
     is_accepted: bool
     is_same_question: bool
     has_miss: bool
+    matched_places: frozenset[str]
 
 
 def score_passage(passage: Passage, query: list[QueryTerm], question: Question) -> PassageMatch:
@@ -87,7 +88,14 @@ def score_passage(passage: Passage, query: list[QueryTerm], question: Question) 
         - OTHER_TYPE_PENALTY * len(passage.question_cues - asked_types)
         - MISS_PENALTY * min(miss, MAX_PENALIZED_MISS)
     )
-    return PassageMatch(passage, score, is_accepted, is_same_question and is_accepted, miss > 0)
+    return PassageMatch(
+        passage=passage,
+        score=score,
+        is_accepted=is_accepted,
+        is_same_question=is_same_question and is_accepted,
+        has_miss=miss > 0,
+        matched_places=frozenset(item.term.lemma for item in hits if item.is_served_place),
+    )
 
 
 def _has_answer_type(passage: Passage, asked_types: frozenset[str]) -> bool:

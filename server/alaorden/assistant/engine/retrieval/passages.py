@@ -20,7 +20,7 @@ from alaorden.assistant.engine.retrieval.term_index import TermIndex
 from alaorden.assistant.engine.types import Business, Source, SourceKind
 
 FAQ_ANSWER_WEIGHT = 0.85
-# A second passage is added when it scores almost as well as the first.
+# A second passage is added when it scores almost as well and covers the same places.
 RUNNER_UP_RATIO = 0.75
 # An accepted passage is dropped if a rejected one is much closer to the question.
 MIN_RATIO_TO_BEST = 0.6
@@ -64,8 +64,13 @@ class PassageIndex:
         ]
         if not accepted or accepted[0].is_same_question:
             return accepted[:1]
-        threshold = accepted[0].score * RUNNER_UP_RATIO
-        return [match for match in accepted[:2] if match.score >= threshold]
+        best = accepted[0]
+        return [best] + [
+            match
+            for match in accepted[1:2]
+            if match.score >= best.score * RUNNER_UP_RATIO
+            and match.matched_places >= best.matched_places
+        ]
 
     def _add_passage(self, text: str, source: Source) -> None:
         index, is_faq = len(self.passages), source.kind is SourceKind.FAQ

@@ -138,7 +138,7 @@ def _exclude_conflicts(catalog: Catalog, candidates: set[int], hits: list[TermHi
             candidates = candidates - having if having else set()
         elif hit.term.has_flag("subject"):
             # A bath for dogs is not a bath for a cat: both are kinds of one concept.
-            kinds = hit.term.parent_concepts
+            kinds = hit.term.parent_concepts - {"sold_in_pairs"}
             neutral = {
                 i for i in candidates if kinds.isdisjoint(catalog.entries[i].parent_concepts)
             }

@@ -36,6 +36,16 @@ def find_trailing_number(terms: list[Term]) -> Term | None:
     return None
 
 
+def asks_for_two(terms: list[Term], entries: list[CatalogEntry]) -> bool:
+    """Return whether "un par de" means two, as it does except for things sold in pairs."""
+    says_pair = any(term.lemma == "par" and term.previous_text == "un" for term in terms)
+    return says_pair and not any(
+        term.lemma == "par" or "sold_in_pairs" in term.concepts | term.parent_concepts
+        for entry in entries
+        for term in entry.terms
+    )
+
+
 def has_number(entry: CatalogEntry, number: Term) -> bool:
     """Return whether `number` is part of the product ("tres leches") or the size of its pack."""
     if number.measure and number.measure[0] != COUNT_DIMENSION:

@@ -3,7 +3,7 @@ that does not.
 """
 
 import math
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from alaorden.assistant.engine.language.questions import Question
 from alaorden.assistant.engine.language.terms import Term, get_search_keys
@@ -39,6 +39,7 @@ class QueryTerm:
     is_context: bool
     is_product: bool
     is_subject: bool
+    is_served_place: bool
 
     @property
     def rarity(self) -> float:
@@ -61,7 +62,12 @@ def prepare_query(
             identity = term.concepts if term.weight == 1 and term.concepts else term.lemma
             if identity in query:
                 continue
-            strengths = index.find_documents(term, PHRASE_WORD_FACTOR if term.is_in_phrase else 1)
+            # A text about "otros municipios" is not about the business's own city.
+            is_served_place = term.lemma in served_places and not term.is_generic
+            searched = replace(term, concepts=frozenset()) if is_served_place else term
+            strengths = index.find_documents(
+                searched, PHRASE_WORD_FACTOR if term.is_in_phrase else 1
+            )
             is_product = bool(catalog.names.find_documents(term))
             is_subject = catalog.is_business_subject(term)
             is_rare = len(strengths) <= MAX_PASSAGES_OF_RARE_TERM and not is_product
@@ -71,7 +77,7 @@ def prepare_query(
             hit_weight = (
                 GENERIC_CONCEPT_WEIGHT if is_side_remark else _weigh_hit(term, is_subject, is_rare)
             )
-            is_implied = is_subject or term.lemma in served_places
+            is_implied = is_subject or is_served_place
             query[identity] = QueryTerm(
                 term=term,
                 keys=frozenset(get_search_keys(term)),
@@ -81,6 +87,7 @@ def prepare_query(
                 is_context=is_context,
                 is_product=is_product,
                 is_subject=is_subject,
+                is_served_place=is_served_place,
             )
     return list(query.values())
 
