@@ -9,6 +9,7 @@ from email.policy import EmailPolicy
 from charset_normalizer import from_bytes
 
 from alaorden.channels.email.addresses import Mailbox, find_message_ids, is_valid_address
+from alaorden.text import remove_unstorable_characters
 
 # The standard library's header parser takes quadratic time.
 MAX_HEADER_LENGTH = 8_000
@@ -17,7 +18,6 @@ MAX_NAME_LENGTH = 120
 # Mail clients label Windows-1252 text as ISO-8859-1. Punycode and IDNA are not charsets, and
 # decoding them takes quadratic time.
 _CODEC_REPLACEMENTS = {"iso8859-1": "cp1252", "idna": "utf-8", "punycode": "utf-8"}
-_UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 _CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
 _ADDRESS_CANDIDATE = re.compile(r"[^\s<>,;:\"()]+")
 _PARSED_HEADERS = {"cc", "from", "reply-to", "subject", "to"}
@@ -26,7 +26,7 @@ _HEADER_REGISTRY = HeaderRegistry()
 
 def clean_text(text: str) -> str:
     """Remove the characters that PostgreSQL cannot store and normalise line breaks."""
-    return _UNSTORABLE_CHARACTERS.sub("", text).replace("\r\n", "\n")
+    return remove_unstorable_characters(text).replace("\r\n", "\n")
 
 
 def clean_line(text: str) -> str:

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Attachment, Message } from '@/api/generated';
 import { zEmailInput } from '@/api/generated/zod.gen';
+import { MAX_ATTACHMENT_BYTES } from '@/attachments';
 import { i18n } from '@/i18n';
 import type { LocalFile } from '@/native';
 import type { OutboxInput } from '@/outbox';
@@ -55,6 +56,14 @@ export function createComposeSchema(mode: ComposeMode, ownAddress: string, maxFi
       const fileCount = files.length + forwardedAttachments.length;
       if (fileCount > maxFileCount) {
         const message = i18n.t('email:fieldErrors.too_many_files');
+        context.addIssue({ code: 'custom', path: ['files'], message });
+      }
+      const totalBytes = [...files, ...forwardedAttachments].reduce(
+        (sum, file) => sum + file.sizeBytes,
+        0,
+      );
+      if (totalBytes > MAX_ATTACHMENT_BYTES) {
+        const message = i18n.t('email:fieldErrors.files_too_large');
         context.addIssue({ code: 'custom', path: ['files'], message });
       }
       if (mode !== 'forward' && !body && fileCount === 0) {

@@ -185,6 +185,7 @@ export const email = {
     recipient_required: 'Escribe al menos un destinatario.',
     too_many_recipients: 'Son demasiados destinatarios. Para envíos masivos usa Campañas.',
     too_many_files: 'Son demasiados archivos para un solo correo.',
+    files_too_large: 'Los archivos no pueden pesar más de 25 MB en total. Quita alguno.',
     content_required: 'Escribe un mensaje o adjunta un archivo.',
   },
 } as const;

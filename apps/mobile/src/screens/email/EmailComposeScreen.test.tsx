@@ -72,6 +72,19 @@ describe('EmailComposeScreen', () => {
     expect(await screen.findByDisplayValue('¡Hola, Paola!')).toBeTruthy();
   });
 
+  it('refuses files that together exceed 25 MB', async () => {
+    const attachments = ['A.pdf', 'B.pdf'].map(name => ({
+      ...createEmailAttachment(name),
+      sizeBytes: 14_000_000,
+    }));
+    renderScreen({ mode: 'forward', parent: createEmail({ attachments }) });
+
+    fireEvent.changeText(await screen.findByLabelText('Para'), 'luis@example.com,');
+    pressSend();
+
+    expect(await screen.findByText(/más de 25 MB en total/)).toBeTruthy();
+  });
+
   it('names an invalid recipient and queues nothing', async () => {
     renderScreen({ mode: 'new', address: 'ana@example.com, luis@' });
 
