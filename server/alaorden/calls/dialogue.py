@@ -18,7 +18,7 @@ from alaorden.calls.models import CallLog, CallOutcome, Speaker, TranscriptLine
 from alaorden.calls.settings import choose_voice, get_call_settings
 from alaorden.calls.speech.pcm import decode_pcm
 from alaorden.clock import get_now
-from alaorden.company.branches import list_branches
+from alaorden.company.queries import list_branches
 from alaorden.database import db
 from alaorden.realtime.events import publish_change
 
@@ -85,21 +85,21 @@ class CallDialogue:
         call = self._get_call()
         _append_line(call, Speaker.CALLER, text)
         reply = self._ask_assistant(call, text)
-        return _hand_over(call, reply) if reply.handoff_reason else _say(call, reply.text)
+        return _request_transfer(call, reply) if reply.handoff_reason else _say(call, reply.text)
 
     def handle_key(self, key: str) -> Turn:
         self._silence_count = 0
         call = self._get_call()
         if key == PERSON_KEY:
             _append_line(call, Speaker.CALLER, f"Tecla {key}: Hablar con una persona")
-            return _hand_over(call)
+            return _request_transfer(call)
         option = self._build_menu(call).find_option(key)
         if option is None:
             return _say(call, f"{prompts.UNKNOWN_KEY} {self._build_menu(call).describe_options()}")
         _append_line(call, Speaker.CALLER, f"Tecla {key}: {option.label}")
         reply = self._ask_assistant(call, option.utterance)
         if reply.handoff_reason:
-            return _hand_over(call, reply)
+            return _request_transfer(call, reply)
         menu = self._build_menu(call)
         return _say(call, f"{menu.question or reply.text} {menu.describe_options()}")
 
@@ -154,7 +154,7 @@ def _is_complete_answer(reply: Reply) -> bool:
     return bool(reply.sources or reply.actions) and not is_pending
 
 
-def _hand_over(call: CallLog, reply: Reply | None = None) -> Turn:
+def _request_transfer(call: CallLog, reply: Reply | None = None) -> Turn:
     """The call counts as missed until the dialplan has transferred it."""
     call.needs_person, call.outcome = True, CallOutcome.MISSED
     if get_call_settings(call.workspace_id).transfer_number:

@@ -10,7 +10,7 @@ from alaorden.api.errors import NotFoundError
 from alaorden.api.paging import Page, paginate_entities
 from alaorden.calls.models import CallLog, CallOutcome
 from alaorden.conversations.models import Conversation
-from alaorden.conversations.visibility import is_restricted
+from alaorden.conversations.visibility import build_visibility_filter, is_restricted
 from alaorden.database import db
 
 
@@ -20,7 +20,7 @@ def select_visible_calls(member: Member) -> Select[CallLog]:
     if is_restricted(member):
         calls = calls.where(
             ~exists().where(
-                Conversation.contact_id == CallLog.contact_id, Conversation.assignee_id != member.id
+                Conversation.contact_id == CallLog.contact_id, ~build_visibility_filter(member)
             )
         )
     return calls.options(joinedload(CallLog.contact))

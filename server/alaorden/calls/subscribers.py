@@ -32,7 +32,7 @@ def transfer_calls(contact: Contact, duplicate: Contact) -> None:
 
 
 @contact_erasing.subscribe
-def announce_erased_calls(contact: Contact) -> None:
+def publish_erased_calls(contact: Contact) -> None:
     publish_change(contact.workspace_id, "calls")
 
 
