@@ -8,6 +8,7 @@ from sqlalchemy import select, update
 
 from alaorden.accounts.invitations import create_invitation
 from alaorden.accounts.models import Member, Role, User
+from alaorden.campaigns.models import Campaign, CampaignStatus
 from alaorden.channels.models import Channel
 from alaorden.contacts.imports.steps import create_import
 from alaorden.database import db
@@ -22,6 +23,8 @@ def seed_workspace():
     db.session.execute(update(Channel).values(external_account_id=None, settings={}))
     seed_database()
     owner = db.session.scalars(select(Member).join(User).where(User.email == OWNER_EMAIL)).one()
+    # Only a campaign that has not started accepts every operation.
+    db.session.execute(update(Campaign).values(status=CampaignStatus.DRAFT))
     create_invitation(owner.workspace_id, "Sara", Role.AGENT)
     create_import(owner, BytesIO(b"Nombre,Celular\nAna,3005550104"), "clientes.csv")
     return owner

@@ -18,6 +18,7 @@ TABLES_BY_ID_NAME = {
     "assigneeId": "members",
     "callId": "call_logs",
     "faqId": "assistant_faqs",
+    "greetingAttachmentId": "attachments",
     "headerAttachmentId": "attachments",
     "importId": "contact_imports",
     "moveDealsTo": "stages",
@@ -66,6 +67,8 @@ def build_example(name, schema, workspace_id):
     value_type = schema["type"][0] if isinstance(schema["type"], list) else schema["type"]
     if "enum" in schema:
         return schema["enum"][0]
+    if name == "clientId":
+        return str(uuid4())
     if value_type == "object":
         return {
             key: build_example(key, schema["properties"][key], workspace_id)

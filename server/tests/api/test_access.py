@@ -24,7 +24,7 @@ OWNER_ONLY_PREFIXES = ("/assistant", "/bots", "/campaigns", "/invitations")
 OWNER_WRITTEN_PREFIXES = ("/branches", "/channels", "/members", "/stages", "/workspaces")
 # Optional fields without which an operation is refused before it looks up its IDs.
 EXTRA_FIELDS = {
-    ("createEmail", "parentMessageId"): {"body": "Hola"},
+    ("createEmail", "parentMessageId"): {"body": "Hola", "mode": "reply"},
     ("startConversation", "channelId"): {"phone": "3105550100"},
     ("createTemplateMessage", "attachmentId"): {
         "values": dict.fromkeys(("name", "business", "date", "time"), "Ana")
