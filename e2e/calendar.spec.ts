@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Appointment, AppointmentPage, Contact } from '@/api/generated';
 import { expect, openApp, openLink, openTab, test, type TestAccount } from './support';
 import { connectGoogleCalendar } from './support/calendar';
+import { pickDateTime } from './support/controls';
 import { startTouch } from './support/drag';
 
 /** A Friday that is far enough ahead for both reminders. */
@@ -20,12 +21,6 @@ async function createAppointment(owner: TestAccount): Promise<Appointment> {
     durationMin: 90,
     remind: true,
   });
-}
-
-async function pickDateTime(page: Page, value: string): Promise<void> {
-  await page.getByTestId('date-time-input').fill(value);
-  await page.getByTestId('date-time-confirm').click();
-  await expect(page.getByTestId('date-time-input')).toBeHidden();
 }
 
 async function openDay(page: Page, owner: TestAccount, day = DAY): Promise<void> {

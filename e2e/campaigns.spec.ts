@@ -54,7 +54,7 @@ test('a tapped placeholder shows in the preview and is saved', async ({
   await page.getByLabel('Nombre de la campaña').fill('Promo');
   await page.getByLabel('Mensaje', { exact: true }).pressSequentially('Hola, ');
   await getButton(page, 'Insertar Nombre en Mensaje').click();
-  await expect(page.getByTestId('campaign-preview')).toHaveText('Hola, Laura');
+  await expect(page.getByTestId('campaign-preview')).toHaveText('Hola, Laura Gómez');
 
   await getButton(page, 'Guardar').click();
 

@@ -51,7 +51,7 @@ test('Attachment menu', async ({ page, chat }) => {
   const download = await downloadStarted;
   expect(download.suggestedFilename()).toBe(FILE_NAME);
   expect(await readFile(await download.path())).toEqual(FILE_CONTENT);
-  await expect(page.getByText('Archivo guardado en tu teléfono')).toBeVisible();
+  await expect(page.getByText('Archivo guardado en tu celular')).toBeVisible();
 });
 
 test('Offline send', async ({ page, chat }) => {
@@ -178,7 +178,7 @@ test('swiping a message quotes it in the reply', async ({ page, chat }) => {
   await page.mouse.down();
   await page.mouse.move(300, (box?.y ?? 0) + (box?.height ?? 0) / 2, { steps: 10 });
   await page.mouse.up();
-  await expect(getButton(page, 'Quitar la cita')).toBeVisible();
+  await expect(getButton(page, 'Quitar el mensaje citado')).toBeVisible();
 
   await sendText(page, 'Vale $ 7.000');
 

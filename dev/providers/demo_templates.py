@@ -53,7 +53,7 @@ DEMO_TEMPLATES = [
     build_template(
         "800004",
         "promo_fin_de_semana",
-        "Hola {{name}}, este fin de semana en {{business}} tienes 2x1 en pan de bono. "
+        "Hola {{name}}, este fin de semana en {{business}} tienes 2x1 en pandebono. "
         "Responde BAJA si no quieres más promociones.",
         {"name": "Ana", "business": "La Espiga"},
         category="MARKETING",

@@ -15,7 +15,7 @@ test('campaigns-results', async ({ page }) => {
   await captureScreen(page, 'campaign-failures');
   await getButton('Volver').click();
   await getButton(/^Ventas ganadas/).click();
-  await expect(page.getByText('Pan de bono x 24')).toBeVisible();
+  await expect(page.getByText('Pandebono x 24')).toBeVisible();
   await captureScreen(page, 'campaign-sales');
   await getButton('Volver').click();
   await getButton('Volver').click();

@@ -6,6 +6,13 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
+/** Answers the open date picker. `value` is `yyyy-MM-dd`, `HH:mm` or both joined by `T`. */
+export async function pickDateTime(page: Page, value: string): Promise<void> {
+  await page.getByTestId('date-time-input').fill(value);
+  await page.getByTestId('date-time-confirm').click();
+  await expect(page.getByTestId('date-time-input')).toBeHidden();
+}
+
 export async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, name);

@@ -31,7 +31,7 @@ from dev.server.seed.history import add_past_message
 SEED_ORDER = 60
 FAILURES = {7: FailureReason.RECIPIENT_UNAVAILABLE, 18: FailureReason.MARKETING_LIMIT}
 REPLY_INTERVAL = 4
-SALES = [("Pan de bono x 24", 48_000), ("Torta de tres leches", 85_000), ("Desayunos", 126_000)]
+SALES = [("Pandebono x 24", 48_000), ("Torta de tres leches", 85_000), ("Desayunos", 126_000)]
 
 
 def get_morning(days_from_now: int) -> datetime:
@@ -114,7 +114,7 @@ def add_sales(demo: Demo, recipients: list[CampaignRecipient]) -> None:
 
 def seed(demo: Demo) -> None:
     finished = add_whatsapp_campaign(
-        demo, "promo_fin_de_semana", name="2x1 en pan de bono", segment_tags=["Frecuente", "Suba"]
+        demo, "promo_fin_de_semana", name="2x1 en pandebono", segment_tags=["Frecuente", "Suba"]
     )
     add_sales(demo, add_past_sends(finished, get_morning(-45)))
     finished.status, finished.finished_at = CampaignStatus.DONE, finished.started_at

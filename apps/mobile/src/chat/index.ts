@@ -9,6 +9,7 @@ export { ChatSkeleton } from './messages/ChatSkeleton';
 export { MessageHistory } from './messages/MessageHistory';
 export { MessageText } from './messages/MessageText';
 export { getNoticeText } from './messages/noticeText';
+export { removeMarkup } from './messages/textSpans';
 export { useOpenLink } from './messages/useOpenLink';
 export { useRetryMessage } from './messages/useRetryMessage';
 export * from './quickReplies/queries';

@@ -1,6 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { firstStepsApi } from '@/api/firstStepsApi';
-import { useHasRoute } from '@/navigation';
+import { useAssistantConfig } from '@/assistant';
 import type { PlainRouteName } from '@/navigation/types';
 import { hasIncompleteProfile, useChannels, useMembers, useSession } from '@/state';
 import { listInboxChannels } from './channelStatus';
@@ -16,19 +14,14 @@ export function useFirstSteps(): FirstStep[] {
   const account = useSession();
   const { data: channels } = useChannels();
   const { data: members } = useMembers();
-  const hasAssistant = useHasRoute('Assistant');
-  const { data: isAssistantTrained } = useQuery({
-    queryKey: ['assistant', 'isTrained'],
-    queryFn: () => firstStepsApi.isAssistantTrained(),
-  });
-  if (!channels || !members || isAssistantTrained === undefined) {
+  const { data: assistantConfig } = useAssistantConfig();
+  if (!channels || !members || !assistantConfig) {
     return [];
   }
-  const steps: FirstStep[] = [
+  return [
     { name: 'profile', route: 'ProfileWizard', isDone: !hasIncompleteProfile(account) },
     { name: 'channel', route: 'Channels', isDone: listInboxChannels(channels).length > 0 },
-    { name: 'assistant', route: 'Assistant', isDone: isAssistantTrained },
+    { name: 'assistant', route: 'Assistant', isDone: assistantConfig.enabled },
     { name: 'team', route: 'Team', isDone: members.length > 1 },
   ];
-  return steps.filter(step => step.name !== 'assistant' || hasAssistant);
 }

@@ -8,7 +8,7 @@ import Sticker from 'lucide-react-native/icons/sticker';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 import type { Conversation, Member } from '@/api/generated';
-import { useDraft } from '@/chat';
+import { removeMarkup, useDraft } from '@/chat';
 import { describeMessage } from '@/conversations';
 import type { ColorName, IconComponent } from '@/design';
 import { getFirstName } from '@/format';
@@ -33,14 +33,15 @@ interface RowSnippet {
 
 /** An email's subject, or the last message, prefixed with the member who wrote it. */
 function describeConversation(
-  { subject, lastMessage }: Conversation,
+  { subject, lastMessage, channelKind }: Conversation,
   author: Member | undefined,
   viewerId: string,
 ): string {
   if (subject || !lastMessage) {
     return subject ?? '';
   }
-  const text = describeMessage(lastMessage);
+  const description = describeMessage(lastMessage);
+  const text = channelKind === 'whatsapp' ? removeMarkup(description) : description;
   if (lastMessage.authorId === viewerId) {
     return i18n.t('inbox:snippet.fromMe', { text });
   }

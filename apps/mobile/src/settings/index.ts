@@ -1,3 +1,4 @@
 export { BackgroundNotifications } from './BackgroundNotifications';
 export { NotificationSettings } from './NotificationSettings';
 export * from './schemas';
+export { SignOutButton } from './SignOutButton';

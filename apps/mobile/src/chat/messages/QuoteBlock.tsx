@@ -6,6 +6,7 @@ import { spacing, Text, Touchable, useTheme } from '@/design';
 
 import { BubbleInset } from './Bubble';
 import { useChatContext } from './ChatContext';
+import { removeMarkup } from './textSpans';
 import { useAuthorName } from './useAuthorName';
 
 interface QuoteTextProps {
@@ -31,18 +32,16 @@ export function QuoteText({ title, text, lineCount = 2 }: QuoteTextProps) {
 /** The message that a bubble answers. A tap scrolls to it. */
 export function QuoteBlock({ quoted }: { quoted: QuotedMessage }) {
   const { t } = useTranslation(['chat', 'inbox']);
-  const { contactTitle, jumpToMessage } = useChatContext();
+  const { channelKind, contactTitle, jumpToMessage } = useChatContext();
   const authorName = useAuthorName(quoted, contactTitle);
+  const body = channelKind === 'whatsapp' ? removeMarkup(quoted.body) : quoted.body;
   return (
     <BubbleInset>
       <Touchable
         accessibilityHint={t('message.goToQuoted')}
         onPress={() => jumpToMessage(quoted.id)}
       >
-        <QuoteText
-          title={authorName}
-          text={quoted.body || t(`inbox:snippet.kinds.${quoted.kind}`)}
-        />
+        <QuoteText title={authorName} text={body || t(`inbox:snippet.kinds.${quoted.kind}`)} />
       </Touchable>
     </BubbleInset>
   );

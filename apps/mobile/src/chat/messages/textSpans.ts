@@ -33,6 +33,13 @@ export function splitTextSpans(text: string, hasMarkup: boolean): TextSpan[] {
     .filter(span => span.text !== '');
 }
 
+/** `text` without WhatsApp's `*_~` markers, for previews that show no styles. */
+export function removeMarkup(text: string): string {
+  return splitTextSpans(text, true)
+    .map(span => span.text)
+    .join('');
+}
+
 export function getLinkUrl(linkText: string): string {
   return /^https?:\/\//i.test(linkText) ? linkText : `https://${linkText}`;
 }

@@ -46,20 +46,20 @@ export function QuickReplySuggestions({
             {t(repliesQuery.data.length > 0 ? 'quickReplies.noMatch' : 'quickReplies.none')}
           </Text>
         )}
-        <Button
-          variant="link"
-          icon={Settings2}
-          label={t('quickReplies.manage')}
-          onPress={() => navigation.navigate('QuickReplies')}
-        />
       </ScrollView>
+      <Button
+        variant="link"
+        icon={Settings2}
+        label={t('quickReplies.manage')}
+        onPress={() => navigation.navigate('QuickReplies')}
+      />
       <Divider />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { maxHeight: 224 },
+  list: { maxHeight: 200 },
   row: { paddingHorizontal: spacing.xs },
   noMatch: { paddingTop: spacing.sm },
 });

@@ -61,6 +61,7 @@ export const assistant = {
     add: 'Agregar producto',
     search: 'Buscar productos',
     soldOut: 'Agotado',
+    free: 'Gratis',
     emptyTitle: 'Enséñale qué vendes',
     emptyMessage: 'El asistente solo da los precios que tú pongas aquí.',
     newTitle: 'Nuevo producto',

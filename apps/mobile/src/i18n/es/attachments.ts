@@ -2,7 +2,7 @@ export const attachments = {
   download: 'Descargar',
   downloadFile: 'Descargar {{name}}',
   downloading: 'Descargando · {{percent}}',
-  saved: 'Archivo guardado en tu teléfono',
+  saved: 'Archivo guardado en tu celular',
   share: 'Compartir',
   openSettings: 'Abrir ajustes',
   tapToLoad: 'Toca para cargar',
@@ -37,7 +37,7 @@ export const attachments = {
     unsupportedType: '{{channel}} no recibe este tipo de archivo.',
   },
   fileErrors: {
-    file_missing: 'El archivo ya no está en tu teléfono.',
+    file_missing: 'El archivo ya no está en tu celular.',
     http_error: 'No pudimos descargar el archivo. Inténtalo de nuevo.',
     network_error: 'No pudimos descargar el archivo. Revisa tu conexión.',
     offline: 'Necesitas internet para descargar este archivo.',

@@ -22,7 +22,7 @@ export const calls = {
     setupTitle: 'Contesta a toda hora',
     ownerMessage:
       'Conecta el número de tu negocio y el asistente responde, agenda citas o te pasa la llamada.',
-    agentMessage: 'Pídele al dueño del negocio que conecte el número de teléfono.',
+    agentMessage: 'Pídele a un administrador que conecte el número de teléfono.',
     action: 'Configurar llamadas',
   },
   detail: {

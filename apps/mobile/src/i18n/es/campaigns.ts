@@ -82,7 +82,7 @@ export const campaigns = {
     removeFile: 'Quitar el archivo',
     preview: 'Así lo van a ver',
     emptyPreview: 'Aún no hay mensaje.',
-    sampleName: 'Laura',
+    sampleName: 'Laura Gómez',
     scheduleSection: 'Cuándo',
     schedule: 'Fecha y hora de envío',
     asSoonAsPossible: 'Lo antes posible',

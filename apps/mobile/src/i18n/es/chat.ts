@@ -14,7 +14,7 @@ export const chat = {
   assign: {
     title: 'Asignar a',
     me: '{{name}} (tú)',
-    roles: { owner: 'Propietario', agent: 'Agente' },
+    roles: { owner: 'Administrador', agent: 'Agente' },
   },
   menu: {
     contact: 'Ver contacto',
@@ -115,7 +115,7 @@ export const chat = {
   refusals: {
     attachment_unavailable: 'El archivo todavía no está listo.',
     empty_file: 'El archivo está vacío.',
-    file_missing: 'El archivo ya no está en tu teléfono.',
+    file_missing: 'El archivo ya no está en tu celular.',
     file_too_large: 'El archivo pesa más de lo que recibe este canal.',
     too_long: 'El texto es demasiado largo para este canal.',
     too_many_files: 'Son más archivos de los que recibe este canal.',
@@ -141,7 +141,7 @@ export const chat = {
       message: 'Se borrará lo que escribiste.',
       confirm: 'Descartar',
     },
-    removeQuote: 'Quitar la cita',
+    removeQuote: 'Quitar el mensaje citado',
     tooLong: 'Es muy largo para {{channel}}: te sobran {{excess}} caracteres.',
     channelDown: '{{channel}} está desconectado: tus mensajes no saldrán.',
     reconnect: 'Reconectar',

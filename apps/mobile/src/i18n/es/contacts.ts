@@ -28,7 +28,7 @@ export const contacts = {
   detail: {
     write: 'Escribir',
     call: 'Llamar',
-    callFailed: 'Este dispositivo no puede hacer llamadas.',
+    callFailed: 'Este celular no puede hacer llamadas.',
     deal: 'Negocio',
     appointment: 'Cita',
     channels: 'Canales',
@@ -87,7 +87,7 @@ export const contacts = {
     saved: 'Archivo guardado',
     share: 'Compartir',
     permissionDenied:
-      'Para guardar el archivo, permite el acceso al almacenamiento en los ajustes del teléfono.',
+      'Para guardar el archivo, permite el acceso al almacenamiento en los ajustes del celular.',
   },
   spreadsheet: {
     column: 'Columna {{number}}',

@@ -2,7 +2,7 @@ export const design = {
   add: 'Agregar {{name}}',
   back: 'Volver',
   cancel: 'Cancelar',
-  checkConnection: 'Revisa tu conexión e intenta de nuevo.',
+  checkConnection: 'Revisa tu conexión e inténtalo de nuevo.',
   choose: 'Elegir',
   clearSearch: 'Borrar búsqueda',
   close: 'Cerrar',

@@ -87,7 +87,7 @@ export const email = {
     notConnected: {
       title: 'Conecta tu correo',
       ownerMessage: 'Conéctalo para escribirles a tus clientes desde aquí.',
-      agentMessage: 'Pídele al dueño del negocio que lo conecte en Canales.',
+      agentMessage: 'Pídele a un administrador que lo conecte en Canales.',
       action: 'Conectar correo',
     },
   },

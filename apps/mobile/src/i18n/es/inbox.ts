@@ -128,7 +128,7 @@ export const inbox = {
     message: 'Deja tu negocio listo para atender y vender.',
     profile: 'Completa el perfil de tu negocio',
     channel: 'Conecta un canal',
-    assistant: 'Entrena a tu asistente',
+    assistant: 'Entrena y enciende tu asistente',
     team: 'Invita a tu equipo',
   },
   errors: {

@@ -10,7 +10,7 @@ export const settings = {
   },
   password: {
     title: 'Cambiar contraseña',
-    message: 'Al cambiarla, cerramos tu sesión en los demás teléfonos.',
+    message: 'Al cambiarla, cerramos tu sesión en los demás celulares.',
     current: 'Contraseña actual',
     new: 'Nueva contraseña',
     submit: 'Guardar contraseña',
@@ -25,8 +25,8 @@ export const settings = {
     background: 'Recibir en segundo plano',
     backgroundHint:
       'Te avisa mientras usas otras apps. Deja un aviso fijo y gasta algo más de batería.',
-    foregroundOnly: 'En este teléfono, los avisos llegan solo mientras Alaorden está abierta.',
-    refused: 'El teléfono no permite las notificaciones de Alaorden.',
+    foregroundOnly: 'En este celular, los avisos llegan solo mientras Alaorden está abierta.',
+    refused: 'Tu celular no permite las notificaciones de Alaorden.',
     openSettings: 'Permitir',
     serviceTitle: 'Alaorden está activa',
     serviceBody: 'Te avisamos cuando un cliente escriba.',
@@ -35,8 +35,9 @@ export const settings = {
   signOut: {
     label: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
-    message:
-      'Se borran de este teléfono los chats guardados, los borradores y los mensajes que sigan en cola.',
+    message: 'Dejarás de recibir avisos en este celular y se borrarán tus borradores.',
+    unsent_one: 'Tienes un mensaje sin enviar. Si cierras sesión, se perderá.',
+    unsent_other: 'Tienes {{count}} mensajes sin enviar. Si cierras sesión, se perderán.',
   },
   deletion: {
     open: 'Eliminar mi cuenta',

@@ -13,10 +13,7 @@ export function FaqsScreen({ navigation }: ScreenProps<'Faqs'>) {
   return (
     <Screen
       header={
-        <StackHeader
-          title={t('faqs.title')}
-          actions={<IconButton icon={Plus} variant="raised" {...addAction} />}
-        />
+        <StackHeader title={t('faqs.title')} actions={<IconButton icon={Plus} {...addAction} />} />
       }
     >
       <TrainingList

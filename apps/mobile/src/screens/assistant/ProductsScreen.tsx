@@ -33,6 +33,15 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
     onPress: () => navigation.navigate('ProductImport'),
   };
 
+  const isCatalogEmpty =
+    products.query.isSuccess &&
+    !products.query.isPlaceholderData &&
+    products.items.length === 0 &&
+    text === '' &&
+    searchText === '';
+  const formatPrice = (priceCOP: number) =>
+    priceCOP === 0 ? t('products.free') : formatPesos(priceCOP);
+
   const empty = searchText ? (
     <NoResults query={searchText} onClear={() => setText('')} />
   ) : (
@@ -51,20 +60,22 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
         <StackHeader
           title={t('products.title')}
           actions={
-            <Row>
-              <IconButton icon={FileUp} variant="raised" {...importAction} />
-              <IconButton icon={Plus} variant="raised" {...addAction} />
+            <Row gap="none">
+              <IconButton icon={FileUp} {...importAction} />
+              <IconButton icon={Plus} {...addAction} />
             </Row>
           }
         />
       }
     >
-      <SearchField
-        value={text}
-        onChangeText={setText}
-        placeholder={t('products.search')}
-        style={styles.search}
-      />
+      {!isCatalogEmpty && (
+        <SearchField
+          value={text}
+          onChangeText={setText}
+          placeholder={t('products.search')}
+          style={styles.search}
+        />
+      )}
       <TrainingList
         list={products}
         empty={empty}
@@ -72,7 +83,7 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
           <ListRow
             title={product.name}
             subtitle={product.description}
-            value={product.inStock ? formatPesos(product.priceCOP) : undefined}
+            value={product.inStock ? formatPrice(product.priceCOP) : undefined}
             trailing={!product.inStock && <Badge tone="warning" label={t('products.soldOut')} />}
             onPress={() => navigation.navigate('ProductForm', { product })}
           />

@@ -5,7 +5,7 @@ import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EditorScreen, useUpdateAssistantConfig, vocabularySchema } from '@/assistant';
-import { Button, FormTextField, IconButton, Row } from '@/design';
+import { Button, FormTextField, IconButton, Row, spacing } from '@/design';
 import type { ScreenProps } from '@/navigation';
 
 export function VocabularyScreen({ route }: ScreenProps<'AssistantVocabulary'>) {
@@ -40,6 +40,7 @@ export function VocabularyScreen({ route }: ScreenProps<'AssistantVocabulary'>) 
             color="textMuted"
             label={t('vocabulary.remove', { number: index + 1 })}
             onPress={() => remove(index)}
+            style={styles.remove}
           />
         </Row>
       ))}
@@ -53,4 +54,8 @@ export function VocabularyScreen({ route }: ScreenProps<'AssistantVocabulary'>) 
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1, minWidth: 0, alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  field: { flex: 1, minWidth: 0, alignSelf: 'flex-start' },
+  // Centres the 44-point button on the 52-point field.
+  remove: { marginBottom: spacing.xs },
+});

@@ -21,10 +21,7 @@ export function BotsScreen({ navigation }: ScreenProps<'Bots'>) {
   return (
     <Screen
       header={
-        <StackHeader
-          title={t('title')}
-          actions={<IconButton icon={Plus} variant="raised" {...addAction} />}
-        />
+        <StackHeader title={t('title')} actions={<IconButton icon={Plus} {...addAction} />} />
       }
     >
       <QueryView

@@ -160,7 +160,7 @@ export function CalendarScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SCREEN_MARGIN },
+  controls: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs },
   banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.sm },
   grid: { flex: 1 },
   todayButton: {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuickReply } from '@/api/generated';
-import { searchQuickReplies, useQuickReplies } from '@/chat';
+import { searchQuickReplies, useFillQuickReply, useQuickReplies } from '@/chat';
 import {
   EmptyState,
   IconButton,
@@ -24,6 +24,7 @@ import type { ScreenProps } from '@/navigation';
 export function QuickRepliesScreen({ navigation }: ScreenProps<'QuickReplies'>) {
   const { t } = useTranslation('chat');
   const query = useQuickReplies();
+  const fillReply = useFillQuickReply(t('quickReplies.previewContactName'));
   const [searchText, setSearchText] = useState('');
   const createAction = {
     label: t('quickReplies.create'),
@@ -49,7 +50,7 @@ export function QuickRepliesScreen({ navigation }: ScreenProps<'QuickReplies'>) 
                 key={quickReply.id}
                 icon={Zap}
                 title={`/${quickReply.shortcut}`}
-                subtitle={quickReply.body}
+                subtitle={fillReply(quickReply.body)}
                 onPress={() => navigation.navigate('QuickReplyForm', { quickReply })}
               />
             ))}

@@ -2,12 +2,14 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import { useUpdateWorkspace } from '@/company';
 import {
   Button,
   FormScreen,
   InlineError,
+  spacing,
   StackHeader,
   StepProgress,
   Text,
@@ -100,7 +102,16 @@ function WizardFrame(props: WizardFrameProps) {
   usePreventRemove(isDirty || stepIndex > 0, ({ data }) => void leaveStep(data.action));
 
   const header = (
-    <StackHeader actions={<Button variant="link" label={t('wizard.later')} onPress={openInbox} />}>
+    <StackHeader
+      actions={
+        <Button
+          variant="link"
+          label={t('wizard.later')}
+          onPress={openInbox}
+          style={styles.laterButton}
+        />
+      }
+    >
       <Text color="textMuted">
         {t('wizard.step', { step: stepNumber, stepCount: WIZARD_STEPS.length })}
       </Text>
@@ -128,3 +139,5 @@ function WizardFrame(props: WizardFrameProps) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ laterButton: { marginRight: spacing.sm } });

@@ -1,10 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignOut } from '@/auth';
 import {
   Avatar,
-  Button,
   Column,
   LargeHeader,
   ListPanel,
@@ -15,10 +13,9 @@ import {
   ScrollContent,
   SectionLabel,
   Text,
-  useConfirm,
 } from '@/design';
 import { useAppNavigation, useRouteRegistry, type MoreEntry } from '@/navigation';
-import { useOutboxCount } from '@/outbox';
+import { SignOutButton } from '@/settings';
 import { useSession } from '@/state';
 
 const SECTIONS: MoreEntry['section'][] = ['automation', 'business', 'account'];
@@ -27,22 +24,6 @@ export function MoreScreen() {
   const { t } = useTranslation('more');
   const navigation = useAppNavigation();
   const { moreEntries } = useRouteRegistry();
-  const confirm = useConfirm();
-  const unsentCount = useOutboxCount();
-  const signOut = useSignOut();
-
-  async function confirmSignOut() {
-    const isConfirmed = await confirm({
-      title: t('signOut.title'),
-      message: unsentCount > 0 ? t('signOut.unsent', { count: unsentCount }) : t('signOut.message'),
-      confirmLabel: t('signOut.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await signOut();
-    }
-  }
-
   const groups = SECTIONS.map(section => ({
     section,
     entries: moreEntries.filter(entry => entry.section === section),
@@ -68,14 +49,14 @@ export function MoreScreen() {
             </ListPanel>
           </Fragment>
         ))}
-        <Button variant="dangerLink" label={t('signOut.action')} onPress={confirmSignOut} />
+        <SignOutButton />
       </ScrollContent>
     </Screen>
   );
 }
 
 function AccountPanel() {
-  const { t } = useTranslation('more');
+  const { t } = useTranslation('team');
   const { member, workspace } = useSession();
   return (
     <Panel>

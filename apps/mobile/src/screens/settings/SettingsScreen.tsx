@@ -1,9 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
-import { useSignOut } from '@/auth';
 import {
   Avatar,
   Button,
@@ -14,10 +11,9 @@ import {
   SectionLabel,
   SegmentedControl,
   StackHeader,
-  useConfirm,
 } from '@/design';
 import { useHasRoute, type ScreenProps } from '@/navigation';
-import { NotificationSettings } from '@/settings';
+import { NotificationSettings, SignOutButton } from '@/settings';
 import { updatePreferences, usePreferences, useSession } from '@/state';
 
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -25,22 +21,8 @@ const THEMES = ['system', 'light', 'dark'] as const;
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation('settings');
   const { member } = useSession();
-  const confirm = useConfirm();
-  const signOut = useMutation({ mutationFn: useSignOut() });
   const themePreference = usePreferences(preferences => preferences.themePreference);
   const hasGoogleCalendar = useHasRoute('GoogleCalendar');
-
-  async function confirmSignOut() {
-    const isConfirmed = await confirm({
-      title: t('signOut.title'),
-      message: t('signOut.message'),
-      confirmLabel: t('signOut.label'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      signOut.mutate();
-    }
-  }
 
   return (
     <Screen header={<StackHeader title={t('title')} />}>
@@ -75,13 +57,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <SectionLabel>{t('notifications.title')}</SectionLabel>
         <NotificationSettings />
         <SectionLabel>{t('account')}</SectionLabel>
-        <Button
-          variant="secondary"
-          icon={LogOut}
-          label={t('signOut.label')}
-          isBusy={signOut.isPending}
-          onPress={confirmSignOut}
-        />
+        <SignOutButton />
         <Button
           variant="dangerLink"
           label={t('deletion.open')}
