@@ -28,8 +28,8 @@ test('board', async ({ page }) => {
   await touch.release();
 
   await page.getByRole('button', { name: 'Filtrar negocios' }).click();
-  await page.getByRole('button', { name: 'Este mes' }).click();
   await captureScreen(page, 'pipeline-filters');
+  await page.getByRole('button', { name: 'Este mes' }).click();
   await page.getByRole('button', { name: 'Ver negocios' }).click();
   await setOffline(page);
   await captureScreen(page, 'pipeline-offline');

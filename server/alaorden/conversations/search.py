@@ -34,7 +34,11 @@ def build_text_query(words: Sequence[str]) -> str:
 
 
 def build_excerpt(body: str, word: str) -> str:
-    start = max(fold_text(body).find(word) - EXCERPT_LEAD_LENGTH, 0)
+    match_index = fold_text(body).find(word)
+    start = max(match_index - EXCERPT_LEAD_LENGTH, 0)
+    if start:
+        # Skip the rest of the word that `start` cuts.
+        start = max(body.find(" ", start - 1, match_index) + 1, start)
     return ("…" if start else "") + body[start : start + EXCERPT_LENGTH]
 
 

@@ -37,6 +37,12 @@ def test_excerpt_starts_near_the_match(api, whatsapp):
     assert search_excerpts(api, "almojabana")[0].endswith("almojábana")
 
 
+def test_excerpt_starts_with_a_whole_word(api, whatsapp):
+    receive_message(whatsapp, "Me caso el último fin de mes y quiero cotizar una torta")
+
+    assert search_excerpts(api, "torta") == ["…de mes y quiero cotizar una torta"]
+
+
 def test_search_omits_other_workspaces(api):
     receive_message(create_channel(create_owner().workspace), "torta")
 

@@ -7,15 +7,13 @@ import { StyleSheet } from 'react-native';
 import type { Contact } from '@/api/generated/types.gen';
 import { Icon, Panel, Row, spacing, Text, Touchable, useToast, type IconComponent } from '@/design';
 import { useNative } from '@/native';
-import { useAppNavigation, useHasRoute } from '@/navigation';
+import { useAppNavigation } from '@/navigation';
 
 export function ContactActions({ contact }: { contact: Contact }) {
   const { t } = useTranslation('contacts');
   const navigation = useAppNavigation();
   const { links } = useNative();
   const showToast = useToast();
-  const hasDeals = useHasRoute('DealForm');
-  const hasAppointments = useHasRoute('AppointmentForm');
   const params = { contactId: contact.id };
 
   function callContact() {
@@ -34,20 +32,16 @@ export function ContactActions({ contact }: { contact: Contact }) {
       {contact.phone ? (
         <ActionTile icon={Phone} label={t('detail.call')} onPress={callContact} />
       ) : null}
-      {hasDeals && (
-        <ActionTile
-          icon={SquareKanban}
-          label={t('detail.deal')}
-          onPress={() => navigation.navigate('DealForm', params)}
-        />
-      )}
-      {hasAppointments && (
-        <ActionTile
-          icon={CalendarPlus}
-          label={t('detail.appointment')}
-          onPress={() => navigation.navigate('AppointmentForm', params)}
-        />
-      )}
+      <ActionTile
+        icon={SquareKanban}
+        label={t('detail.deal')}
+        onPress={() => navigation.navigate('DealForm', params)}
+      />
+      <ActionTile
+        icon={CalendarPlus}
+        label={t('detail.appointment')}
+        onPress={() => navigation.navigate('AppointmentForm', params)}
+      />
     </Row>
   );
 }

@@ -19,6 +19,7 @@ export * from './Header';
 export * from './Icon';
 export * from './IconButton';
 export * from './ListRow';
+export * from './NotFoundScreen';
 export * from './OverlayProvider';
 export * from './Panel';
 export * from './ProgressBar';

@@ -20,7 +20,6 @@ import type { AreaRoutes } from './types';
 export const areas: AreaRoutes[] = [
   authRoutes,
   inboxRoutes,
-  chatRoutes,
   emailRoutes,
   contactsRoutes,
   pipelineRoutes,
@@ -29,6 +28,7 @@ export const areas: AreaRoutes[] = [
   botsRoutes,
   campaignsRoutes,
   callsRoutes,
+  chatRoutes,
   channelsRoutes,
   teamRoutes,
   companyRoutes,

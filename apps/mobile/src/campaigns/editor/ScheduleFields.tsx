@@ -10,6 +10,7 @@ import type { CampaignForm } from './campaignForm';
 
 // One more than the server's five minutes, so that the earliest choice is still valid on saving.
 const MIN_LEAD_MS = 6 * 60 * 1000;
+const MAX_LEAD_MS = 365 * 24 * 60 * 60 * 1000;
 const DAILY_LIMITS = { whatsapp: [250, 2000, 10_000, 100_000], email: [400, 1800, 10_000] };
 
 interface ScheduleFieldsProps {
@@ -46,6 +47,7 @@ export function ScheduleFields({ form: { control }, channel: { id, kind } }: Sch
         placeholder={t('editor.asSoonAsPossible')}
         hint={t('editor.scheduleHint')}
         minimumDate={new Date(now + MIN_LEAD_MS)}
+        maximumDate={new Date(now + MAX_LEAD_MS)}
       />
       {audience?.isDelayed && (
         <Banner

@@ -1,6 +1,6 @@
 export const channels = {
   title: 'Canales',
-  subtitle: 'WhatsApp, Instagram, Facebook, Telegram y correo',
+  subtitle: 'WhatsApp, redes y correo',
   intro: 'Conecta los lugares donde te escriben tus clientes. Todo llega a tu Bandeja.',
   statuses: {
     disconnected: 'Sin conectar',

@@ -3,18 +3,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { authApi } from '@/api/authApi';
-import { signInSchema, useStartSession } from '@/auth';
+import { EMAIL_INPUT_PROPS, signInSchema, useStartSession } from '@/auth';
 import { Banner, Button, Column, FormScreen, FormTextField, Logo, spacing, Text } from '@/design';
 import { applyApiError, FormError } from '@/forms';
-import { useHasRoute, type ScreenProps } from '@/navigation';
+import type { ScreenProps } from '@/navigation';
 import { useSessionStore } from '@/state/sessionStore';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
   const startSession = useStartSession();
   const hasExpired = useSessionStore(state => state.hasExpired);
-  const canJoin = useHasRoute('Join');
-  const canResetPassword = useHasRoute('ForgotPassword');
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
@@ -45,11 +43,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         name="email"
         label={t('email')}
         placeholder={t('emailPlaceholder')}
-        inputMode="email"
-        autoComplete="email"
-        textContentType="username"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT_PROPS}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -64,14 +58,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           returnKeyType="go"
           onSubmitEditing={() => submitForm()}
         />
-        {canResetPassword && (
-          <Button
-            variant="link"
-            label={t('signIn.forgotPassword')}
-            onPress={() => navigation.navigate('ForgotPassword')}
-            style={styles.forgotPassword}
-          />
-        )}
+        <Button
+          variant="link"
+          label={t('signIn.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword')}
+          style={styles.forgotPassword}
+        />
       </Column>
       <FormError control={form.control} onRetry={submitForm} />
       <Button
@@ -85,13 +77,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           label={t('signIn.createWorkspace')}
           onPress={() => navigation.navigate('SignUp')}
         />
-        {canJoin && (
-          <Button
-            variant="muted"
-            label={t('signIn.join')}
-            onPress={() => navigation.navigate('Join')}
-          />
-        )}
+        <Button
+          variant="muted"
+          label={t('signIn.join')}
+          onPress={() => navigation.navigate('Join')}
+        />
       </Column>
     </FormScreen>
   );

@@ -1,18 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { authApi } from '@/api/authApi';
-import { signUpSchema, useStartSession } from '@/auth';
-import {
-  Button,
-  Column,
-  FormScreen,
-  FormTextField,
-  StackHeader,
-  Text,
-  useDiscardPrompt,
-} from '@/design';
+import { AccountFields, signUpSchema, useStartSession } from '@/auth';
+import { Button, FormScreen, FormTextField, StackHeader, useDiscardPrompt } from '@/design';
 import { applyApiError, FormError } from '@/forms';
+import { FormIntro } from '@/forms/FormIntro';
 
 export function SignUpScreen() {
   const { t } = useTranslation('auth');
@@ -42,14 +35,7 @@ export function SignUpScreen() {
         />
       }
     >
-      <Column gap="xs">
-        <Text variant="title" role="heading">
-          {t('signUp.title')}
-        </Text>
-        <Text variant="message" color="textMuted">
-          {t('signUp.subtitle')}
-        </Text>
-      </Column>
+      <FormIntro title={t('signUp.title')} message={t('signUp.subtitle')} />
       <FormTextField
         control={form.control}
         name="workspaceName"
@@ -61,41 +47,9 @@ export function SignUpScreen() {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('displayName')}
       />
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t('signUp.displayName')}
-        placeholder={t('signUp.displayNamePlaceholder')}
-        autoCapitalize="words"
-        autoComplete="name"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('email')}
-        placeholder={t('emailPlaceholder')}
-        inputMode="email"
-        autoComplete="email"
-        textContentType="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('password')}
-        hint={t('signUp.passwordHint')}
-        secureTextEntry
-        autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <FormProvider {...form}>
+        <AccountFields onSubmit={submitForm} />
+      </FormProvider>
       <FormError control={form.control} onRetry={submitForm} />
     </FormScreen>
   );

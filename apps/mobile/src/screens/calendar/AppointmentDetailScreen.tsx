@@ -17,11 +17,11 @@ import {
   Badge,
   Banner,
   Column,
-  EmptyState,
   IconButton,
   IconTile,
   ListPanel,
   ListRow,
+  NotFoundScreen,
   Panel,
   PanelSkeleton,
   QueryView,
@@ -37,20 +37,17 @@ import type { ScreenProps } from '@/navigation';
 import { useMember } from '@/state';
 
 export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'AppointmentDetail'>) {
-  const { t } = useTranslation(['calendar', 'common']);
+  const { t } = useTranslation('calendar');
   const { appointmentId } = route.params;
   const query = useAppointment(appointmentId);
 
   if (hasErrorCode(query.error, 'not_found')) {
     return (
-      <Screen header={<StackHeader />}>
-        <EmptyState
-          icon={CalendarX}
-          title={t('detail.goneTitle')}
-          message={t('detail.goneMessage')}
-          action={{ label: t('common:back'), onPress: () => navigation.goBack() }}
-        />
-      </Screen>
+      <NotFoundScreen
+        icon={CalendarX}
+        title={t('detail.goneTitle')}
+        message={t('detail.goneMessage')}
+      />
     );
   }
 

@@ -12,8 +12,8 @@ import { ContactProfile } from '@/contacts/ContactProfile';
 import { useContact } from '@/contacts/queries';
 import {
   Banner,
-  EmptyState,
   IconButton,
+  NotFoundScreen,
   Panel,
   PanelSkeleton,
   QueryView,
@@ -28,20 +28,17 @@ import type { ScreenProps } from '@/navigation';
 import { ContactDealsSection } from '@/pipeline';
 
 export function ContactDetailScreen({ route, navigation }: ScreenProps<'ContactDetail'>) {
-  const { t } = useTranslation(['contacts', 'common']);
+  const { t } = useTranslation('contacts');
   const { contactId } = route.params;
   const query = useContact(contactId);
 
   if (hasErrorCode(query.error, 'not_found')) {
     return (
-      <Screen header={<StackHeader />}>
-        <EmptyState
-          icon={UserX}
-          title={t('detail.goneTitle')}
-          message={t('detail.goneMessage')}
-          action={{ label: t('common:back'), onPress: () => navigation.goBack() }}
-        />
-      </Screen>
+      <NotFoundScreen
+        icon={UserX}
+        title={t('detail.goneTitle')}
+        message={t('detail.goneMessage')}
+      />
     );
   }
   const actions = query.data && (

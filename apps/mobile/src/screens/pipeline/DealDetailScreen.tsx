@@ -8,10 +8,10 @@ import type { DealDetail, Stage } from '@/api/generated';
 import { ContactLinkRow } from '@/contacts/ContactLinkRow';
 import {
   Badge,
-  EmptyState,
   IconButton,
   ListPanel,
   ListRow,
+  NotFoundScreen,
   Panel,
   PanelSkeleton,
   QueryView,
@@ -32,21 +32,18 @@ import { StageHistory } from '@/pipeline/StageHistory';
 import { useMember } from '@/state';
 
 export function DealDetailScreen({ route, navigation }: ScreenProps<'DealDetail'>) {
-  const { t } = useTranslation(['pipeline', 'common']);
+  const { t } = useTranslation('pipeline');
   const { dealId } = route.params;
   const dealQuery = useDeal(dealId);
   const stagesQuery = useStages();
 
   if (hasErrorCode(dealQuery.error, 'not_found')) {
     return (
-      <Screen header={<StackHeader />}>
-        <EmptyState
-          icon={SquareKanban}
-          title={t('deal.goneTitle')}
-          message={t('deal.goneMessage')}
-          action={{ label: t('common:back'), onPress: () => navigation.goBack() }}
-        />
-      </Screen>
+      <NotFoundScreen
+        icon={SquareKanban}
+        title={t('deal.goneTitle')}
+        message={t('deal.goneMessage')}
+      />
     );
   }
 

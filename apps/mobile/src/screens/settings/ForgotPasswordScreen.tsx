@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { accountApi } from '@/api/accountApi';
+import { EMAIL_INPUT_PROPS } from '@/auth';
 import { Button, FormScreen, FormTextField, StackHeader } from '@/design';
 import { applyApiError, FormError } from '@/forms';
 import { FormIntro } from '@/forms/FormIntro';
@@ -34,10 +35,7 @@ export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword
         name="email"
         label={t('auth:email')}
         placeholder={t('auth:emailPlaceholder')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT_PROPS}
         returnKeyType="send"
         onSubmitEditing={() => submitForm()}
       />

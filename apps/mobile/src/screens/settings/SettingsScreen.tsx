@@ -12,7 +12,7 @@ import {
   SegmentedControl,
   StackHeader,
 } from '@/design';
-import { useHasRoute, type ScreenProps } from '@/navigation';
+import type { ScreenProps } from '@/navigation';
 import { NotificationSettings, SignOutButton } from '@/settings';
 import { updatePreferences, usePreferences, useSession } from '@/state';
 
@@ -22,7 +22,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation('settings');
   const { member } = useSession();
   const themePreference = usePreferences(preferences => preferences.themePreference);
-  const hasGoogleCalendar = useHasRoute('GoogleCalendar');
 
   return (
     <Screen header={<StackHeader title={t('title')} />}>
@@ -39,14 +38,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             title={t('password.title')}
             onPress={() => navigation.navigate('ChangePassword')}
           />
-          {hasGoogleCalendar && (
-            <ListRow
-              icon={CalendarSync}
-              title={t('googleCalendar.title')}
-              subtitle={t('googleCalendar.subtitle')}
-              onPress={() => navigation.navigate('GoogleCalendar')}
-            />
-          )}
+          <ListRow
+            icon={CalendarSync}
+            title={t('googleCalendar.title')}
+            subtitle={t('googleCalendar.subtitle')}
+            onPress={() => navigation.navigate('GoogleCalendar')}
+          />
         </ListPanel>
         <SectionLabel>{t('theme.title')}</SectionLabel>
         <SegmentedControl

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { teamApi } from '@/api/teamApi';
-import { useStartSession } from '@/auth';
+import { AccountFields, useStartSession } from '@/auth';
 import { Button, FormScreen, FormTextField, StackHeader, useDiscardPrompt } from '@/design';
 import { applyApiError, FormError } from '@/forms';
 import { FormIntro } from '@/forms/FormIntro';
@@ -10,7 +10,7 @@ import type { ScreenProps } from '@/navigation';
 import { joinSchema } from '@/team';
 
 export function JoinScreen({ route }: ScreenProps<'Join'>) {
-  const { t } = useTranslation(['team', 'auth']);
+  const { t } = useTranslation('team');
   const startSession = useStartSession();
   const form = useForm({
     resolver: zodResolver(joinSchema),
@@ -50,41 +50,9 @@ export function JoinScreen({ route }: ScreenProps<'Join'>) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('displayName')}
       />
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t('auth:signUp.displayName')}
-        placeholder={t('auth:signUp.displayNamePlaceholder')}
-        autoCapitalize="words"
-        autoComplete="name"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('auth:email')}
-        placeholder={t('auth:emailPlaceholder')}
-        inputMode="email"
-        autoComplete="email"
-        textContentType="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('auth:password')}
-        hint={t('auth:signUp.passwordHint')}
-        secureTextEntry
-        autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <FormProvider {...form}>
+        <AccountFields onSubmit={submitForm} />
+      </FormProvider>
       <FormError control={form.control} onRetry={submitForm} />
     </FormScreen>
   );
