@@ -5,10 +5,10 @@ import re
 from collections.abc import Iterator, Mapping
 from typing import Any
 
-from flask import Flask, Response, jsonify
+from flask import Flask, Response, jsonify, request
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, InternalServerError
 
 logger = logging.getLogger(__name__)
 
@@ -97,8 +97,15 @@ def render_transient_error(error: Exception) -> tuple[Response, int]:
     return render_api_error(ApiError(503, "unavailable", "The database request failed; retry"))
 
 
+def render_unexpected_error(error: Exception) -> tuple[Response, int]:
+    """Log the route's pattern; Flask would log the path, which may hold a signed link."""
+    logger.error("Unhandled exception on %s", request.url_rule, exc_info=error)
+    return render_http_error(InternalServerError())
+
+
 def register_error_handlers(app: Flask) -> None:
     for error_class in TRANSIENT_DATABASE_ERRORS:
         app.register_error_handler(error_class, render_transient_error)
+    app.register_error_handler(Exception, render_unexpected_error)
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPException, render_http_error)

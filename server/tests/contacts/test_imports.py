@@ -170,3 +170,11 @@ def test_completing_a_contact_keeps_the_origin_of_their_opt_out(api, workspace):
     )
     import_file(api, HEADER + "Ana;3005550101;ana@example.com;;sí")
     assert (contact.email, contact.opt_out_source) == ("ana@example.com", OptOutSource.REPLY)
+
+
+def test_erasing_a_contact_deletes_the_report_that_names_them(api):
+    result = import_file(api, b"Nombre,Celular\nAna Rojas,3005550104")
+
+    api.delete(f"/contacts/{fetch_all(Contact)[0].id}")
+
+    assert api.get(f"/contacts/imports/{result['id']}").status_code == 404

@@ -1,5 +1,6 @@
 import logging
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import text
@@ -64,6 +65,14 @@ def test_request_log_omits_the_query(api, caplog):
         api.get("/messages/search?q=secreto")
 
     assert caplog.records[-1].route == "/messages/search"
+
+
+def test_unexpected_error_is_logged_without_the_signed_link(anonymous_api, monkeypatch, caplog):
+    monkeypatch.setattr("alaorden.attachments.routes.read_public_link", Mock(side_effect=OSError))
+
+    response = anonymous_api.get("/files/signed-secret")
+
+    assert (response.status_code, "signed-secret" in caplog.text) == (500, False)
 
 
 def test_logged_database_error_omits_the_message_text(conversation):

@@ -104,7 +104,7 @@ def run_import(import_id: UUID) -> None:
 
 @define_tick(seconds=3600)
 def delete_old_imports() -> None:
-    """Samples and skipped rows are personal data that no contact's erasure reaches."""
+    """Samples and skipped rows are personal data, so they are not kept for long."""
     db.session.execute(
         delete(ContactImport).where(ContactImport.created_at < get_now() - RETENTION)
     )
