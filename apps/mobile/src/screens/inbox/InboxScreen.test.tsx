@@ -1,19 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { AssistantSummary, Channel, Conversation } from '@/api/generated';
+import type { Channel, Conversation } from '@/api/generated';
+import { createAssistantConfig } from '@test/assistantFactories';
 import { createChannel, createConversation, createSession } from '@test/factories';
 import { createErrorResponse, createPage, type FakeHandler } from '@test/fakeApi';
 import { renderWithProviders } from '@test/render';
 import { InboxScreen } from './InboxScreen';
 
 const HOUR_MS = 60 * 60 * 1000;
-
-const assistantSummary: AssistantSummary = {
-  lastWeek: { replies: 0, handoffs: 0, bookings: 0, orders: 0, days: [] },
-  faqCount: 0,
-  productCount: 0,
-  suggestionCount: 0,
-  usesLanguageModel: false,
-};
 
 interface InboxData {
   conversations?: Conversation[];
@@ -36,7 +29,7 @@ function renderInbox({
       'GET /conversations/counts': { all: 5, mine: 3, unassigned: 2, ai: 0, unread: 1 },
       'GET /channels': createPage(channels),
       'GET /members': createPage([session.member]),
-      'GET /assistant/summary': assistantSummary,
+      'GET /assistant': createAssistantConfig(),
       ...handlers,
     },
   });
