@@ -57,6 +57,16 @@ _SOUND_RULES = [
         (r"([^r])\1", r"\1"),
     ]
 ]
+# Snowball keeps these suffixes, or recognises them only with an accent.
+_SUFFIX_RULES = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in [
+        (r"(?<=...)(?:ic)?is[tm][ao]$", "o"),
+        (r"(?<=...)cional$|cion$", "ción"),
+        (r"(?<=...[dst])oria$", "or"),
+        (r"(?<=...)(?:adero|aje)$", "ar"),
+    ]
+]
 
 _stemmer = Stemmer.Stemmer("spanish")
 _stemmer_lock = threading.Lock()  # PyStemmer objects are not thread-safe.
@@ -109,8 +119,9 @@ def _iterate_infinitives(form: str) -> Iterator[str]:
 
 @lru_cache(maxsize=50_000)
 def get_stem(lemma: str) -> str:
-    # Snowball recognises -ción only with its accent, and keeps -ista and -ismo in short words.
-    word = re.sub(r"cion$", "ción", re.sub(r"(?<=...)(?:ic)?is[tm][ao]$", "o", lemma))
+    word = lemma
+    for pattern, replacement in _SUFFIX_RULES:
+        word = pattern.sub(replacement, word)
     with _stemmer_lock:
         stem: str = _stemmer.stemWord(word)
     return stem if len(stem) >= 3 else lemma

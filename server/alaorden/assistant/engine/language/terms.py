@@ -92,7 +92,9 @@ class Term:
         if self.word.number is None:
             verbs = self.word.inflected_from if self.word.is_verb_form else ()
             stems = {f"stem:{get_stem(form)}": STEM_STRENGTH for form in (self.lemma, *verbs)}
-            return keys | stems | {f"word:{self.lemma}": 1}
+            # A shared stem is too weak for a strict noun: "marca" and "marco".
+            is_strict_noun = self.has_flag("strict") and not self.word.is_verb_form
+            return keys | ({} if is_strict_noun else stems) | {f"word:{self.lemma}": 1}
         if self.measure:
             keys[f"measure:{self.measure[0]}:{self.measure[1]:g}"] = 1
         if self.counted_stem:

@@ -7,7 +7,7 @@ for (misses), and it contains the type of answer that was asked for.
 from dataclasses import dataclass
 
 from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question
-from alaorden.assistant.engine.language.terms import RELATED_STRENGTH
+from alaorden.assistant.engine.language.terms import RELATED_STRENGTH, Term
 from alaorden.assistant.engine.retrieval.query_terms import UNRELATED_PRODUCT_WEIGHT, QueryTerm
 from alaorden.assistant.engine.types import Source, SourceKind
 
@@ -18,6 +18,7 @@ ANSWER_TYPE_EVIDENCE = 0.2
 FIGURE_CUES = frozenset({"price", "count", "person"})
 FIGURE_MISS_FACTOR = 1.5
 TIMING_CUES = frozenset({"duration", "when"})
+BACKGROUND_MISS_FACTOR = 0.35
 
 TOPIC_COVERAGE_BONUS = 0.4
 SAME_TYPE_BONUS = 0.2
@@ -57,9 +58,10 @@ class PassageMatch:
 def score_passage(passage: Passage, query: list[QueryTerm], question: Question) -> PassageMatch:
     hits = [item for item in query if passage.index in item.strengths]
     missed = [item for item in query if passage.index not in item.strengths]
-    miss = sum(item.weigh_miss(passage.names_product) for item in missed)
-    own_miss = sum(item.weigh_miss(passage.names_product) for item in missed if not item.is_context)
     asked_types = question.cues & ANSWER_TYPE_CUES
+    focus = None if asked_types else _find_focus(passage, hits)
+    miss = sum(_weigh_miss(item, passage, focus) for item in missed)
+    own_miss = sum(_weigh_miss(item, passage, focus) for item in missed if not item.is_context)
     coverage = _measure_topic_coverage(passage, hits)
 
     is_literal = all(
@@ -78,8 +80,10 @@ def score_passage(passage: Passage, query: list[QueryTerm], question: Question) 
     evidence += ANSWER_TYPE_EVIDENCE if asked_types and not miss else 0
     miss *= FIGURE_MISS_FACTOR if asked_types & FIGURE_CUES else 1
     has_evidence = evidence >= max(MIN_EVIDENCE, miss * MIN_EVIDENCE_PER_MISS)
-    is_accepted = _has_answer_type(passage, asked_types) and (
-        is_same_question or (has_evidence and _has_anchor(hits, own_miss, asked_types))
+    is_accepted = (
+        _has_answer_type(passage, asked_types)
+        and not _is_price_of_other_item(question, hits, missed)
+        and (is_same_question or (has_evidence and _has_anchor(hits, own_miss, asked_types)))
     )
     score = (
         sum(item.weight * item.strengths[passage.index] * item.rarity for item in hits)
@@ -98,10 +102,55 @@ def score_passage(passage: Passage, query: list[QueryTerm], question: Question) 
     )
 
 
+def _find_focus(passage: Passage, hits: list[QueryTerm]) -> Term | None:
+    """Return the last distinctive noun of the question that `passage` has, or has a synonym of."""
+    nouns = [
+        item.term
+        for item in hits
+        if item.is_distinctive
+        and item.strengths[passage.index] > RELATED_STRENGTH
+        and not (item.is_context or item.term.word.is_verb_form)
+    ]
+    return nouns[-1] if nouns else None
+
+
+def _weigh_miss(item: QueryTerm, passage: Passage, focus: Term | None) -> float:
+    weight = item.weigh_miss(passage.names_product)
+    has_own_passage = item.is_distinctive and item.strengths
+    if focus is None or item.is_context or has_own_passage:
+        return weight
+    return weight * BACKGROUND_MISS_FACTOR if _is_background(item.term, focus) else weight
+
+
+def _is_background(term: Term, focus: Term) -> bool:
+    """Spanish puts what is asked last: "¿la puedo lavar con hidrolavadora?".
+
+    A noun that `focus` qualifies is part of what is asked: "¿hacen renovación de licencia?".
+    """
+    distance = focus.index - term.index
+    if term.word.is_verb_form:
+        return distance > 0 or term.is_purpose
+    return distance > (2 if focus.previous_text == "de" else 1)
+
+
 def _has_answer_type(passage: Passage, asked_types: frozenset[str]) -> bool:
     """An FAQ answers the type of question that it asks, but a price always needs its figure."""
     required_types = asked_types - {"when"} if "duration" in asked_types else asked_types
     return required_types <= passage.answer_types | (passage.question_cues - {"price"})
+
+
+def _is_price_of_other_item(
+    question: Question, hits: list[QueryTerm], missed: list[QueryTerm]
+) -> bool:
+    """A "¿cuánto vale?" without a subject asks about the product that its context names."""
+    has_own_topic = any(
+        not item.is_context and (item.term.concepts - {"price"} or not item.term.is_generic)
+        for item in hits
+    )
+    misses_product = any(
+        item.is_product and not (item.term.is_generic or item.is_subject) for item in missed
+    )
+    return "price" in question.cues and misses_product and not has_own_topic
 
 
 def _measure_topic_coverage(passage: Passage, hits: list[QueryTerm]) -> float:

@@ -87,8 +87,11 @@ class PassageIndex:
                 word.lemma for word in self._analyzer.read_business_words(names)
             }
         specific = [term for term in title_terms if not term.is_generic]
-        question_cues = find_cues(title_words) & ANSWER_TYPE_CUES if is_faq else frozenset()
-        is_about_fulfilment = all(term.concepts & _FULFILMENT_CONCEPTS for term in specific)
+        title_cues = find_cues(title_words) if is_faq else frozenset()
+        question_cues = title_cues & ANSWER_TYPE_CUES
+        is_about_fulfilment = "turnaround" in title_cues or all(
+            term.concepts & _FULFILMENT_CONCEPTS for term in specific
+        )
         self.passages.append(
             Passage(
                 index=index,

@@ -7,6 +7,8 @@ MAX_QUANTITY = 9999
 MAX_PARTY_SIZE = 10
 SERVING_DIMENSION = "serving"
 _COUNT_INTRODUCERS = frozenset({"los", "las", "para", "por", "somos", "son", "tengo"})
+# A service is priced by one of these unless it says otherwise.
+_IMPLIED_UNITS = frozenset({"session", "night"})
 _BUYING_VERBS = frozenset({"llevar", "comprar", "pedir"})
 
 
@@ -74,7 +76,7 @@ def can_count(catalog: Catalog, index: int, count: Term, counted: Term | None) -
         dimension, amount = count.measure
         sizes = {t.measure[1] for t in entry.terms if t.measure and t.measure[0] == dimension}
         names_unit = counted is not None and index in catalog.find_products(counted)
-        return sizes == {amount / value} or (not sizes and (names_unit or dimension == "session"))
+        return sizes == {amount / value} or (not sizes and (names_unit or dimension in _IMPLIED_UNITS))
     if entry.is_pack and value > 1 and counted and not counted.is_generic:
         # "12 donas" must not become 12 boxes of "Donas x 6".
         has_pack_name = any(term.measure for term in entry.name_terms)

@@ -24,12 +24,16 @@ FOCUS_MISS_FACTOR = 1.5
 OTHER_MISS_FACTOR = 0.8
 CONTEXT_MISS_FACTOR = 0.25
 UNRELATED_PRODUCT_WEIGHT = 0.3
-_FORMS_OF_HAVING = frozenset({"tiene", "tienen", "hay"})
+# The word after one of these is what the question asks: "¿el parqueadero es techado?"
+_PREDICATE_VERBS = frozenset({"tiene", "tienen", "hay", "es", "son"})
 
 
 @dataclass(frozen=True)
 class QueryTerm:
-    """`strengths` has the strength with which each passage satisfies `term`."""
+    """`strengths` has the strength with which each passage satisfies `term`.
+
+    A distinctive term names no product or broad topic, and only one or two passages have it.
+    """
 
     term: Term
     keys: frozenset[str]
@@ -37,6 +41,7 @@ class QueryTerm:
     weight: float
     miss_weight: float
     is_context: bool
+    is_distinctive: bool
     is_product: bool
     is_subject: bool
     is_served_place: bool
@@ -70,12 +75,13 @@ def prepare_query(
             )
             is_product = bool(catalog.names.find_documents(term))
             is_subject = catalog.is_business_subject(term)
-            is_rare = len(strengths) <= MAX_PASSAGES_OF_RARE_TERM and not is_product
+            is_rare = len(strengths) <= MAX_PASSAGES_OF_RARE_TERM
+            is_distinctive = is_rare and _is_narrow(term) and not (is_product or is_subject)
             is_side_remark = "payment" in term.concepts and _is_side_remark(
                 term, question, is_context
             )
             hit_weight = (
-                GENERIC_CONCEPT_WEIGHT if is_side_remark else _weigh_hit(term, is_subject, is_rare)
+                GENERIC_CONCEPT_WEIGHT if is_side_remark else _weigh_hit(term, is_subject, is_distinctive)
             )
             is_implied = is_subject or is_served_place
             query[identity] = QueryTerm(
@@ -85,6 +91,7 @@ def prepare_query(
                 weight=hit_weight * (CONTEXT_FACTOR if is_context else 1),
                 miss_weight=0 if is_implied else _weigh_miss(term, question, is_context),
                 is_context=is_context,
+                is_distinctive=is_distinctive,
                 is_product=is_product,
                 is_subject=is_subject,
                 is_served_place=is_served_place,
@@ -98,12 +105,14 @@ def _is_side_remark(term: Term, question: Question, is_context: bool) -> bool:
     return term.is_transaction_verb and not term.is_in_phrase and has_other_subject
 
 
-def _weigh_hit(term: Term, is_subject: bool, is_rare: bool) -> float:
-    """A word that only one or two passages have says more than a broad topic does."""
+def _is_narrow(term: Term) -> bool:
+    return not (term.is_generic or term.has_flag("broad") or term.is_plain_number)
+
+
+def _weigh_hit(term: Term, is_subject: bool, is_distinctive: bool) -> float:
     if is_subject:
         return (GENERIC_WEIGHT if term.has_flag("subject") else MODIFIER_WEIGHT) * term.weight
-    is_narrow = not (term.is_generic or term.has_flag("broad") or term.is_plain_number)
-    return _get_base_weight(term) * (RARE_TERM_FACTOR if is_narrow and is_rare else 1)
+    return _get_base_weight(term) * (RARE_TERM_FACTOR if is_distinctive else 1)
 
 
 def _weigh_miss(term: Term, question: Question, is_context: bool) -> float:
@@ -118,7 +127,7 @@ def _weigh_miss(term: Term, question: Question, is_context: bool) -> float:
         return CONTEXT_MISS_FACTOR * _get_base_weight(term)
     # The first specific word is usually what the question asks for: "¿dan clases de panadería?"
     is_focus = (
-        term is (others or question.subject_terms)[0] or term.previous_text in _FORMS_OF_HAVING
+        term is (others or question.subject_terms)[0] or term.previous_text in _PREDICATE_VERBS
     )
     if is_focus and term.word.number is not None and not term.measure:
         return FOCUS_MISS_FACTOR * MODIFIER_WEIGHT

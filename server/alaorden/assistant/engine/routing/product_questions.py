@@ -20,10 +20,18 @@ def route_products(
 
 def _is_product_question(question: Question, cues: frozenset[str]) -> bool:
     asks_about_use = bool(cues & {"how", "permission"}) and not cues & (PRODUCT_CUES - {"stock"})
-    if asks_about_use or cues & (BRANCH_CUES | {"haggling"}):
+    # "Tengo 16, ¿me puedo hacer el láser?" asks about a condition, which stock does not answer.
+    asks_eligibility = "eligibility" in cues and "price" not in cues and _states_condition(question)
+    if asks_about_use or asks_eligibility or cues & (BRANCH_CUES | {"haggling"}):
         return False
     is_bare_name = not question.clause.has_verb and not cues & {"question", "hypothesis"}
     return is_bare_name or bool(cues & (PRODUCT_CUES | ANSWER_TYPE_CUES))
+
+
+def _states_condition(question: Question) -> bool:
+    return "explanation" in question.cues or any(
+        term.concepts or not term.is_generic for term in question.context_terms
+    )
 
 
 def _prefers_passage(
