@@ -59,3 +59,32 @@ def test_known_part_is_answered_when_the_rest_is_handed_off(ask):
 
     assert "$2.800" in reply.text
     assert reply.handoff_reason
+
+
+def test_unknown_verb_before_a_distinctive_noun_does_not_reject_the_passage(ask):
+    knowledge = "El microondas reseca el hojaldre."
+
+    assert ask("¿lo puedo descongelar en el microondas?", knowledge=knowledge).text == knowledge
+
+
+@pytest.mark.parametrize("text", ["¿el parqueadero es techado?", "¿el parqueadero se inunda?"])
+def test_unstated_predicate_of_a_known_subject_is_handed_off(ask, text):
+    assert ask(text).handoff_reason
+
+
+def test_discount_of_another_group_is_not_offered(ask):
+    assert ask("soy taxista, ¿hay descuento?").handoff_reason
+
+
+def test_percentage_for_a_group_answers_a_discount_question(ask):
+    knowledge = "A los taxistas les damos 10% los lunes."
+
+    assert ask("soy taxista, ¿hay descuento?", knowledge=knowledge).text == knowledge
+
+
+def test_negative_statement_is_not_answered_with_a_passage(ask):
+    assert ask("el domicilio nunca es rápido").handoff_reason
+
+
+def test_strict_noun_does_not_match_by_stem(ask):
+    assert ask("¿qué marca manejan?", knowledge="El marco es de aluminio.").handoff_reason

@@ -125,3 +125,21 @@ def test_braces_in_a_product_name_stay_text(ask):
     products = (Product("1", "Pan {price} <a|b>", 100),)
 
     assert "Pan {price} <a|b>" in ask("precio del pan", products=products).text
+
+
+def test_accompaniment_does_not_get_the_price_of_its_product(ask):
+    assert ask("¿cuánto valen las fresas?").handoff_reason
+
+
+def test_stated_condition_is_not_answered_with_stock(ask):
+    products = (Product("1", "Peeling", 180000),)
+
+    assert ask("tengo rosácea, ¿me puedo hacer el peeling?", products=products).handoff_reason
+
+
+def test_customers_own_damage_is_not_a_complaint(ask):
+    products = (Product("1", "Cambio de teclado", 130000),)
+
+    reply = ask("se me dañaron las teclas, ¿cuánto vale el cambio de teclado?", products=products)
+
+    assert "$130.000" in reply.text

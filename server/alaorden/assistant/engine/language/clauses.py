@@ -20,7 +20,8 @@ _SCENARIO_START_CUES = frozenset({"explanation", "hypothesis"})
 _REQUEST_VERBS = frozenset(
     {"querer", "necesitar", "desear", "buscar", "poder", "deber", "pedir", "llegar", "quedar"}
 )
-_PAST_ACTION_ON_CUSTOMER = re.compile(r"\b(?:me|nos) (?:l[ao]s? )?\w+[ae]ron\b")
+_PAST_ACTION_ON_CUSTOMER = re.compile(r"(?<!\bse )\b(?:me|nos) (?:l[ao]s? )?\w+[ae]ron\b")
+_PARTICIPLE = re.compile(r"..[ai]d[oa]$")
 _THIRD_PERSON_PLURAL = re.compile(r"..[ae]n$")
 
 
@@ -45,7 +46,7 @@ class Clause:
             term.word.is_verb_form
             and term.is_generic
             and term.previous_text not in DETERMINERS | {"de"}
-            and not term.lemma.endswith(("ado", "ada", "ido", "ida"))
+            and not _PARTICIPLE.search(term.lemma)
             for term in self.terms
         )
 

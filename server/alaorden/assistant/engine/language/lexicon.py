@@ -10,7 +10,9 @@ from alaorden.assistant.engine.language.patterns import PatternSet
 from alaorden.assistant.engine.language.text import fold_text
 
 DATA_DIRECTORY = Path(__file__).parent.parent / "data"
-_FLAGS = frozenset({"generic", "modifier", "subject", "broad", "strict", "decisive"})
+_FLAGS = frozenset(
+    {"generic", "modifier", "subject", "activity", "broad", "conditional", "strict", "decisive"}
+)
 
 
 @dataclass

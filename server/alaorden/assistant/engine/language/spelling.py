@@ -12,6 +12,7 @@ from alaorden.assistant.engine.language.morphology import (
     find_infinitives,
     get_singular,
     get_sound_key,
+    get_stem,
     list_diminutive_bases,
 )
 from alaorden.assistant.engine.language.words import Word
@@ -25,6 +26,7 @@ MIN_LENGTH_FOR_TWO_EDITS = 10
 class Speller:
     def __init__(self, business_tokens: Iterable[str]) -> None:
         self._business_lemmas = {get_singular(token) for token in set(business_tokens)}
+        self._business_stems = set(map(get_stem, self._business_lemmas))
         self._business_sounds = _index_by_sound(self._business_lemmas)
 
     def read_business_word(self, token: str) -> Word:
@@ -79,11 +81,13 @@ class Speller:
             for key in keys:
                 if key in sounds:
                     return sounds[key]
-        return _find_near_word(keys[1], self._business_sounds) or (
-            _find_near_word(keys[0], _index_lexicon_by_sound())
-            if len(keys[0]) >= MIN_LENGTH_FOR_SUBSTITUTION
-            else None
-        )
+        if near_word := _find_near_word(keys[1], self._business_sounds):
+            return near_word
+        # "Revisor" derives from the business's "revisoría" and is no typo of "revisar".
+        is_derived = get_stem(get_singular(token)) in self._business_stems
+        if is_derived or len(keys[0]) < MIN_LENGTH_FOR_SUBSTITUTION:
+            return None
+        return _find_near_word(keys[0], _index_lexicon_by_sound())
 
 
 def _create_word(token: str) -> Word:

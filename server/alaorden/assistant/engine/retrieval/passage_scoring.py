@@ -19,8 +19,10 @@ FIGURE_CUES = frozenset({"price", "count", "person"})
 FIGURE_MISS_FACTOR = 1.5
 TIMING_CUES = frozenset({"duration", "when"})
 BACKGROUND_MISS_FACTOR = 0.35
+MAX_CONTEXT_MISS_OF_RESTATEMENT = 0.5
 
 TOPIC_COVERAGE_BONUS = 0.4
+RELATED_COVERAGE_BONUS = 0.2
 SAME_TYPE_BONUS = 0.2
 OTHER_TYPE_PENALTY = 0.15
 MISS_PENALTY = 0.3
@@ -70,7 +72,11 @@ def score_passage(passage: Passage, query: list[QueryTerm], question: Question) 
         if not (i.term.is_generic or i.is_context)
     )
     is_restatement = (
-        coverage == 1 and is_literal and not miss and asked_types == passage.question_cues
+        coverage == 1
+        and is_literal
+        and not own_miss
+        and miss <= MAX_CONTEXT_MISS_OF_RESTATEMENT
+        and asked_types == passage.question_cues
     )
     asks_lead_time = bool(asked_types & TIMING_CUES) and "lasting" not in question.cues
     is_same_question = (passage.source.kind is SourceKind.FAQ and is_restatement) or (
@@ -83,11 +89,12 @@ def score_passage(passage: Passage, query: list[QueryTerm], question: Question) 
     is_accepted = (
         _has_answer_type(passage, asked_types)
         and not _is_price_of_other_item(question, hits, missed)
+        and not _ignores_situation(hits, missed)
         and (is_same_question or (has_evidence and _has_anchor(hits, own_miss, asked_types)))
     )
     score = (
         sum(item.weight * item.strengths[passage.index] * item.rarity for item in hits)
-        + TOPIC_COVERAGE_BONUS * coverage
+        + coverage * (TOPIC_COVERAGE_BONUS if is_literal else RELATED_COVERAGE_BONUS)
         + SAME_TYPE_BONUS * len(asked_types & passage.question_cues)
         - OTHER_TYPE_PENALTY * len(passage.question_cues - asked_types)
         - MISS_PENALTY * min(miss, MAX_PENALIZED_MISS)
@@ -129,8 +136,9 @@ def _is_background(term: Term, focus: Term) -> bool:
     """
     distance = focus.index - term.index
     if term.word.is_verb_form:
-        return distance > 0 or term.is_purpose
-    return distance > (2 if focus.previous_text == "de" else 1)
+        return distance > 0
+    is_qualified = distance <= (2 if focus.previous_text in ("de", "a", "en") else 1)
+    return distance > 0 and not is_qualified
 
 
 def _has_answer_type(passage: Passage, asked_types: frozenset[str]) -> bool:
@@ -151,6 +159,13 @@ def _is_price_of_other_item(
         item.is_product and not (item.term.is_generic or item.is_subject) for item in missed
     )
     return "price" in question.cues and misses_product and not has_own_topic
+
+
+def _ignores_situation(hits: list[QueryTerm], missed: list[QueryTerm]) -> bool:
+    """Another group's discount does not answer "soy militar, ¿hay descuento?"."""
+    specific = [item.term for item in hits if not (item.term.is_generic or item.is_subject)]
+    has_situation = any(item.is_context and item.is_distinctive for item in missed)
+    return has_situation and bool(specific) and all(t.has_flag("conditional") for t in specific)
 
 
 def _measure_topic_coverage(passage: Passage, hits: list[QueryTerm]) -> float:

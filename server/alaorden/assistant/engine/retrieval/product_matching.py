@@ -3,8 +3,8 @@
 from dataclasses import dataclass, replace
 
 from alaorden.assistant.engine.language.numbers import find_unit
-from alaorden.assistant.engine.language.terms import Term
-from alaorden.assistant.engine.retrieval.catalog import Catalog
+from alaorden.assistant.engine.language.terms import Term, get_search_keys
+from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry
 from alaorden.assistant.engine.retrieval.product_ranking import (
     Hints,
     TermHit,
@@ -53,7 +53,9 @@ def match_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention |
         names_head and not required and not any(t.concepts or find_unit(t.word) for t in terms)
     )
     is_numbered = len(required) > 1 and any(hit.term.word.number for hit in required)
-    if (ignored or is_vague) and not (
+    # What a thing is used for does not change it: "el rodillo para pintar".
+    has_dropped_word = any(not hit.term.word.is_verb_form for hit in ignored)
+    if (has_dropped_word or is_vague) and not (
         is_numbered or is_fully_named(catalog.entries[best[0]], terms)
     ):
         return None
@@ -170,7 +172,16 @@ def _select_without_head(
         is_nickname = not hints.focus or any(term.measure for term in marks)
         is_size_only = all(term.concepts & {"small", "medium", "large"} for term in marks)
         return named if len(named) == 1 and is_nickname and not is_size_only else set()
+    if len(terms) == 1 and not terms[0].is_accompaniment and terms[0].previous_text != "de":
+        candidates = {i for i in candidates if not _is_accompaniment(catalog.entries[i], terms[0])}
     is_in_name = any(candidates & catalog.names.find_documents(term).keys() for term in nouns)
     is_specific = not all(hit.is_subject for hit in required)
     is_in_description = is_specific and (len(terms) > 1 or len(candidates) == 1)
     return candidates if is_in_name or is_in_description else set()
+
+
+def _is_accompaniment(entry: CatalogEntry, term: Term) -> bool:
+    """Match "almuerzo" in "Pasadía con almuerzo", which only comes with one."""
+    keys = get_search_keys(term).keys()
+    matches = [own for own in entry.terms if keys & own.get_document_keys().keys()]
+    return bool(matches) and all(own.is_accompaniment for own in matches)

@@ -76,7 +76,9 @@ def can_count(catalog: Catalog, index: int, count: Term, counted: Term | None) -
         dimension, amount = count.measure
         sizes = {t.measure[1] for t in entry.terms if t.measure and t.measure[0] == dimension}
         names_unit = counted is not None and index in catalog.find_products(counted)
-        return sizes == {amount / value} or (not sizes and (names_unit or dimension in _IMPLIED_UNITS))
+        return sizes == {amount / value} or (
+            not sizes and (names_unit or dimension in _IMPLIED_UNITS)
+        )
     if entry.is_pack and value > 1 and counted and not counted.is_generic:
         # "12 donas" must not become 12 boxes of "Donas x 6".
         has_pack_name = any(term.measure for term in entry.name_terms)

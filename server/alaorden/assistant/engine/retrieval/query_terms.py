@@ -21,11 +21,13 @@ MAX_PASSAGES_OF_RARE_TERM = 2
 RARITY_SLOPE = 0.35
 
 FOCUS_MISS_FACTOR = 1.5
+PREDICATE_MISS_FACTOR = 1.8
 OTHER_MISS_FACTOR = 0.8
 CONTEXT_MISS_FACTOR = 0.25
 UNRELATED_PRODUCT_WEIGHT = 0.3
 # The word after one of these is what the question asks: "¿el parqueadero es techado?"
 _PREDICATE_VERBS = frozenset({"tiene", "tienen", "hay", "es", "son"})
+_DEFINITE_ARTICLES = frozenset({"el", "la", "los", "las"})
 
 
 @dataclass(frozen=True)
@@ -81,9 +83,15 @@ def prepare_query(
                 term, question, is_context
             )
             hit_weight = (
-                GENERIC_CONCEPT_WEIGHT if is_side_remark else _weigh_hit(term, is_subject, is_distinctive)
+                GENERIC_CONCEPT_WEIGHT
+                if is_side_remark
+                else _weigh_hit(term, is_subject, is_distinctive)
             )
-            is_implied = is_subject or is_served_place
+            # A workshop's warranty is about its repairs, whether it says so or not.
+            is_activity = (
+                term.has_flag("activity") and not is_rare and term not in question.subject_terms[:1]
+            )
+            is_implied = is_subject or is_served_place or is_activity
             query[identity] = QueryTerm(
                 term=term,
                 keys=frozenset(get_search_keys(term)),
@@ -126,9 +134,12 @@ def _weigh_miss(term: Term, question: Question, is_context: bool) -> float:
     if term.is_alternative or (others and term.is_transaction_verb):
         return CONTEXT_MISS_FACTOR * _get_base_weight(term)
     # The first specific word is usually what the question asks for: "¿dan clases de panadería?"
-    is_focus = (
-        term is (others or question.subject_terms)[0] or term.previous_text in _PREDICATE_VERBS
-    )
+    first, last = (others or question.subject_terms)[0], question.subject_terms[-1]
+    # After a subject with an article, it is the last: "¿el soporte funciona en Linux?"
+    has_definite_subject = first.index == 1 and first.previous_text in _DEFINITE_ARTICLES
+    if has_definite_subject and term is last and term is not first:
+        return _get_base_weight(term) * PREDICATE_MISS_FACTOR
+    is_focus = term is first or term.previous_text in _PREDICATE_VERBS
     if is_focus and term.word.number is not None and not term.measure:
         return FOCUS_MISS_FACTOR * MODIFIER_WEIGHT
     return _get_base_weight(term) * (FOCUS_MISS_FACTOR if is_focus else OTHER_MISS_FACTOR)

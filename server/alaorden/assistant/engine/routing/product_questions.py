@@ -47,6 +47,9 @@ def _prefers_passage(
     is_only_described = not names_head and all(mention.uses_description for mention in mentions)
     if "price" in cues:
         return is_only_described
+    # "Quiero un computador, ¿ustedes lo arman?" is not yet an order.
+    if cues >= {"order", "question"}:
+        return True
     if match.is_same_question:
         return is_ambiguous or not names_head
     if len(question.subject_terms) > 1:

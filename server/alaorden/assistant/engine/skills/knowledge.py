@@ -14,6 +14,9 @@ def find_passages(turn: Turn, question: Question, cues: frozenset[str]) -> list[
     if "other_one" in cues and state.topic == "product" and not question.subject_terms:
         return []
     clause, context = question.clause.add_cues(cues), question.context
+    # "El doctor nunca llega a tiempo" is a grievance, whichever passage mentions the doctor.
+    if "denial" in cues and not is_request(clause):
+        return []
     if state.topic_text:
         words = turn.index.analyzer.read_customer_words(state.topic_text)
         context = (*context, create_clause(words, turn.today, has_question_mark=False))

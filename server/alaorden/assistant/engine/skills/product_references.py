@@ -58,7 +58,7 @@ def _resolve_relative_to(catalog: Catalog, question: Question, focus: list[int])
 
 
 def _is_list_item(catalog: Catalog, clause: Clause) -> bool:
-    is_bare = not clause.has_verb and not clause.cues & {"explanation", "scenario"}
+    is_bare = not clause.has_verb and not clause.cues & {"explanation", "scenario", "past_purchase"}
     has_quantity = any(term.word.number and not term.is_generic for term in clause.terms[:1])
     return is_bare and (
         has_quantity

@@ -5,6 +5,7 @@ from alaorden.assistant.engine.language.cues import SOCIAL_CUES
 from alaorden.assistant.engine.language.questions import REQUEST_CUES
 from alaorden.assistant.engine.turn import Answer, Turn
 
+MAX_INTERJECTION_WORDS = 5
 _CONVERSATIONAL_CUES = SOCIAL_CUES | {"affirmation", "negation", "acknowledgement", "help"}
 
 
@@ -20,7 +21,8 @@ def is_small_talk(turn: Turn, message: Clause) -> bool:
     if not message.cues & _CONVERSATIONAL_CUES:
         return not message.words
     # Without its accent, the "si" of a condition reads like a yes.
-    if message.has_verb and message.cues & _CONVERSATIONAL_CUES <= {"affirmation", "negation"}:
+    is_sentence = message.has_verb or len(message.words) > MAX_INTERJECTION_WORDS
+    if is_sentence and message.cues & _CONVERSATIONAL_CUES <= {"affirmation", "negation"}:
         return False
     subjects = [term for term in message.terms if not term.is_generic]
     is_follow_up = message.has_question_mark or "continuation" in message.cues
