@@ -13,7 +13,9 @@ import { NotificationCenter } from './NotificationCenter';
 const session = createSession('agent');
 const memberId = session.member.id;
 const EmptyScreen = () => null;
-const area: AreaRoutes = { screens: { Chat: { component: EmptyScreen }, Email: { component: EmptyScreen } } };
+const area: AreaRoutes = {
+  screens: { Chat: { component: EmptyScreen }, Email: { component: EmptyScreen } },
+};
 const message = createMessage({ body: '¿Tienen talla M?' });
 const conversation = createConversation({ unread: 1 }, message);
 const payload = { conversationId: conversation.id, messageId: message.id };

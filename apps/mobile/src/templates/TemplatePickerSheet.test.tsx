@@ -24,7 +24,10 @@ const greeting: Template = {
 };
 const SEND_ROUTE = `POST /templates/${greeting.id}/messages`;
 
-function renderPicker(overrides: Partial<Template> = {}, sendHandler: FakeHandler = createMessage()) {
+function renderPicker(
+  overrides: Partial<Template> = {},
+  sendHandler: FakeHandler = createMessage(),
+) {
   const onClose = jest.fn();
   const conversation = createConversation({ contactName: 'Laura Gómez' });
   const { api } = renderWithProviders(
@@ -86,7 +89,10 @@ it('repeats the client ID when sending again after a lost response', async () =>
 });
 
 it('says when the template is no longer approved', async () => {
-  renderPicker({}, createErrorResponse(422, 'validation_failed', { templateId: 'template_not_approved' }));
+  renderPicker(
+    {},
+    createErrorResponse(422, 'validation_failed', { templateId: 'template_not_approved' }),
+  );
   await sendGreeting();
 
   expect(await screen.findByText(/ya no está aprobada/)).toBeVisible();
