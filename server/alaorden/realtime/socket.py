@@ -1,6 +1,8 @@
 """The `/ws` endpoint. The token arrives in the first frame, so it stays out of URLs and logs."""
 
 import json
+from contextlib import suppress
+from socket import SHUT_WR
 from threading import Thread
 from typing import Any
 
@@ -56,6 +58,13 @@ def serve_socket(socket: Server, listener: Listener) -> None:
         connection.stream_events(auth_frame["last_sequence"])
 
 
+def close_socket(socket: Server, code: int, reason: str) -> None:
+    """End the TCP stream too: a client reports the closure only after the server has done so."""
+    socket.close(code, reason)
+    with suppress(OSError):
+        socket.sock.shutdown(SHUT_WR)
+
+
 def document_frames(api: Api) -> None:
     for name, schemas in (
         ("ClientFrame", CLIENT_FRAME_SCHEMAS),
@@ -79,6 +88,6 @@ def register_socket(app: Flask, api: Api) -> None:
         try:
             serve_socket(socket, listener)
         except UnauthorizedError as error:
-            socket.close(CLOSE_CODE_UNAUTHORIZED, error.message)
+            close_socket(socket, CLOSE_CODE_UNAUTHORIZED, error.message)
         except InvalidFrameError as error:
-            socket.close(CLOSE_CODE_INVALID_FRAME, str(error))
+            close_socket(socket, CLOSE_CODE_INVALID_FRAME, str(error))

@@ -36,6 +36,7 @@ export function MessageHistory({ conversation, messageId }: MessageHistoryProps)
   const { query, messages, loadOlder, loadNewer } = useMessages(conversation.id, anchorId);
   const outboxItems = useOutboxItems(conversation.id);
   const hasNewer = query.hasPreviousPage;
+  const hasOlder = query.hasNextPage;
 
   // Opening the chat marks it as read, so the marker is placed once, from the state at opening.
   const [openedState] = useState(conversation);
@@ -44,10 +45,13 @@ export function MessageHistory({ conversation, messageId }: MessageHistoryProps)
     setUnreadMarker(findUnreadMarker(messages, openedState.unread));
   }
 
-  const rows = useMemo(
-    () => buildListRows(messages, hasNewer ? [] : outboxItems, timeZone, unreadMarker ?? null),
-    [messages, hasNewer, outboxItems, timeZone, unreadMarker],
-  );
+  const rows = useMemo(() => {
+    const items = hasNewer ? [] : outboxItems;
+    const allRows = buildListRows(messages, items, timeZone, unreadMarker ?? null);
+    // The list holds its first visible row in place when a page is prepended. A leading day row
+    // would stay first and take the reader to the top of the new page.
+    return hasOlder ? allRows.slice(1) : allRows;
+  }, [messages, hasNewer, hasOlder, outboxItems, timeZone, unreadMarker]);
 
   const jumpToLatest = useCallback(
     () => (hasNewer ? setAnchorId(undefined) : listRef.current?.scrollToEnd()),

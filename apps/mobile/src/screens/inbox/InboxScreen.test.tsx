@@ -29,7 +29,7 @@ function renderInbox({
       'GET /conversations/counts': { all: 5, mine: 3, unassigned: 2, ai: 0, unread: 1 },
       'GET /channels': createPage(channels),
       'GET /members': createPage([session.member]),
-      'GET /assistant': createAssistantConfig(),
+      'GET /assistant': createAssistantConfig({ enabled: false }),
       ...handlers,
     },
   });
