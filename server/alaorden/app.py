@@ -51,7 +51,8 @@ def create_app(config: Config) -> Flask:
         SQLALCHEMY_DATABASE_URI=build_engine_url(config.database_url),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_size": config.database_pool_size,
-            "pool_pre_ping": True,
+            # A lost connection costs one 503 or job retry, less than a ping per request.
+            "pool_recycle": 300,
             "hide_parameters": True,
             "json_deserializer": orjson.loads,
             "connect_args": {"options": "-c timezone=UTC -c jit=off"},

@@ -2,13 +2,14 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID, uuid4
 
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
 
 from alaorden.accounts.models import AuthSession, Member
 from alaorden.api.errors import ApiError
@@ -17,6 +18,8 @@ from alaorden.database import db, insert_row, lock_row
 from alaorden.realtime.events import publish_change
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=60)
+# Every request runs this, so it is built once.
+SESSION_BY_ID = select(AuthSession).where(AuthSession.id == bindparam("session_id"))
 
 
 class UnauthorizedError(ApiError):
@@ -38,7 +41,9 @@ class SessionTokens:
     member: Member
 
 
-def read_token(token: str, token_type: Literal["access", "refresh"]) -> TokenClaims:
+@lru_cache(maxsize=4096)
+def verify_token(token: str, token_type: str) -> TokenClaims:
+    """Check the signature once per token; `read_token` checks the expiry on every use."""
     try:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException) as error:
@@ -50,8 +55,15 @@ def read_token(token: str, token_type: Literal["access", "refresh"]) -> TokenCla
     )
 
 
+def read_token(token: str, token_type: Literal["access", "refresh"]) -> TokenClaims:
+    claims = verify_token(token, token_type)
+    if claims.expires_at <= get_now():
+        raise UnauthorizedError(f"The {token_type} token is expired")
+    return claims
+
+
 def get_active_session(session_id: UUID) -> AuthSession:
-    session = db.session.get(AuthSession, session_id)
+    session = db.session.scalar(SESSION_BY_ID, {"session_id": session_id})
     if session is None or session.member.removed_at is not None:
         raise UnauthorizedError("The session was revoked")
     return session

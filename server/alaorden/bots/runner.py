@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from alaorden.assistant.automation.bursts import Burst
 from alaorden.assistant.engine.language.text import contains_keyword
@@ -18,11 +18,12 @@ ANSWER_TIMEOUT = timedelta(hours=24)
 # A customer who repeats the keyword right after a run does not get the same script again.
 RESTART_DELAY = timedelta(minutes=10)
 
+HAS_ACTIVE_BOT = select(exists().where(Bot.workspace_id == bindparam("workspace_id"), Bot.active))
+
 
 class StoredBotRunner:
     def may_handle(self, message: Message) -> bool:
-        has_active_bot = exists().where(Bot.workspace_id == message.workspace_id, Bot.active)
-        return bool(db.session.scalar(select(has_active_bot)))
+        return bool(db.session.scalar(HAS_ACTIVE_BOT, {"workspace_id": message.workspace_id}))
 
     def is_running(self, conversation: Conversation) -> bool:
         run = db.session.get(BotRun, conversation.id)

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
 
 from alaorden.campaigns.models import (
     CONTACTED_STATES,
@@ -17,6 +17,19 @@ from alaorden.database import db
 REPLY_WINDOW = timedelta(days=7)
 # Providers stamp a message in whole seconds.
 CLOCK_TOLERANCE = timedelta(seconds=1)
+
+# Every inbound message runs this, so it is built once.
+LAST_CONTACTED_RECIPIENT = (
+    select(CampaignRecipient)
+    .where(
+        CampaignRecipient.contact_id == bindparam("contact_id"),
+        CampaignRecipient.channel_id == bindparam("channel_id"),
+        CampaignRecipient.state.in_(CONTACTED_STATES),
+        CampaignRecipient.queued_at.between(bindparam("earliest"), bindparam("latest")),
+    )
+    .order_by(CampaignRecipient.queued_at.desc())
+    .limit(1)
+)
 
 
 def find_recipient(message: Message) -> CampaignRecipient | None:
@@ -44,18 +57,12 @@ def copy_send_state(recipient: CampaignRecipient, message: Message) -> None:
 
 def record_reply(message: Message) -> None:
     """Credit a customer's message to the last campaign that reached them on its channel."""
-    recipient = db.session.scalar(
-        select(CampaignRecipient)
-        .where(
-            CampaignRecipient.contact_id == message.conversation.contact_id,
-            CampaignRecipient.channel_id == message.channel_id,
-            CampaignRecipient.state.in_(CONTACTED_STATES),
-            CampaignRecipient.queued_at.between(
-                message.created_at - REPLY_WINDOW, message.created_at + CLOCK_TOLERANCE
-            ),
-        )
-        .order_by(CampaignRecipient.queued_at.desc())
-        .limit(1)
-    )
+    parameters = {
+        "contact_id": message.conversation.contact_id,
+        "channel_id": message.channel_id,
+        "earliest": message.created_at - REPLY_WINDOW,
+        "latest": message.created_at + CLOCK_TOLERANCE,
+    }
+    recipient = db.session.scalar(LAST_CONTACTED_RECIPIENT, parameters)
     if recipient and recipient.replied_at is None:
         recipient.replied_at = message.created_at

@@ -95,6 +95,7 @@ class Message(WorkspaceEntity):
     """
 
     __tablename__ = "messages"
+    __mapper_args__ = {"eager_defaults": False}  # noqa: RUF012
     __table_args__ = (
         UniqueConstraint("channel_id", "external_id"),
         Index(
