@@ -14,11 +14,11 @@ from flask import Flask
 from alaorden.config import Config
 from alaorden.jobs.background import Service, services, tick_intervals
 from alaorden.jobs.queue import QueueName, job_queue, run_in_transaction
+from alaorden.jobs.recovery import STALLED_AFTER_SECONDS, JobRecovery
 
 logger = logging.getLogger(__name__)
 
 HEARTBEAT_SECONDS = 3
-STALLED_AFTER_SECONDS = 15
 POLL_SECONDS = 0.5
 RESTART_DELAY_SECONDS = 2
 SHUTDOWN_TIMEOUT_SECONDS = 30
@@ -34,7 +34,9 @@ def supervise_service(service: Service, app: Flask, stop_event: Event) -> None:
             stop_event.wait(RESTART_DELAY_SECONDS)
 
 
-async def consume_queue(app: Flask, queue: QueueName, concurrency: int) -> None:
+async def consume_queue(
+    app: Flask, queue: QueueName, concurrency: int, recovery: JobRecovery
+) -> None:
     """Run the jobs of `queue`, starting again when a lost connection stops Procrastinate."""
     while True:
         try:
@@ -43,6 +45,7 @@ async def consume_queue(app: Flask, queue: QueueName, concurrency: int) -> None:
                 name=queue.value,
                 concurrency=concurrency,
                 additional_context={"app": app},
+                worker_middleware=[recovery.track_job],
                 delete_jobs="successful",
                 fetch_job_polling_interval=POLL_SECONDS,
                 update_heartbeat_interval=HEARTBEAT_SECONDS,
@@ -55,15 +58,11 @@ async def consume_queue(app: Flask, queue: QueueName, concurrency: int) -> None:
         await asyncio.sleep(RESTART_DELAY_SECONDS)
 
 
-async def recover_stalled_jobs() -> None:
-    """Requeue the jobs of workers whose heartbeat stopped."""
-    manager = job_queue.job_manager
+async def recover_jobs(recovery: JobRecovery) -> None:
     while True:
         await asyncio.sleep(HEARTBEAT_SECONDS)
         try:
-            stalled = await manager.get_stalled_jobs(seconds_since_heartbeat=STALLED_AFTER_SECONDS)
-            for job in stalled:
-                await manager.retry_job(job)
+            await recovery.requeue_lost_jobs()
         except procrastinate.exceptions.ConnectorException:
             logger.exception("Recovery of stalled jobs failed and will be repeated")
 
@@ -78,9 +77,13 @@ async def consume_until_signal(app: Flask, config: Config) -> None:
     connector = procrastinate.PsycopgConnector(conninfo=config.database_url, min_size=1, max_size=4)
     with job_queue.replace_connector(connector):
         async with job_queue.open_async():
+            recovery = JobRecovery()
             consumers = asyncio.gather(
-                *(consume_queue(app, queue, config.worker_concurrency) for queue in QueueName),
-                recover_stalled_jobs(),
+                *(
+                    consume_queue(app, queue, config.worker_concurrency, recovery)
+                    for queue in QueueName
+                ),
+                recover_jobs(recovery),
                 return_exceptions=True,
             )
             await stop_requested.wait()
