@@ -1,5 +1,6 @@
 """Creates and updates products from a CSV or XLSX file, matching them by name."""
 
+import re
 from collections import defaultdict
 from dataclasses import dataclass
 from enum import StrEnum, auto
@@ -20,6 +21,7 @@ from alaorden.database import db
 from alaorden.spreadsheets.errors import SpreadsheetError
 from alaorden.spreadsheets.reader import Row, open_table
 
+TOTAL_LABEL = re.compile(r"(sub ?|gran |suma )?total(es| general)?:?", re.IGNORECASE)
 PREVIEW_ROW_COUNT = 5
 MAX_REPORTED_ERRORS = 100
 COLUMN_ALIASES = {
@@ -104,7 +106,10 @@ def _read_file(file: IO[bytes]) -> tuple[str, list[ProductRow | RowError]]:
         indexes["name"] = indexes.pop("description")
     if not {"name", "price"} <= indexes.keys():
         raise FieldError("file", "missing_columns", "The header needs a name and a price column")
-    return table.headers[indexes["price"]], [_parse_row(row, indexes) for row in table.iter_rows()]
+    rows = (
+        row for row in table.iter_rows() if not TOTAL_LABEL.fullmatch(row.cells[indexes["name"]])
+    )
+    return table.headers[indexes["price"]], [_parse_row(row, indexes) for row in rows]
 
 
 def _parse_row(row: Row, indexes: dict[str, int]) -> ProductRow | RowError:

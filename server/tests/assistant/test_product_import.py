@@ -92,3 +92,9 @@ def test_file_without_a_price_column_is_refused(api):
     report = upload_file(api, "nombre,stock\nTorta,sí\n")
 
     assert report["fieldErrors"] == {"file": "missing_columns"}
+
+
+def test_total_row_is_not_imported_as_a_product(api):
+    upload_file(api, "Nombre;Precio\nColgate Total;9000\nTOTAL;9000")
+
+    assert list_products(api) == [("Colgate Total", 9000, True)]
