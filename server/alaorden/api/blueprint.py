@@ -4,22 +4,14 @@ from collections.abc import Callable
 from typing import Any
 
 import flask_smorest
-from marshmallow import RAISE
-from webargs.flaskparser import FlaskParser
 
 from alaorden.api.schemas import ErrorSchema, convert_to_camel_case
 
 View = Callable[..., Any]
 
 
-class StrictBodyParser(FlaskParser):
-    DEFAULT_UNKNOWN_BY_LOCATION = FlaskParser.DEFAULT_UNKNOWN_BY_LOCATION | {"json": RAISE}
-
-
 class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
     """Names each OpenAPI operation after its view function."""
-
-    ARGUMENTS_PARSER = StrictBodyParser()
 
     def route(self, rule: str, **options: Any) -> Callable[[View], View]:
         register_view: Callable[[View], View] = super().route(rule, **options)

@@ -109,3 +109,9 @@ def test_every_setting_is_documented(path):
     document = (ROOT_DIRECTORY / path).read_text(encoding="utf-8")
 
     assert [name for name in Config.model_fields if name.upper() not in document] == []
+
+
+def test_unknown_body_field_is_refused(api):
+    response = api.post("/quick-replies", {"shortcut": "pago", "body": "Nequi", "color": "azul"})
+
+    assert response.json["fieldErrors"] == {"color": "invalid"}
