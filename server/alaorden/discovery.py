@@ -5,6 +5,7 @@ from pathlib import Path
 from types import ModuleType
 
 PACKAGE_DIRECTORY = Path(__file__).parent
+MIGRATIONS_DIRECTORY = PACKAGE_DIRECTORY / "migrations"
 
 
 def import_feature_modules(role: str) -> list[ModuleType]:
@@ -13,4 +14,5 @@ def import_feature_modules(role: str) -> list[ModuleType]:
     return [
         import_module(".".join(path.relative_to(PACKAGE_DIRECTORY.parent).with_suffix("").parts))
         for path in sorted(paths)
+        if not path.is_relative_to(MIGRATIONS_DIRECTORY)
     ]

@@ -1,11 +1,9 @@
 """Applies the Alembic migrations."""
 
-from pathlib import Path
-
 from alembic import command
 from alembic.config import Config as AlembicConfig
 
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+from alaorden.discovery import MIGRATIONS_DIRECTORY
 
 
 def is_model_table(name: str | None, object_type: str, parent_names: object) -> bool:
