@@ -18,12 +18,12 @@ from tests.support import factories
 from tests.support.api_client import ApiClient
 from tests.support.database import delete_all_rows
 from tests.support.sends import SendRecorder
-from tests.support.servers import find_free_port, serve_in_thread
+from tests.support.servers import allocate_port, serve_in_thread
 
 
 @pytest.fixture(scope="session")
 def ports():
-    return Ports(*(find_free_port() for _ in Ports.__dataclass_fields__))
+    return Ports(*(allocate_port() for _ in Ports.__dataclass_fields__))
 
 
 @pytest.fixture(scope="session")

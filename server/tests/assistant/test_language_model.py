@@ -8,7 +8,7 @@ from flask import Flask, request
 from alaorden.conversations.models import Author
 from alaorden.conversations.outbound import Draft, create_note
 from tests.support.factories import build_customer
-from tests.support.servers import find_free_port, serve_in_thread
+from tests.support.servers import allocate_port, serve_in_thread
 
 PRICE_QUESTION = "¿a cómo el pandebono?"
 ENGINE_REPLY = "Con gusto: tenemos Pandebono a $2.800."
@@ -22,7 +22,7 @@ def build_output(reply, fact_numbers=(1,), handoff=False):
 def model(override_config):
     """A fake OpenAI-compatible server that returns `content` and records `requests`."""
     model = SimpleNamespace(content=build_output(""), status=200, hangs=False, requests=[])
-    server, port, finished = Flask(__name__), find_free_port(), Event()
+    server, port, finished = Flask(__name__), allocate_port(), Event()
 
     @server.post("/v1/chat/completions")
     def complete_chat():

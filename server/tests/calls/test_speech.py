@@ -9,13 +9,13 @@ from alaorden.channels.updates import InboundMedia
 from dev.providers.voice.recognizer import encode_utterance
 from tests.support.factories import receive_message
 from tests.support.jobs import run_jobs
-from tests.support.servers import find_free_port, serve_in_thread
+from tests.support.servers import allocate_port, serve_in_thread
 
 
 @pytest.fixture
 def speech_requests(override_config):
     """The requests that a speech server with the voice `paisa` receives."""
-    requests, server, port = [], Flask(__name__), find_free_port()
+    requests, server, port = [], Flask(__name__), allocate_port()
 
     @server.post("/v1/audio/speech")
     def create_speech():
@@ -59,7 +59,7 @@ def test_speech_servers_voice_is_the_default(api, speech_requests):
 
 
 def test_unreachable_speech_server_is_reported(api, override_config):
-    override_config(tts_base_url=f"http://127.0.0.1:{find_free_port()}", tts_voices=["paisa"])
+    override_config(tts_base_url=f"http://127.0.0.1:{allocate_port()}", tts_voices=["paisa"])
 
     assert (
         api.get("/calls/voice-sample", query={"voice": "paisa"}).json["code"] == "voice_unavailable"

@@ -17,7 +17,7 @@ from alaorden.company.branches import create_branch
 from alaorden.database import db
 from dev.providers.voice.caller import DEMO_PHONE_NUMBER
 from tests.support.factories import create_attachment
-from tests.support.servers import find_free_port, wait_until
+from tests.support.servers import allocate_port, wait_until
 
 OPENING_LINE_COUNT = 2
 
@@ -183,7 +183,7 @@ def test_hidden_number_is_not_offered_an_appointment(place_call):
 
 
 def test_unreachable_recogniser_falls_back_to_the_keypad(override_config, place_call):
-    override_config(vosk_url=f"ws://127.0.0.1:{find_free_port()}")
+    override_config(vosk_url=f"ws://127.0.0.1:{allocate_port()}")
     caller = place_call()
 
     assert wait_until(lambda: "Horario, tecla 1." in " ".join(list_lines(caller)))

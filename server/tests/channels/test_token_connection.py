@@ -12,7 +12,7 @@ from tests.support import factories
 from tests.support.api_client import ApiClient
 from tests.support.channels import CHAT_KINDS, CUSTOMER_ID, fetch_messages
 from tests.support.jobs import run_jobs, run_tick
-from tests.support.servers import find_free_port
+from tests.support.servers import allocate_port
 
 META_KINDS = [kind for kind in CHAT_KINDS if kind is not ChannelKind.TELEGRAM]
 
@@ -97,7 +97,7 @@ def test_malformed_bot_token_is_refused(api, token):
 
 def test_unreachable_provider_is_not_reported_as_a_bad_token(api, create_account, override_config):
     account = create_account(ChannelKind.TELEGRAM)
-    override_config(telegram_api_url=f"http://127.0.0.1:{find_free_port()}")
+    override_config(telegram_api_url=f"http://127.0.0.1:{allocate_port()}")
     assert connect_account(api, account).json["code"] == "provider_unavailable"
 
 

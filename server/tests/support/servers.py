@@ -1,14 +1,23 @@
-import socket
+import os
 import time
 from contextlib import contextmanager
 from threading import Thread
 
 from werkzeug.serving import make_server
 
+from dev.server.settings import get_port_offset
 
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+PORTS_PER_WORKER = 200
+
+# Each pytest worker has its own range below the ephemeral ports, so neither another worker nor an
+# outgoing connection can take a port between its allocation and its use.
+worker_index = int(os.environ.get("PYTEST_XDIST_WORKER", "gw0").removeprefix("gw"))
+first_port = 20_000 + get_port_offset() + worker_index * PORTS_PER_WORKER
+unused_ports = iter(range(first_port, first_port + PORTS_PER_WORKER))
+
+
+def allocate_port():
+    return next(unused_ports)
 
 
 @contextmanager

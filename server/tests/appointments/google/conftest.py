@@ -8,12 +8,12 @@ from alaorden.appointments.google.jobs import enqueue_due_synchronizations
 from dev.providers import create_providers_app
 from dev.providers.google.state import get_fake_google
 from tests.support.jobs import run_jobs, run_tick
-from tests.support.servers import find_free_port, serve_in_thread
+from tests.support.servers import allocate_port, serve_in_thread
 
 
 @pytest.fixture(scope="session")
 def google_server():
-    port, app = find_free_port(), create_providers_app(None)
+    port, app = allocate_port(), create_providers_app(None)
     with serve_in_thread(app, port):
         yield f"http://127.0.0.1:{port}/google", get_fake_google(app)
 

@@ -6,7 +6,7 @@ from alaorden.channels.types import ChannelStatus
 from dev.providers.mail import SMTP_PASSWORD
 from tests.support.emails import OWN_ADDRESS, post_email, receive_customer_email
 from tests.support.jobs import run_jobs
-from tests.support.servers import find_free_port
+from tests.support.servers import allocate_port
 
 
 @pytest.fixture
@@ -45,7 +45,7 @@ def test_wrong_password_is_a_field_error_and_saves_nothing(api, save_account):
 
 
 def test_unreachable_server_is_reported(save_account):
-    assert save_account(smtpPort=find_free_port()).json["code"] == "smtp_unreachable"
+    assert save_account(smtpPort=allocate_port()).json["code"] == "smtp_unreachable"
 
 
 def test_host_in_a_private_network_is_refused(save_account, monkeypatch):
