@@ -9,6 +9,7 @@ from alaorden.accounts.invitations import revoke_all_invitations
 from alaorden.accounts.members import get_active_member, get_primary_owner
 from alaorden.accounts.models import Member, Role, User, Workspace
 from alaorden.accounts.sessions import end_member_sessions
+from alaorden.accounts.visibility import publish_visibility_change
 from alaorden.api.errors import ConflictError
 from alaorden.clock import get_now
 from alaorden.database import db, lock_row
@@ -51,8 +52,7 @@ def change_role(member: Member, role: Role) -> Member:
         _transfer_ownership(member)
     member.role = role
     _publish_member_change(member)
-    # The role decides which conversations the member's lists contain.
-    publish_change(member.workspace_id, "conversations")
+    publish_visibility_change(member.workspace_id)
     return member
 
 

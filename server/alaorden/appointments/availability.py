@@ -101,7 +101,7 @@ def _keep_free_slots(
     slots = [slot for slot in sorted_slots if slot.start >= get_now() + MINIMUM_NOTICE]
     if not slots:
         return []
-    agenda = fetch_agenda(member.workspace, Interval(slots[0].start, slots[-1].end), member.id)
+    agenda = fetch_agenda(member, Interval(slots[0].start, slots[-1].end), member.id)
     busy_intervals = [
         *(item.interval for item in agenda.appointments if item is not ignored_appointment),
         *(Interval(item.start, item.end) for item in agenda.busy_times),

@@ -6,12 +6,14 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, select
 
-from alaorden.accounts.models import Workspace
+from alaorden.accounts.models import Member
+from alaorden.accounts.visibility import can_see_assigned
+from alaorden.api.errors import NotFoundError
 from alaorden.appointments.google.models import BusyTime
 from alaorden.appointments.models import MAX_DURATION_MIN, Appointment, AppointmentStatus
 from alaorden.clock import get_now
 from alaorden.company.opening_hours import get_holiday_name
-from alaorden.database import db
+from alaorden.database import db, get_in_workspace
 from alaorden.intervals import Interval
 
 
@@ -24,7 +26,8 @@ class Holiday:
 @dataclass(frozen=True)
 class Agenda:
     appointments: Sequence[Appointment]
-    busy_times: Sequence[BusyTime]
+    # An appointment here is hidden from the viewer, who is sent only its member and times.
+    busy_times: Sequence[BusyTime | Appointment]
     holidays: list[Holiday]
 
 
@@ -32,6 +35,13 @@ def select_scheduled_appointments(workspace_id: UUID) -> Select[Appointment]:
     return select(Appointment).where(
         Appointment.workspace_id == workspace_id, Appointment.status == AppointmentStatus.SCHEDULED
     )
+
+
+def get_visible_appointment(member: Member, appointment_id: UUID) -> Appointment:
+    appointment = get_in_workspace(Appointment, member.workspace_id, appointment_id)
+    if not can_see_assigned(member, appointment.member_id):
+        raise NotFoundError("Appointment", appointment_id)
+    return appointment
 
 
 def list_upcoming_appointments(workspace_id: UUID, contact_id: UUID) -> Sequence[Appointment]:
@@ -43,29 +53,46 @@ def list_upcoming_appointments(workspace_id: UUID, contact_id: UUID) -> Sequence
     ).all()
 
 
-def fetch_agenda(workspace: Workspace, interval: Interval, member_id: UUID | None) -> Agenda:
+def fetch_agenda(viewer: Member, interval: Interval, member_id: UUID | None) -> Agenda:
     """Return everything that overlaps `interval`, for one member or for the whole team."""
-    appointments = select_scheduled_appointments(workspace.id).where(
+    appointments = []
+    busy_times: list[BusyTime | Appointment] = [
+        *_fetch_busy_times(viewer.workspace_id, interval, member_id)
+    ]
+    for appointment in _fetch_appointments(viewer.workspace_id, interval, member_id):
+        if can_see_assigned(viewer, appointment.member_id):
+            appointments.append(appointment)
+        else:
+            busy_times.append(appointment)
+    holidays = _list_holidays(interval, ZoneInfo(viewer.workspace.timezone))
+    return Agenda(appointments, busy_times, holidays)
+
+
+def _fetch_appointments(
+    workspace_id: UUID, interval: Interval, member_id: UUID | None
+) -> Sequence[Appointment]:
+    statement = select_scheduled_appointments(workspace_id).where(
         # The lower bound on `start` follows from the one on `end`, and bounds the index scan.
         Appointment.start > interval.start - timedelta(minutes=MAX_DURATION_MIN),
         Appointment.start < interval.end,
         Appointment.end > interval.start,
     )
-    busy_times = select(BusyTime).where(
-        BusyTime.workspace_id == workspace.id,
+    if member_id:
+        statement = statement.where(Appointment.member_id == member_id)
+    return db.session.scalars(statement.order_by(Appointment.start, Appointment.id)).all()
+
+
+def _fetch_busy_times(
+    workspace_id: UUID, interval: Interval, member_id: UUID | None
+) -> Sequence[BusyTime]:
+    statement = select(BusyTime).where(
+        BusyTime.workspace_id == workspace_id,
         BusyTime.start < interval.end,
         BusyTime.end > interval.start,
     )
     if member_id:
-        appointments = appointments.where(Appointment.member_id == member_id)
-        busy_times = busy_times.where(BusyTime.member_id == member_id)
-    return Agenda(
-        appointments=db.session.scalars(
-            appointments.order_by(Appointment.start, Appointment.id)
-        ).all(),
-        busy_times=db.session.scalars(busy_times.order_by(BusyTime.start, BusyTime.id)).all(),
-        holidays=_list_holidays(interval, ZoneInfo(workspace.timezone)),
-    )
+        statement = statement.where(BusyTime.member_id == member_id)
+    return db.session.scalars(statement.order_by(BusyTime.start, BusyTime.id)).all()
 
 
 def _list_holidays(interval: Interval, timezone: ZoneInfo) -> list[Holiday]:

@@ -3,11 +3,17 @@ from typing import Any
 from uuid import UUID
 
 from alaorden.accounts.access import get_current_member, require_member
+from alaorden.accounts.visibility import build_assignee_filter
 from alaorden.api.blueprint import Blueprint
 from alaorden.api.paging import Page, paginate_entities
 from alaorden.appointments import scheduling
 from alaorden.appointments.models import Appointment
-from alaorden.appointments.queries import Agenda, fetch_agenda, select_scheduled_appointments
+from alaorden.appointments.queries import (
+    Agenda,
+    fetch_agenda,
+    get_visible_appointment,
+    select_scheduled_appointments,
+)
 from alaorden.appointments.reminder_delivery import ReminderPreview, preview_reminders
 from alaorden.appointments.schemas import (
     AgendaQuerySchema,
@@ -27,10 +33,6 @@ from alaorden.intervals import Interval
 blueprint = Blueprint("appointments", __name__)
 
 
-def get_own_appointment(appointment_id: UUID) -> Appointment:
-    return get_in_workspace(Appointment, get_current_member().workspace_id, appointment_id)
-
-
 @blueprint.get("/appointments")
 @require_member
 @blueprint.arguments(AppointmentQuerySchema, location="query", as_kwargs=True)
@@ -39,7 +41,10 @@ def list_appointments(
     cursor: str | None, limit: int, contact_id: UUID | None = None
 ) -> Page[Appointment]:
     """List the appointments that are not cancelled, latest start first."""
-    statement = select_scheduled_appointments(get_current_member().workspace_id)
+    member = get_current_member()
+    statement = select_scheduled_appointments(member.workspace_id).where(
+        build_assignee_filter(member, Appointment.member_id)
+    )
     if contact_id:
         statement = statement.where(Appointment.contact_id == contact_id)
     sort_key = [Appointment.start, Appointment.id]
@@ -52,7 +57,7 @@ def list_appointments(
 @blueprint.response(200, AgendaSchema)
 def get_agenda(start: datetime, end: datetime, member_id: UUID | None = None) -> Agenda:
     """Return the appointments, Google busy times and holidays that overlap a period."""
-    return fetch_agenda(get_current_member().workspace, Interval(start, end), member_id)
+    return fetch_agenda(get_current_member(), Interval(start, end), member_id)
 
 
 @blueprint.get("/appointments/reminder-preview")
@@ -79,7 +84,7 @@ def create_appointment(values: dict[str, Any]) -> Appointment:
 @require_member
 @blueprint.response(200, AppointmentSchema)
 def get_appointment(appointment_id: UUID) -> Appointment:
-    return get_own_appointment(appointment_id)
+    return get_visible_appointment(get_current_member(), appointment_id)
 
 
 @blueprint.patch("/appointments/<uuid:appointment_id>")
@@ -87,7 +92,8 @@ def get_appointment(appointment_id: UUID) -> Appointment:
 @blueprint.arguments(AppointmentUpdateSchema)
 @blueprint.response(200, AppointmentSchema)
 def update_appointment(changes: dict[str, Any], appointment_id: UUID) -> Appointment:
-    return scheduling.update_appointment(get_own_appointment(appointment_id), changes)
+    appointment = get_visible_appointment(get_current_member(), appointment_id)
+    return scheduling.update_appointment(appointment, changes)
 
 
 @blueprint.delete("/appointments/<uuid:appointment_id>")
@@ -95,4 +101,4 @@ def update_appointment(changes: dict[str, Any], appointment_id: UUID) -> Appoint
 @blueprint.response(204)
 def cancel_appointment(appointment_id: UUID) -> None:
     """Cancel an appointment. It leaves the lists and can still be read by its ID."""
-    scheduling.cancel_appointment(get_own_appointment(appointment_id))
+    scheduling.cancel_appointment(get_visible_appointment(get_current_member(), appointment_id))

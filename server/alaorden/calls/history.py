@@ -6,11 +6,12 @@ from sqlalchemy import Select, exists, select
 from sqlalchemy.orm import joinedload
 
 from alaorden.accounts.models import Member
+from alaorden.accounts.visibility import is_restricted
 from alaorden.api.errors import NotFoundError
 from alaorden.api.paging import Page, paginate_entities
 from alaorden.calls.models import CallLog, CallOutcome
 from alaorden.conversations.models import Conversation
-from alaorden.conversations.visibility import build_visibility_filter, is_restricted
+from alaorden.conversations.visibility import build_visibility_filter
 from alaorden.database import db
 
 

@@ -3,6 +3,7 @@
 from typing import Any
 
 from alaorden.accounts.models import Workspace
+from alaorden.accounts.visibility import publish_visibility_change
 from alaorden.company.models import CompanyProfile
 from alaorden.company.queries import get_company_profile
 from alaorden.database import apply_changes, lock_row
@@ -16,7 +17,7 @@ def update_workspace(workspace: Workspace, changes: dict[str, Any]) -> Workspace
     apply_changes(workspace, changes | {"profile_step": profile_step})
     publish_change(workspace.id, "account")
     if "restrict_agents" in changes:
-        publish_change(workspace.id, "conversations")
+        publish_visibility_change(workspace.id)
     return workspace
 
 

@@ -1,14 +1,13 @@
-"""What a member may see and do of a contact's conversations."""
+"""A contact with the conversations that a member may see."""
 
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from alaorden.accounts.models import Member
-from alaorden.api.errors import ApiError
 from alaorden.channels.types import ChannelKind
 from alaorden.contacts.models import Contact
 from alaorden.conversations.models import Conversation
@@ -68,14 +67,3 @@ def fetch_contact_channels(member: Member, contact: Contact) -> list[ContactChan
     if contact.email and all(channel.handle != contact.email for channel in channels):
         channels.append(ContactChannel(ChannelKind.EMAIL, contact.email))
     return channels
-
-
-def check_full_access(member: Member, contact: Contact) -> None:
-    """Refuse a restricted agent an operation that would alter conversations hidden from them."""
-    is_hidden = exists().where(
-        Conversation.contact_id == contact.id, ~build_visibility_filter(member)
-    )
-    if db.session.scalar(select(is_hidden)):
-        raise ApiError(
-            403, "contact_restricted", "The contact has conversations assigned to another member"
-        )

@@ -9,7 +9,8 @@ from alaorden.accounts.access import get_current_member, require_member, require
 from alaorden.api.blueprint import Blueprint
 from alaorden.api.paging import Page
 from alaorden.contacts import editing, exports, schemas
-from alaorden.contacts.details import ContactDetail, check_full_access, fetch_contact_detail
+from alaorden.contacts.access import check_full_access
+from alaorden.contacts.details import ContactDetail, fetch_contact_detail
 from alaorden.contacts.merging import merge_contacts
 from alaorden.contacts.models import Contact
 from alaorden.contacts.search import count_contacts, search_contacts

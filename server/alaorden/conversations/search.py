@@ -8,12 +8,13 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from alaorden.accounts.models import Member
+from alaorden.accounts.visibility import is_restricted
 from alaorden.api.paging import Page
 from alaorden.api.search_paging import paginate_matching_ids
 from alaorden.conversations.history import SORT_KEY
 from alaorden.conversations.inbox import fetch_summaries_by_id
 from alaorden.conversations.models import Conversation, Message
-from alaorden.conversations.visibility import build_visibility_filter, is_restricted
+from alaorden.conversations.visibility import build_visibility_filter
 from alaorden.database import db
 from alaorden.text import fold_text
 

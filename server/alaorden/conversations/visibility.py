@@ -1,27 +1,20 @@
-"""The one rule for which conversations a member may see."""
+"""Finds the conversations and messages that a member may see."""
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, select
 
-from alaorden.accounts.models import Member, Role
+from alaorden.accounts.models import Member
+from alaorden.accounts.visibility import build_assignee_filter
 from alaorden.api.errors import NotFoundError
 from alaorden.conversations.models import Conversation, Message
 from alaorden.database import db, get_in_workspace
 
 
-def is_restricted(member: Member) -> bool:
-    return member.role is Role.AGENT and member.workspace.restrict_agents
-
-
 def build_visibility_filter(member: Member) -> ColumnElement[bool]:
-    """A restricted agent sees their own and the unassigned conversations; others see all."""
-    in_workspace = Conversation.workspace_id == member.workspace_id
-    if not is_restricted(member):
-        return in_workspace
     return and_(
-        in_workspace,
-        or_(Conversation.assignee_id.is_(None), Conversation.assignee_id == member.id),
+        Conversation.workspace_id == member.workspace_id,
+        build_assignee_filter(member, Conversation.assignee_id),
     )
 
 

@@ -4,12 +4,11 @@ from uuid import UUID
 from alaorden.accounts.access import get_current_member, require_member
 from alaorden.api.blueprint import Blueprint
 from alaorden.api.paging import Page, paginate_entities
-from alaorden.database import get_in_workspace
 from alaorden.pipeline import deals
 from alaorden.pipeline.filters import DealFilters
 from alaorden.pipeline.forecast import Forecast, compute_forecast
 from alaorden.pipeline.models import Deal, StageKind
-from alaorden.pipeline.queries import build_search_condition, select_deals
+from alaorden.pipeline.queries import build_search_condition, get_visible_deal, select_deals
 from alaorden.pipeline.schemas import (
     DealCreateSchema,
     DealDetailSchema,
@@ -37,8 +36,9 @@ def list_deals(
     **filters: Any,
 ) -> Page[Deal]:
     """List deals, starting with the one that changed stage last."""
-    statement = select_deals(get_current_member().workspace_id, kind).where(
-        *DealFilters(**filters).build_conditions(Deal)
+    member = get_current_member()
+    statement = select_deals(member.workspace_id, kind).where(
+        *DealFilters(member, **filters).build_conditions(Deal)
     )
     if stage_id:
         statement = statement.where(Deal.stage_id == stage_id)
@@ -55,7 +55,7 @@ def list_deals(
 @blueprint.arguments(DealFiltersSchema, location="query")
 @blueprint.response(200, ForecastSchema)
 def get_forecast(filters: dict[str, Any]) -> Forecast:
-    return compute_forecast(get_current_member().workspace, DealFilters(**filters))
+    return compute_forecast(DealFilters(get_current_member(), **filters))
 
 
 @blueprint.post("/deals")
@@ -72,7 +72,7 @@ def create_deal(values: dict[str, Any]) -> Deal:
 @require_member
 @blueprint.response(200, DealDetailSchema)
 def get_deal(deal_id: UUID) -> Deal:
-    return get_in_workspace(Deal, get_current_member().workspace_id, deal_id)
+    return get_visible_deal(get_current_member(), deal_id)
 
 
 @blueprint.patch("/deals/<uuid:deal_id>")
@@ -87,6 +87,6 @@ def update_deal(changes: dict[str, Any], deal_id: UUID) -> Deal:
 @require_member
 @blueprint.response(204)
 def delete_deal(deal_id: UUID) -> None:
-    workspace = get_current_member().workspace
-    deal = get_in_workspace(Deal, workspace.id, deal_id)
-    deals.delete_deals(workspace, Deal.id == deal.id)
+    member = get_current_member()
+    deal = get_visible_deal(member, deal_id)
+    deals.delete_deals(member.workspace, Deal.id == deal.id)

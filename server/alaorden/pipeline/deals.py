@@ -14,7 +14,7 @@ from alaorden.database import apply_changes, db, generate_id, get_in_workspace
 from alaorden.pipeline.forecast import track_forecast
 from alaorden.pipeline.locking import lock_pipeline
 from alaorden.pipeline.models import Deal, Stage, StageChange, StageKind
-from alaorden.pipeline.queries import list_stages
+from alaorden.pipeline.queries import get_visible_deal, list_stages
 from alaorden.realtime.events import publish_change
 
 MAX_TITLE_LENGTH = 120
@@ -60,7 +60,7 @@ def create_deal(
 def update_deal(author: Member, deal_id: UUID, changes: dict[str, Any]) -> Deal:
     workspace = author.workspace
     lock_pipeline(workspace.id)
-    deal = get_in_workspace(Deal, workspace.id, deal_id)
+    deal = get_visible_deal(author, deal_id)
     stage = get_in_workspace(Stage, workspace.id, changes.get("stage_id", deal.stage_id))
     if "contact_id" in changes:
         get_in_workspace(Contact, workspace.id, changes["contact_id"])

@@ -4,19 +4,25 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement
 
+from alaorden.accounts.models import Member
+from alaorden.accounts.visibility import build_assignee_filter
 from alaorden.pipeline.models import Deal, ForecastChange
 
 
 @dataclass(frozen=True)
 class DealFilters:
-    """Selects deals by owner and by an inclusive range of expected close dates."""
+    """Selects the deals that `viewer` may see, by owner and by inclusive expected close dates."""
 
+    viewer: Member
     owner_id: UUID | None = None
     close_from: date | None = None
     close_to: date | None = None
 
     def build_conditions(self, model: type[Deal | ForecastChange]) -> list[ColumnElement[bool]]:
-        conditions = []
+        conditions = [
+            model.workspace_id == self.viewer.workspace_id,
+            build_assignee_filter(self.viewer, model.owner_id),
+        ]
         if self.owner_id:
             conditions.append(model.owner_id == self.owner_id)
         if self.close_from:

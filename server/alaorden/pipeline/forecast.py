@@ -46,8 +46,8 @@ class Forecast:
     trend: list[TrendPoint]
 
 
-def compute_forecast(workspace: Workspace, filters: DealFilters) -> Forecast:
-    totals = _fetch_stage_totals(workspace.id, filters)
+def compute_forecast(filters: DealFilters) -> Forecast:
+    totals = _fetch_stage_totals(filters)
     hundredths = sum(total.total_cop * total.probability for total in totals)
     forecast_cop = _round_to_pesos(hundredths)
     won_cop = sum(total.total_cop for total in totals if total.kind is StageKind.WON)
@@ -56,7 +56,7 @@ def compute_forecast(workspace: Workspace, filters: DealFilters) -> Forecast:
         won_cop=won_cop,
         open_cop=forecast_cop - won_cop,
         stage_totals=totals,
-        trend=_compute_trend(workspace, filters, hundredths),
+        trend=_compute_trend(filters, hundredths),
     )
 
 
@@ -92,11 +92,11 @@ def _record_weighted_amounts(
     db.session.execute(insert(ForecastChange).from_select(columns, amounts))
 
 
-def _fetch_stage_totals(workspace_id: UUID, filters: DealFilters) -> list[StageTotal]:
+def _fetch_stage_totals(filters: DealFilters) -> list[StageTotal]:
     rows = db.session.execute(
         select(Stage.id, Stage.kind, Stage.probability, func.count(), func.sum(Deal.amount_cop))
         .join_from(Stage, Deal)
-        .where(Deal.workspace_id == workspace_id, *filters.build_conditions(Deal))
+        .where(*filters.build_conditions(Deal))
         .group_by(Stage.id)
         .order_by(Stage.order)
     )
@@ -106,15 +106,12 @@ def _fetch_stage_totals(workspace_id: UUID, filters: DealFilters) -> list[StageT
     ]
 
 
-def _compute_trend(
-    workspace: Workspace, filters: DealFilters, current_hundredths: int
-) -> list[TrendPoint]:
+def _compute_trend(filters: DealFilters, current_hundredths: int) -> list[TrendPoint]:
     """Return the forecast at the end of each recent day, by undoing the changes since then."""
-    today = _get_today(workspace)
+    today = _get_today(filters.viewer.workspace)
     rows = db.session.execute(
         select(ForecastChange.day, func.sum(ForecastChange.amount_hundredths))
         .where(
-            ForecastChange.workspace_id == workspace.id,
             ForecastChange.day > today - timedelta(days=TREND_DAY_COUNT),
             *filters.build_conditions(ForecastChange),
         )

@@ -2,7 +2,10 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, literal_column, select
 
-from alaorden.database import db
+from alaorden.accounts.models import Member
+from alaorden.accounts.visibility import can_see_assigned
+from alaorden.api.errors import NotFoundError
+from alaorden.database import db, get_in_workspace
 from alaorden.pipeline.models import Deal, Stage, StageKind
 from alaorden.text import build_fold_sql, fold_text
 
@@ -30,11 +33,8 @@ def build_search_condition(query: str) -> ColumnElement[bool]:
     return folded_title.contains(fold_text(query), autoescape=True)
 
 
-def find_open_deal(workspace_id: UUID, contact_id: UUID) -> Deal | None:
-    """Return the contact's open deal that changed stage last."""
-    return db.session.scalars(
-        select_deals(workspace_id, StageKind.OPEN)
-        .where(Deal.contact_id == contact_id)
-        .order_by(Deal.stage_entered_at.desc())
-        .limit(1)
-    ).first()
+def get_visible_deal(member: Member, deal_id: UUID) -> Deal:
+    deal = get_in_workspace(Deal, member.workspace_id, deal_id)
+    if not can_see_assigned(member, deal.owner_id):
+        raise NotFoundError("Deal", deal_id)
+    return deal

@@ -75,7 +75,7 @@ def test_forecast_is_the_exact_weighted_sum_rounded_once(owner, contact, stages)
             create_deal(owner.workspace, title="T", amount_cop=amount, author=owner, **deal_fields)
             exact_sum += Fraction(amount * probability, 100)
 
-    forecast = compute_forecast(owner.workspace, DealFilters())
+    forecast = compute_forecast(DealFilters(owner))
     db.session.rollback()
 
     assert forecast.forecast_cop == math.floor(exact_sum + Fraction(1, 2))
