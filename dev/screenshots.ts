@@ -6,11 +6,21 @@ import { ROOT_DIRECTORY } from './paths';
 
 const {
   positionals: [outputDirectory, filter],
-  values: { width },
-} = parseArgs({ allowPositionals: true, options: { width: { type: 'string', default: '390' } } });
+  values: { width, theme, 'text-scale': textScale },
+} = parseArgs({
+  allowPositionals: true,
+  options: {
+    width: { type: 'string', default: '390' },
+    theme: { type: 'string' },
+    'text-scale': { type: 'string', default: '1' },
+  },
+});
 
-if (!outputDirectory || !/^\d+$/.test(width)) {
-  console.error('Usage: npm run screenshots -- DIRECTORY [FILTER] [--width POINTS]');
+const isThemeValid = theme === undefined || theme === 'light' || theme === 'dark';
+if (!outputDirectory || !/^\d+$/.test(width) || !isThemeValid || !(Number(textScale) > 0)) {
+  console.error(
+    'Usage: npm run screenshots -- DIRECTORY [FILTER] [--width POINTS] [--theme light|dark] [--text-scale FACTOR]',
+  );
   process.exit(2);
 }
 
@@ -24,6 +34,8 @@ const { status } = spawnSync(
       ...process.env,
       SCREENSHOT_DIRECTORY: path.resolve(process.env.INIT_CWD ?? '.', outputDirectory),
       SCREENSHOT_WIDTH: width,
+      SCREENSHOT_THEME: theme,
+      SCREENSHOT_TEXT_SCALE: textScale,
     },
   },
 );

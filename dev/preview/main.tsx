@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '@/App';
 import { preventScrollAfterLongPress } from './longPressDrag';
 import { createPreviewNativeModules } from './native';
+import { applyTextScale } from './textScale';
 
 const MAX_PHONE_WIDTH = 500;
 
@@ -14,6 +15,11 @@ if (!rootElement) {
 }
 
 preventScrollAfterLongPress();
+
+const textScale = Number(localStorage.getItem('textScale') ?? 1);
+if (textScale !== 1) {
+  applyTextScale(textScale);
+}
 
 // In a wide window the app runs in a phone-sized iframe, so that it measures a phone's dimensions.
 createRoot(rootElement).render(

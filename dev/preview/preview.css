@@ -45,6 +45,15 @@ textarea {
   scrollbar-width: none;
 }
 
+/* Set by textScale.ts. */
+[data-font-size] {
+  font-size: attr(data-font-size px) !important;
+}
+
+[data-line-height] {
+  line-height: attr(data-line-height px) !important;
+}
+
 body:has(.phone) {
   background: #59636b;
 }

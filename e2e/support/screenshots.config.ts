@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
+import { PREVIEW_URL } from './environment';
 
 export default defineConfig({
   ...baseConfig,
@@ -12,5 +13,14 @@ export default defineConfig({
     ...baseConfig.use,
     viewport: { width: Number(process.env.SCREENSHOT_WIDTH), height: 844 },
     deviceScaleFactor: 2,
+    storageState: {
+      cookies: [],
+      origins: [
+        {
+          origin: PREVIEW_URL,
+          localStorage: [{ name: 'textScale', value: process.env.SCREENSHOT_TEXT_SCALE ?? '1' }],
+        },
+      ],
+    },
   },
 });

@@ -1,6 +1,7 @@
 import type { Connectivity, NativeModules, PushPayload } from '@/native';
 
 import { createFakeDevice } from '../../testing/native/device';
+import { getNativeProps } from '../nativeProps';
 import { createBrowserPlayer, createToneRecorder } from './audio';
 import { createBrowserFiles } from './files';
 import type { PreviewHandle } from './handle';
@@ -26,6 +27,7 @@ const connectivity: Connectivity = {
 export function createPreviewNativeModules(): NativeModules {
   const { device, modules } = createFakeDevice();
   const handle: PreviewHandle = Object.assign(device, {
+    getNativeProps,
     setLaunchNotification(payload: PushPayload) {
       sessionStorage.setItem(LAUNCH_NOTIFICATION_KEY, JSON.stringify(payload));
     },
