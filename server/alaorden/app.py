@@ -41,7 +41,8 @@ def add_security_headers(response: Response) -> Response:
     return response
 
 
-def create_app(config: Config) -> Flask:
+def create_base_app(config: Config) -> Flask:
+    """Return an application without routes, which is all that the worker and voice process need."""
     app = Flask("alaorden", static_folder=None)
     app.json = OrjsonProvider(app)
     app.extensions["alaorden.config"] = config
@@ -51,6 +52,7 @@ def create_app(config: Config) -> Flask:
         SQLALCHEMY_DATABASE_URI=build_engine_url(config.database_url),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_size": config.database_pool_size,
+            "max_overflow": 0,
             # A lost connection costs one 503 or job retry, less than a ping per request.
             "pool_recycle": 300,
             "hide_parameters": True,
@@ -62,12 +64,16 @@ def create_app(config: Config) -> Flask:
         API_VERSION="1",
         OPENAPI_VERSION="3.1.0",
     )
-    if config.trusted_proxy_count:
-        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.trusted_proxy_count)  # type: ignore[method-assign]
-
     for role in ("models", "jobs", "subscribers", "services"):
         import_feature_modules(role)
     db.init_app(app)
+    return app
+
+
+def create_app(config: Config) -> Flask:
+    app = create_base_app(config)
+    if config.trusted_proxy_count:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.trusted_proxy_count)  # type: ignore[method-assign]
     JWTManager(app)
 
     api = app.extensions["alaorden.api"] = Api(app)

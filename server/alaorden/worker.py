@@ -11,9 +11,10 @@ import procrastinate
 from apscheduler.schedulers.background import BackgroundScheduler
 from flask import Flask
 
+from alaorden.app import create_base_app
 from alaorden.config import Config
 from alaorden.jobs.background import Service, services, tick_intervals
-from alaorden.jobs.queue import QueueName, job_queue, run_in_transaction
+from alaorden.jobs.queue import MAX_THREADS_PER_WORKSPACE, QueueName, job_queue, run_in_transaction
 from alaorden.jobs.recovery import STALLED_AFTER_SECONDS, JobRecovery
 
 logger = logging.getLogger(__name__)
@@ -22,6 +23,24 @@ HEARTBEAT_SECONDS = 3
 POLL_SECONDS = 0.5
 RESTART_DELAY_SECONDS = 2
 SHUTDOWN_TIMEOUT_SECONDS = 30
+TICK_AND_SERVICE_CONNECTION_COUNT = 3
+
+
+def get_thread_counts(config: Config) -> dict[QueueName, int]:
+    slow_thread_count = max(config.worker_concurrency // 2, MAX_THREADS_PER_WORKSPACE + 1)
+    return {
+        QueueName.INTERACTIVE: config.worker_concurrency,
+        QueueName.BULK: config.worker_concurrency,
+        QueueName.EMAIL: slow_thread_count,
+        QueueName.MEDIA: slow_thread_count,
+        QueueName.ASSISTANT: slow_thread_count,
+    }
+
+
+def create_worker_app(config: Config) -> Flask:
+    """Allow a database connection per thread, so that no queue can exhaust the pool."""
+    pool_size = sum(get_thread_counts(config).values()) + TICK_AND_SERVICE_CONNECTION_COUNT
+    return create_base_app(config.model_copy(update={"database_pool_size": pool_size}))
 
 
 def supervise_service(service: Service, app: Flask, stop_event: Event) -> None:
@@ -67,12 +86,11 @@ async def recover_jobs(recovery: JobRecovery) -> None:
             logger.exception("Recovery of stalled jobs failed and will be repeated")
 
 
-async def consume_until_signal(app: Flask, config: Config) -> None:
-    loop, stop_requested = asyncio.get_running_loop(), asyncio.Event()
-    for stop_signal in (signal.SIGINT, signal.SIGTERM):
-        loop.add_signal_handler(stop_signal, stop_requested.set)
+async def consume_queues(app: Flask, config: Config, stop_requested: asyncio.Event) -> None:
+    thread_counts = get_thread_counts(config)
     # Jobs run on the default executor, whose own size would make the queues wait for each other.
-    loop.set_default_executor(ThreadPoolExecutor(config.worker_concurrency * len(QueueName) + 1))
+    executor = ThreadPoolExecutor(sum(thread_counts.values()) + 1)
+    asyncio.get_running_loop().set_default_executor(executor)
 
     connector = procrastinate.PsycopgConnector(conninfo=config.database_url, min_size=1, max_size=4)
     with job_queue.replace_connector(connector):
@@ -80,8 +98,8 @@ async def consume_until_signal(app: Flask, config: Config) -> None:
             recovery = JobRecovery()
             consumers = asyncio.gather(
                 *(
-                    consume_queue(app, queue, config.worker_concurrency, recovery)
-                    for queue in QueueName
+                    consume_queue(app, queue, thread_count, recovery)
+                    for queue, thread_count in thread_counts.items()
                 ),
                 recover_jobs(recovery),
                 return_exceptions=True,
@@ -90,6 +108,13 @@ async def consume_until_signal(app: Flask, config: Config) -> None:
             consumers.cancel()
             with suppress(asyncio.CancelledError):
                 await consumers
+
+
+async def consume_until_signal(app: Flask, config: Config) -> None:
+    stop_requested = asyncio.Event()
+    for stop_signal in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(stop_signal, stop_requested.set)
+    await consume_queues(app, config, stop_requested)
 
 
 def run_worker(app: Flask, config: Config) -> None:

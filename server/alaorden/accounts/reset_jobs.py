@@ -10,7 +10,7 @@ from alaorden.accounts.registration import find_user
 from alaorden.channels.email.operator_mail import send_operator_email
 from alaorden.config import get_config
 from alaorden.database import db
-from alaorden.jobs.queue import define_job
+from alaorden.jobs.queue import QueueName, define_job
 
 RESET_CODE_LENGTH = 8
 RESET_CODE_MINUTES = 15
@@ -27,7 +27,7 @@ Si no lo pediste, ignora este correo: tu contraseña sigue igual.
 """
 
 
-@define_job()
+@define_job(queue=QueueName.EMAIL)
 def send_reset_code(reset_id: UUID) -> None:
     """Generate the code here, so that it is never stored or logged as a job argument."""
     reset = db.session.get(PasswordReset, reset_id)

@@ -2,11 +2,11 @@
 
 from collections.abc import Iterable
 from datetime import timedelta
-from itertools import islice
 
 from sqlalchemy import ColumnElement, delete, select, union
 
 from alaorden.attachments.models import Attachment
+from alaorden.batching import iter_batches
 from alaorden.clock import get_now
 from alaorden.config import get_config
 from alaorden.database import db
@@ -30,8 +30,7 @@ def delete_unreferenced_files(storage_ids: list[str]) -> None:
 
 
 def enqueue_file_deletion(storage_ids: Iterable[str]) -> None:
-    remaining_ids = iter(storage_ids)
-    while batch := list(islice(remaining_ids, BATCH_SIZE)):
+    for batch in iter_batches(storage_ids, BATCH_SIZE):
         delete_unreferenced_files.enqueue(batch)
 
 

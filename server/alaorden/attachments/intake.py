@@ -15,7 +15,7 @@ from alaorden.attachments.files import (
     normalize_mime_type,
     store_content,
 )
-from alaorden.attachments.jobs import process_attachment
+from alaorden.attachments.jobs import enqueue_processing
 from alaorden.attachments.models import Attachment, AttachmentState
 from alaorden.channels.types import MediaKind
 from alaorden.channels.updates import InboundMedia
@@ -86,7 +86,7 @@ def create_upload(
         audio = analyze_voice_note(content)
         attachment.duration_sec, attachment.waveform = audio.duration_sec, audio.waveform
     store_content(attachment, content)
-    process_attachment.enqueue(insert_row(attachment).id)
+    enqueue_processing(insert_row(attachment))
     return attachment
 
 
@@ -105,7 +105,7 @@ def create_inbound_attachment(workspace_id: UUID, message_id: UUID, media: Inbou
     )
     if media.content is not None:
         store_content(attachment, BytesIO(media.content))
-    process_attachment.enqueue(insert_row(attachment).id)
+    enqueue_processing(insert_row(attachment))
 
 
 def claim_attachment(attachment: Attachment, message_id: UUID | None = None) -> Attachment:

@@ -17,7 +17,7 @@ from alaorden.channels.models import Channel
 from alaorden.channels.registry import create_adapter
 from alaorden.conversations.models import Message
 from alaorden.database import db, lock_row
-from alaorden.jobs.queue import define_job
+from alaorden.jobs.queue import QueueName, define_job
 from alaorden.realtime.events import publish_event
 from alaorden.realtime.models import EventType
 
@@ -53,7 +53,9 @@ def fail_pending_attachment(attachment_id: UUID) -> None:
         publish_attachment(attachment)
 
 
-@define_job(max_attempts=MAX_PROCESSING_ATTEMPTS, on_failure=fail_pending_attachment)
+@define_job(
+    queue=QueueName.MEDIA, max_attempts=MAX_PROCESSING_ATTEMPTS, on_failure=fail_pending_attachment
+)
 def process_attachment(attachment_id: UUID) -> None:
     attachment = db.session.get(Attachment, attachment_id)
     if attachment is None:
@@ -63,3 +65,7 @@ def process_attachment(attachment_id: UUID) -> None:
     if attachment.state is AttachmentState.READY:
         create_preview(attachment)
     publish_attachment(attachment)
+
+
+def enqueue_processing(attachment: Attachment) -> None:
+    process_attachment.limit_per_workspace(attachment.workspace_id).enqueue(attachment.id)

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from alaorden.attachments.jobs import process_attachment
+from alaorden.attachments.jobs import enqueue_processing
 from alaorden.attachments.models import Attachment, AttachmentState
 from alaorden.channels.hooks import channel_status_changed
 from alaorden.channels.models import Channel
@@ -33,4 +33,4 @@ def retry_failed_downloads(channel: Channel) -> None:
     )
     for attachment in attachments.all():
         attachment.state, attachment.transcript = AttachmentState.PENDING, None
-        process_attachment.enqueue(attachment.id)
+        enqueue_processing(attachment)

@@ -9,7 +9,7 @@ from alaorden.calls.speech.pcm import decode_pcm
 from alaorden.calls.speech.recognition import transcribe_pcm
 from alaorden.config import get_config
 from alaorden.database import db
-from alaorden.jobs.queue import define_job
+from alaorden.jobs.queue import QueueName, define_job
 from alaorden.realtime.events import publish_event
 from alaorden.realtime.models import EventType
 
@@ -24,7 +24,9 @@ def store_transcript(attachment_id: UUID, transcript: str = "") -> None:
         publish_event(attachment.workspace_id, EventType.MESSAGE_STATE, attachment.message_id)
 
 
-@define_job(max_attempts=MAX_TRANSCRIPTION_ATTEMPTS, on_failure=store_transcript)
+@define_job(
+    queue=QueueName.MEDIA, max_attempts=MAX_TRANSCRIPTION_ATTEMPTS, on_failure=store_transcript
+)
 def transcribe_voice_note(attachment_id: UUID) -> None:
     attachment, vosk_url = db.session.get(Attachment, attachment_id), get_config().vosk_url
     if attachment is None or attachment.transcript is not None or vosk_url is None:

@@ -20,7 +20,7 @@ def schedule_transcription(attachment: Attachment) -> None:
     if get_config().vosk_url is None or attachment.kind is not MediaKind.VOICE:
         return
     if db.session.get_one(Message, attachment.message_id).direction is Direction.IN:
-        transcribe_voice_note.enqueue(attachment.id)
+        transcribe_voice_note.limit_per_workspace(attachment.workspace_id).enqueue(attachment.id)
 
 
 @contacts_merging.subscribe

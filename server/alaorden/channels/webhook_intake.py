@@ -1,13 +1,13 @@
 """Steps that the Meta webhook, the Telegram webhook and the Telegram poller share."""
 
 from collections.abc import Iterable, Sequence
-from itertools import islice
 
 from flask import request
 from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
 from alaorden.api.errors import ApiError
+from alaorden.batching import iter_batches
 from alaorden.channels.models import Channel
 from alaorden.channels.updates import ChannelUpdate
 from alaorden.channels.wire import JsonObject, parse_json_object
@@ -42,8 +42,7 @@ def try_commit_together(channel: Channel, updates: Sequence[ChannelUpdate]) -> b
 
 def commit_updates(channel: Channel, updates: Iterable[ChannelUpdate]) -> None:
     """Commit the updates in order, several per transaction unless their chats are busy."""
-    remaining_updates = iter(updates)
-    while batch := list(islice(remaining_updates, UPDATES_PER_TRANSACTION)):
+    for batch in iter_batches(updates, UPDATES_PER_TRANSACTION):
         if len(batch) > 1 and try_commit_together(channel, batch):
             continue
         for update in batch:

@@ -14,7 +14,13 @@ from alaorden.channels.errors import (
     UnknownOutcomeError,
 )
 from alaorden.channels.registry import create_adapter, get_rules
-from alaorden.channels.types import ChannelStatus, FailureReason, MessageKind, SendState
+from alaorden.channels.types import (
+    ChannelKind,
+    ChannelStatus,
+    FailureReason,
+    MessageKind,
+    SendState,
+)
 from alaorden.clock import get_now
 from alaorden.conversations.delivery import advance_send_state, fail_message
 from alaorden.conversations.hooks import message_sending
@@ -43,9 +49,14 @@ def enqueue_send(message: Message) -> None:
     if reason := find_failure_reason(message):
         fail_message(message, reason)
         return
-    queue = QueueName.BULK if message.author is Author.CAMPAIGN else QueueName.INTERACTIVE
-    lock = f"send:{queue}:{message.conversation_id}"
-    send_message.configure(lock=lock, queue=queue).enqueue(message.id)
+    if message.author is Author.CAMPAIGN:
+        queue, lock_id = QueueName.BULK, message.conversation_id
+    elif message.conversation.channel.kind is ChannelKind.EMAIL:
+        # One email at a time per channel, so that a slow SMTP host occupies only one thread.
+        queue, lock_id = QueueName.EMAIL, message.channel_id
+    else:
+        queue, lock_id = QueueName.INTERACTIVE, message.conversation_id
+    send_message.configure(lock=f"send:{queue}:{lock_id}", queue=queue).enqueue(message.id)
 
 
 def build_outbound_message(message: Message, open_files: ExitStack) -> OutboundMessage:

@@ -1,15 +1,18 @@
 """Jobs stored in PostgreSQL by Procrastinate and enqueued in the caller's transaction."""
 
 import inspect
+import random
 from collections.abc import Callable
 from dataclasses import dataclass, replace
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Any, Generic, ParamSpec
+from uuid import UUID
 
 import procrastinate
 from flask import Flask
 from procrastinate.jobs import Job as JobRecord
+from procrastinate.jobs import LockMode
 from pydantic import validate_call
 from pydantic_core import to_jsonable_python
 
@@ -19,15 +22,20 @@ from alaorden.database import db
 P = ParamSpec("P")
 
 MAX_BACKOFF_SECONDS = 300
+MAX_THREADS_PER_WORKSPACE = 2
 
 job_queue = procrastinate.App(connector=procrastinate.PsycopgConnector())
 
 
 class QueueName(StrEnum):
-    """Each queue has worker threads of its own, so bulk work never delays a reply."""
+    """Each queue has worker threads of its own, so no other work delays a chat reply."""
 
     INTERACTIVE = auto()
     BULK = auto()
+    # The jobs of these three wait for a slow peer: an SMTP host, a download, a language model.
+    EMAIL = auto()
+    MEDIA = auto()
+    ASSISTANT = auto()
 
 
 @dataclass(frozen=True)
@@ -57,6 +65,7 @@ class Job(Generic[P]):
     queue: QueueName
     run_at: datetime | None = None
     lock: str | None = None
+    lock_mode: LockMode = LockMode.ORDERED
 
     def configure(
         self,
@@ -68,6 +77,14 @@ class Job(Generic[P]):
         """Set options for `enqueue`. Jobs that share a `lock` run one at a time, in order."""
         return replace(self, run_at=run_at, lock=lock, queue=queue or self.queue)
 
+    def limit_per_workspace(self, workspace_id: UUID) -> "Job[P]":
+        """Let the workspace occupy at most `MAX_THREADS_PER_WORKSPACE` threads of the queue.
+
+        The jobs run in any order. This sets the lock, so call it after `configure`.
+        """
+        lock = f"{self.queue}:{workspace_id}:{random.randrange(MAX_THREADS_PER_WORKSPACE)}"
+        return replace(self, lock=lock, lock_mode=LockMode.MUTEX)
+
     def enqueue(self, *args: P.args, **kwargs: P.kwargs) -> None:
         """Insert the job in the current transaction. Pass IDs: the arguments are logged."""
         arguments = inspect.signature(self.function).bind(*args, **kwargs).arguments
@@ -76,6 +93,7 @@ class Job(Generic[P]):
             queue=self.queue.value,
             schedule_at=self.run_at,
             lock=self.lock,
+            lock_mode=self.lock_mode,
             connection=db.session.connection().connection.driver_connection,
         ).defer(**to_jsonable_python(arguments))
 

@@ -13,7 +13,8 @@ from alaorden.jobs.queue import job_queue, run_in_transaction
 NEXT_DUE_JOB = text("""
     SELECT id, task_name, args, attempts FROM procrastinate_jobs AS job
     WHERE status = 'todo' AND (scheduled_at IS NULL OR scheduled_at <= :now) AND NOT EXISTS (
-        SELECT FROM procrastinate_jobs WHERE lock = job.lock AND status = 'todo' AND id < job.id
+        SELECT FROM procrastinate_jobs
+        WHERE lock = job.lock AND lock_mode = 'ordered' AND status = 'todo' AND id < job.id
     )
     ORDER BY id LIMIT 1
 """)

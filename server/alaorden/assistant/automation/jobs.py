@@ -13,7 +13,7 @@ from alaorden.clock import get_now
 from alaorden.config import get_config
 from alaorden.conversations.models import Conversation, Message
 from alaorden.database import db, lock_row
-from alaorden.jobs.queue import define_job
+from alaorden.jobs.queue import QueueName, define_job
 
 TRANSCRIPT_POLL_INTERVAL = timedelta(seconds=2)
 
@@ -26,7 +26,8 @@ def schedule_reply(message: Message) -> None:
         )
     )
     delay = timedelta(seconds=get_config().assistant_reply_delay_seconds)
-    answer_burst.configure(run_at=now + delay).enqueue(message.conversation_id, message.id)
+    job = answer_burst.configure(run_at=now + delay).limit_per_workspace(message.workspace_id)
+    job.enqueue(message.conversation_id, message.id)
 
 
 def hand_off_failed_burst(conversation_id: UUID, message_id: UUID) -> None:
@@ -41,7 +42,7 @@ def hand_off_failed_burst(conversation_id: UUID, message_id: UUID) -> None:
         hand_off(conversation, workspace, HandoffReason.LOW_CONFIDENCE, customer_text=None)
 
 
-@define_job(max_attempts=3, on_failure=hand_off_failed_burst)
+@define_job(queue=QueueName.ASSISTANT, max_attempts=3, on_failure=hand_off_failed_burst)
 def answer_burst(conversation_id: UUID, message_id: UUID) -> None:
     conversation = db.session.get(Conversation, conversation_id)
     if conversation is None:
@@ -52,6 +53,7 @@ def answer_burst(conversation_id: UUID, message_id: UUID) -> None:
         return
     if burst.awaits_transcript:
         run_at = get_now() + TRANSCRIPT_POLL_INTERVAL
-        answer_burst.configure(run_at=run_at).enqueue(conversation_id, message_id)
+        job = answer_burst.configure(run_at=run_at).limit_per_workspace(conversation.workspace_id)
+        job.enqueue(conversation_id, message_id)
     else:
         respond_to_burst(conversation, burst)

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
+from alaorden.batching import iter_batches
 from alaorden.clock import get_now
 from alaorden.contacts.imports.batches import BatchImporter
 from alaorden.contacts.imports.columns import COLUMN_ALIASES, complete_mapping
@@ -93,7 +94,7 @@ def run_import(import_id: UUID) -> None:
     importer = BatchImporter(contact_import)
     processed_count = contact_import.processed_count
     rows = islice(iter_stored_rows(contact_import.compressed_rows), processed_count, None)
-    while batch := list(islice(rows, BATCH_SIZE)):
+    for batch in iter_batches(rows, BATCH_SIZE):
         if lock_row(contact_import).processed_count != processed_count:
             return  # Another worker has taken over.
         importer.import_batch(batch)
