@@ -110,6 +110,26 @@ test('a swipe to the left shows the next day', async ({ page, owner }) => {
   await expect(page.getByRole('button', { name: /^Degustación/ })).toBeInViewport();
 });
 
+test('the week view opens an appointment of the next week', async ({ page, owner }) => {
+  await createAppointment(owner);
+  await openDay(page, owner, '2035-03-07');
+
+  await page.getByRole('tab', { name: 'Semana' }).click();
+  await page.getByRole('button', { name: 'Semana siguiente' }).click();
+  await page.getByRole('button', { name: /^Degustación/ }).click();
+
+  await expect(page.getByText('Viernes 16 de marzo')).toBeVisible();
+});
+
+test('a free day of the week view starts an appointment on that day', async ({ page, owner }) => {
+  await openDay(page, owner);
+
+  await page.getByRole('tab', { name: 'Semana' }).click();
+  await page.getByRole('button', { name: 'Agendar: Martes 13 de marzo' }).click();
+
+  await expect(page.getByRole('button', { name: /^Fecha: Mar 13\smar/ })).toBeVisible();
+});
+
 test('connecting Google Calendar sends it the upcoming appointments', async ({ page, owner }) => {
   const appointment = await createAppointment(owner);
   await openApp(page, owner);

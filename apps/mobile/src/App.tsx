@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -52,13 +52,8 @@ export function App({ native, apiUrl }: AppProps) {
 }
 
 function Backdrop({ children }: { children: ReactNode }) {
-  const { colors, isDark } = useTheme();
-  return (
-    <View style={[styles.root, { backgroundColor: colors.background }]}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {children}
-    </View>
-  );
+  const { colors } = useTheme();
+  return <View style={[styles.root, { backgroundColor: colors.background }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { type Day, getInstant, getMinuteInZone, MINUTES_PER_DAY, shiftDay } from './days';
 
 /** Shorter events are drawn this long, so that their title fits and a thumb can press them. */
-export const MIN_DRAWN_MINUTES = 30;
+const MIN_DRAWN_MINUTES = 30;
 
 export interface TimedEvent {
   start: string;

@@ -2,12 +2,14 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Phone from 'lucide-react-native/icons/phone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
-import type { Appointment } from '@/api/generated';
+import type { Agenda, Appointment } from '@/api/generated';
 import { getContactName } from '@/contacts/labels';
 import type { IconComponent, Tone } from '@/design';
 import { capitalize, formatTime, formatWithPattern } from '@/format';
 import { i18n } from '@/i18n';
-import type { TimedEvent } from './dayLayout';
+import { findHoliday } from './agenda';
+import { getEventsOfDay, type TimedEvent } from './dayLayout';
+import { getWeekStart, shiftDay, type Day } from './days';
 
 export const APPOINTMENT_TYPES = ['meeting', 'call', 'followup'] as const;
 
@@ -51,4 +53,26 @@ export function formatLongDay(date: string, timeZone: string): string {
 export function formatMonth(day: string, today: string, timeZone: string): string {
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
   return capitalize(formatWithPattern(day, isThisYear ? 'MMMM' : 'MMM yyyy', timeZone));
+}
+
+/** `4 – 10 ene`, or `28 dic – 3 ene` across two months. */
+export function formatWeekRange(day: Day, timeZone: string): string {
+  const monday = getWeekStart(day);
+  const sunday = shiftDay(monday, 6);
+  const isOneMonth = monday.slice(0, 7) === sunday.slice(0, 7);
+  const first = formatWithPattern(monday, isOneMonth ? 'd' : 'd MMM', timeZone);
+  return `${first} – ${formatWithPattern(sunday, 'd MMM', timeZone)}`;
+}
+
+/** `Lunes 20 de julio, Festivo · Día de la Independencia, 2 citas`, for screen readers. */
+export function describeDay(day: Day, agenda: Agenda, timeZone: string): string {
+  const holiday = findHoliday(agenda, day);
+  const count = getEventsOfDay(agenda.appointments, day, timeZone).length;
+  return [
+    formatLongDay(day, timeZone),
+    holiday && i18n.t('calendar:holiday', { name: holiday.name }),
+    i18n.t('calendar:appointmentCount', { count }),
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Contact } from '@/api/generated/types.gen';
 import { Divider, ListSkeleton, SCREEN_MARGIN, spacing, useRefreshControl } from '@/design';
 import { useAppNavigation } from '@/navigation';
-import { ContactRow } from './ContactRow';
-
-const AVATAR_SIZE = 44;
+import { AVATAR_SIZE, ContactRow } from './ContactRow';
 
 interface ContactListProps {
   contacts: Contact[];
@@ -23,12 +22,15 @@ export function ContactList({
 }: ContactListProps) {
   const navigation = useAppNavigation();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Contact>>(null);
+  useScrollToTop(listRef);
   const openContact = useCallback(
     (contact: Contact) => navigation.navigate('ContactDetail', { contactId: contact.id }),
     [navigation],
   );
   return (
     <FlashList
+      ref={listRef}
       data={contacts}
       keyExtractor={contact => contact.id}
       renderItem={({ item }) => <ContactRow contact={item} onPress={openContact} />}

@@ -6,6 +6,8 @@ import type { Contact } from '@/api/generated/types.gen';
 import { Avatar, Badge, Icon, Row, SCREEN_MARGIN, spacing, Text, Touchable } from '@/design';
 import { getChannelSummary, getContactName, getContactSubtitle } from './labels';
 
+export const AVATAR_SIZE = 44;
+
 interface ContactRowProps {
   contact: Contact;
   onPress: (contact: Contact) => void;
@@ -24,7 +26,7 @@ export const ContactRow = memo(function ContactRow({ contact, onPress, style }: 
       onPress={() => onPress(contact)}
       style={[styles.row, style]}
     >
-      <Avatar name={contact.name} size={44} />
+      <Avatar name={contact.name} size={AVATAR_SIZE} />
       <View style={styles.text}>
         <Text variant="rowTitle" numberOfLines={1}>
           {name}

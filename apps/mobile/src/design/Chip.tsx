@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { formatNumber } from '@/format';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -45,8 +46,8 @@ export function Chip({
           {label}
         </Text>
         {count > 0 && (
-          <Text weight="bold" color={isSelected ? color : 'accent'} style={styles.label}>
-            {count}
+          <Text weight="bold" color={isSelected ? color : 'accent'} style={styles.count}>
+            {formatNumber(count)}
           </Text>
         )}
         {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} />}
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { fontSize: 13, flexShrink: 1 },
+  count: { fontSize: 13 },
   wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   scrolledRow: { gap: 6, paddingHorizontal: SCREEN_MARGIN },

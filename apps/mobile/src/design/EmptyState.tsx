@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import { IconTile } from './Icon';
@@ -9,12 +9,15 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import { spacing } from './tokens';
 
+/** Below this height, divided by the text scale, the orbit would push the action off screen. */
+const MIN_WINDOW_HEIGHT_FOR_ORBIT = 620;
+
 export interface EmptyStateProps extends OrbitIllustrationProps {
   title: string;
   message?: string;
   action?: ButtonProps;
   secondaryAction?: ButtonProps;
-  /** Draws only the icon tile, for sheets and sections. */
+  /** Draws only the icon tile and does not scroll, for sheets and sections. */
   isCompact?: boolean;
 }
 
@@ -26,12 +29,14 @@ export function EmptyState({
   isCompact = false,
   ...illustration
 }: EmptyStateProps) {
-  return (
+  const { height, fontScale } = useWindowDimensions();
+  const hasOrbit = !isCompact && height / fontScale >= MIN_WINDOW_HEIGHT_FOR_ORBIT;
+  const content = (
     <Column align="center" justify="center" gap="lg" style={styles.container}>
-      {isCompact ? (
-        <IconTile icon={illustration.icon} tone={illustration.tone} size={56} />
-      ) : (
+      {hasOrbit ? (
         <OrbitIllustration {...illustration} />
+      ) : (
+        <IconTile icon={illustration.icon} tone={illustration.tone} size={56} />
       )}
       <Column gap="sm" style={styles.text}>
         <Text variant={isCompact ? 'rowTitle' : 'heading'} role="heading" align="center">
@@ -44,8 +49,20 @@ export function EmptyState({
         ) : null}
       </Column>
       {action && <Button {...action} style={styles.action} />}
-      {secondaryAction && <Button variant="link" {...secondaryAction} />}
+      {secondaryAction && <Button variant="link" {...secondaryAction} />}{' '}
     </Column>
+  );
+  if (isCompact) {
+    return content;
+  }
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scroller}
+    >
+      {content}
+    </ScrollView>
   );
 }
 
@@ -71,6 +88,7 @@ export function NoResults({ query, onClear }: NoResultsProps) {
 }
 
 const styles = StyleSheet.create({
+  scroller: { flexGrow: 1 },
   container: { flexGrow: 1, padding: spacing.xl },
   text: { maxWidth: 320 },
   action: { paddingHorizontal: spacing.xl },

@@ -28,6 +28,11 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** The loading, offline or error state of a query whose data is rendered by another component. */
+export function QueryPlaceholder(props: Pick<QueryViewProps<unknown>, 'query' | 'skeleton'>) {
+  return <QueryView {...props}>{() => null}</QueryView>;
+}
+
 /** Renders the loading, offline, error or empty state of `query`. Cached data stays visible. */
 export function QueryView<Data>({
   query,
@@ -55,7 +60,8 @@ export function QueryView<Data>({
       </>
     );
   }
-  if (query.isError && !isOnline) {
+  // Offline, a request is paused rather than failed.
+  if (!isOnline) {
     return (
       <EmptyState
         isCompact

@@ -15,11 +15,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/state/useIsOnline';
 
 import { OfflineBanner } from './Banner';
+import { Column } from './Stack';
 import { useTheme } from './ThemeProvider';
 import { SCREEN_MARGIN, spacing } from './tokens';
 
-/** The height of a footer with one button, plus a margin. */
-const FOOTER_CLEARANCE = 96;
+const FOOTER_PADDING = spacing.md;
 
 export interface ScreenProps {
   header?: ReactNode;
@@ -47,7 +47,7 @@ export function Screen({ header, footer, hasBottomInset = true, children, testID
   const footerSurface = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
-    paddingBottom: bottomInset + spacing.md,
+    paddingBottom: bottomInset + FOOTER_PADDING,
   };
   return (
     <View testID={testID} style={[styles.fill, frame]}>
@@ -118,11 +118,23 @@ interface FormScreenProps extends ScreenProps {
 }
 
 /** A `Screen` whose padded content scrolls the focused field above the keyboard and footer. */
-export function FormScreen({ contentStyle, children, ...screenProps }: FormScreenProps) {
+export function FormScreen({ contentStyle, children, footer, ...screenProps }: FormScreenProps) {
+  // Errors, warnings and large text make the footer taller.
+  const [footerHeight, setFooterHeight] = useState(0);
+  const measuredFooter = footer && (
+    <Column
+      gap="sm"
+      testID="form-footer"
+      onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </Column>
+  );
   return (
-    <Screen {...screenProps}>
+    <Screen {...screenProps} footer={measuredFooter}>
       <KeyboardAwareScrollView
-        bottomOffset={screenProps.footer ? FOOTER_CLEARANCE : spacing.xxl}
+        testID="form-content"
+        bottomOffset={spacing.xxl + (footer ? footerHeight + 2 * FOOTER_PADDING : 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, styles.form, contentStyle]}
       >
@@ -134,7 +146,7 @@ export function FormScreen({ contentStyle, children, ...screenProps }: FormScree
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { borderTopWidth: 1, padding: spacing.md, gap: spacing.sm },
+  footer: { borderTopWidth: 1, padding: FOOTER_PADDING, gap: spacing.sm },
   content: {
     flexGrow: 1,
     paddingHorizontal: SCREEN_MARGIN,

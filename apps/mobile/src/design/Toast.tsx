@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +11,7 @@ import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import { durations, MIN_TOUCH_SIZE, radius, SCREEN_MARGIN, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 7000;
@@ -71,7 +71,7 @@ function Toast({
   const { t } = useTranslation('design');
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state => state.height);
+  const keyboardHeight = useKeyboardHeight();
   const button = onUndo ? { label: t('undo'), onPress: onUndo } : action;
   const surface = {
     bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,

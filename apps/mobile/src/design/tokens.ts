@@ -14,7 +14,7 @@ const dark = {
   assistantAccent: '#C4B5FD',
   success: '#34D399',
   warning: '#F5B544',
-  danger: '#F87171',
+  danger: '#F97878',
 };
 
 export type Colors = typeof dark;
@@ -27,14 +27,14 @@ const light: Colors = {
   border: '#DCE4EA',
   borderStrong: '#B8C4CC',
   text: '#101418',
-  textMuted: '#566570',
+  textMuted: '#54636E',
   accent: '#0369A1',
   onAccent: '#FFFFFF',
   bubbleOutbound: '#D9EFFC',
   assistantAccent: '#6D28D9',
-  success: '#047857',
-  warning: '#A84D08',
-  danger: '#C62828',
+  success: '#046F50',
+  warning: '#9F4807',
+  danger: '#B92323',
 };
 
 export const palettes = { dark, light };

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, getTint, Icon, radius, spacing, Text, Touchable, useTheme } from '@/design';
 import { useRouteRegistry } from './registry';
@@ -43,20 +44,30 @@ interface TabButtonProps {
   onPress: () => void;
 }
 
+const useNoBadgeCount = () => 0;
+
 function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
+  const { t } = useTranslation('design');
   const { colors } = useTheme();
+  const { useBadgeCount = useNoBadgeCount } = tab;
+  const count = useBadgeCount();
+  const label = tab.getLabel();
   const color = isSelected ? 'accent' : 'textMuted';
   return (
     <Touchable
       role="tab"
-      aria-label={tab.getLabel()}
+      aria-label={count > 0 ? t('unreadTab', { label, count }) : label}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.button}
     >
       <View style={[styles.indicator, isSelected && { backgroundColor: getTint(colors.accent) }]}>
         <Icon icon={tab.icon} size={22} color={color} />
-        {tab.useBadgeCount && <TabBadge useBadgeCount={tab.useBadgeCount} />}
+        {count > 0 && (
+          <View style={styles.badge}>
+            <CountBadge count={count} />
+          </View>
+        )}
       </View>
       <Text
         variant="caption"
@@ -66,19 +77,10 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
         maxFontSizeMultiplier={1.1}
         style={styles.label}
       >
-        {tab.getLabel()}
+        {label}
       </Text>
     </Touchable>
   );
-}
-
-function TabBadge({ useBadgeCount }: { useBadgeCount: () => number }) {
-  const count = useBadgeCount();
-  return count > 0 ? (
-    <View style={styles.badge}>
-      <CountBadge count={count} />
-    </View>
-  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -74,7 +74,7 @@ export interface TabDefinition {
   component: ComponentType;
   icon: LucideIcon;
   getLabel: () => string;
-  /** Hook that returns the number on the tab's badge; 0 hides the badge. */
+  /** Hook that returns the unread count on the tab's badge; 0 hides the badge. */
   useBadgeCount?: () => number;
 }
 

@@ -17,7 +17,7 @@ export function useOverlapWarning(period: AgendaQuery, ignoredId?: string): stri
   if (!first) {
     return null;
   }
-  const name = isAppointment(first) ? `«${getAppointmentTitle(first)}»` : t('form.googleEvent');
+  const name = isAppointment(first) ? `«${getAppointmentTitle(first)}»` : t('form.busyEvent');
   return t('form.overlap', {
     count: events.length,
     event: `${name} (${formatTimeRange(first, timeZone)})`,

@@ -14,17 +14,12 @@ import { getMinuteOffset, HOUR_HEIGHT, HOURS } from './metrics';
 interface DayColumnProps {
   day: Day;
   events: readonly AgendaEvent[];
-  isNarrow: boolean;
+
   /** The member of an appointment that starts from a slot; null leaves the form's default. */
   memberId: string | null;
 }
 
-export const DayColumn = memo(function DayColumn({
-  day,
-  events,
-  isNarrow,
-  memberId,
-}: DayColumnProps) {
+export const DayColumn = memo(function DayColumn({ day, events, memberId }: DayColumnProps) {
   const { t } = useTranslation('calendar');
   const { colors } = useTheme();
   const navigation = useAppNavigation();
@@ -37,7 +32,7 @@ export const DayColumn = memo(function DayColumn({
   }
 
   return (
-    <View style={[styles.column, isNarrow && styles.narrowColumn, { borderColor: colors.border }]}>
+    <View>
       {HOURS.map(hour => (
         <Pressable
           key={hour}
@@ -51,9 +46,9 @@ export const DayColumn = memo(function DayColumn({
           ]}
         />
       ))}
-      <View style={[styles.events, !isNarrow && styles.wideEvents]}>
+      <View style={styles.events}>
         {layoutDay(events, day, timeZone).map(position => (
-          <EventBlock key={position.event.id} position={position} isNarrow={isNarrow} />
+          <EventBlock key={position.event.id} position={position} />
         ))}
       </View>
       <CurrentTimeLine day={day} />
@@ -78,11 +73,8 @@ function CurrentTimeLine({ day }: { day: Day }) {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
-  narrowColumn: { borderLeftWidth: 1 },
   slot: { height: HOUR_HEIGHT, borderTopWidth: 1 },
-  events: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  wideEvents: { left: 4, right: 12 },
+  events: { ...StyleSheet.absoluteFill, left: 4, right: 12, pointerEvents: 'box-none' },
   currentTime: { position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none' },
   currentTimeDot: { top: -3, left: -4, width: 8, height: 8, borderRadius: radius.full },
 });

@@ -8,12 +8,12 @@ import type { Day } from '../days';
 import { DayColumn } from './DayColumn';
 import { getFocusMinute } from './focus';
 import { getMinuteOffset, GUTTER_WIDTH, HOUR_HEIGHT, HOURS } from './metrics';
-import { SwipePager } from './SwipePager';
+import { SwipePager } from '../SwipePager';
 
 const NOON = 12;
 
 interface TimeGridProps {
-  days: readonly Day[];
+  day: Day;
   events: readonly AgendaEvent[];
   isLoaded: boolean;
   memberId: string | null;
@@ -21,19 +21,19 @@ interface TimeGridProps {
   onRefresh: () => unknown;
 }
 
-export function TimeGrid({ days, events, isLoaded, memberId, onSwipe, onRefresh }: TimeGridProps) {
+export function TimeGrid({ day, events, isLoaded, memberId, onSwipe, onRefresh }: TimeGridProps) {
   const timeZone = useTimeZone();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollRef = useRef<ScrollView>(null);
   const [hasLayout, setHasLayout] = useState(false);
 
-  // Only other dates, or their events arriving, scroll the grid. A live update leaves it alone.
+  // Only another day, or its events arriving, scroll the grid. A live update leaves it alone.
   const scrollToFocus = useEffectEvent(() => {
-    const minute = getFocusMinute(days, events, Date.now(), timeZone);
+    const minute = getFocusMinute(day, events, Date.now(), timeZone);
     scrollRef.current?.scrollTo({ y: getMinuteOffset(minute), animated: false });
   });
-  const datesKey = days.join();
-  useEffect(() => scrollToFocus(), [datesKey, hasLayout, isLoaded]);
+
+  useEffect(() => scrollToFocus(), [day, hasLayout, isLoaded]);
 
   return (
     <ScrollView
@@ -49,17 +49,8 @@ export function TimeGrid({ days, events, isLoaded, memberId, onSwipe, onRefresh 
             <HourLabel key={hour} hour={hour} />
           ))}
         </View>
-        <View style={styles.days}>
-          {days.map((day, index) => (
-            <DayColumn
-              // Keyed by position, so that a swipe reuses the slots.
-              key={index}
-              day={day}
-              events={events}
-              isNarrow={days.length > 1}
-              memberId={memberId}
-            />
-          ))}
+        <View style={styles.day}>
+          <DayColumn day={day} events={events} memberId={memberId} />
         </View>
       </SwipePager>
     </ScrollView>
@@ -86,5 +77,5 @@ const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xxxl },
   gutter: { width: GUTTER_WIDTH, paddingTop: spacing.sm, paddingRight: spacing.sm },
   hour: { height: HOUR_HEIGHT, fontSize: 11 },
-  days: { flex: 1, flexDirection: 'row', paddingTop: spacing.lg },
+  day: { flex: 1, paddingTop: spacing.lg },
 });

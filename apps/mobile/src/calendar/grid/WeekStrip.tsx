@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Agenda } from '@/api/generated';
 import { fixedColors, radius, spacing, Text, Touchable, useTheme, type ColorName } from '@/design';
@@ -6,32 +5,22 @@ import { formatWithPattern, useTimeZone } from '@/format';
 import { findHoliday } from '../agenda';
 import { getEventsOfDay } from '../dayLayout';
 import { getWeekDays, shiftDay, type Day } from '../days';
-import { formatLongDay } from '../labels';
-import { GUTTER_WIDTH } from './metrics';
-import { SwipePager } from './SwipePager';
+import { describeDay } from '../labels';
+import { SwipePager } from '../SwipePager';
 
 interface WeekStripProps {
   day: Day;
   today: Day;
   agenda: Agenda;
-  /** Aligns the days with the week view's columns, and highlights today instead of `day`. */
-  isColumnHeader: boolean;
+
   onSelectDay: (day: Day) => void;
-  onShiftWeek: (day: Day) => void;
 }
 
-export function WeekStrip({
-  day,
-  today,
-  agenda,
-  isColumnHeader,
-  onSelectDay,
-  onShiftWeek,
-}: WeekStripProps) {
+export function WeekStrip({ day, today, agenda, onSelectDay }: WeekStripProps) {
   return (
     <SwipePager
-      onSwipe={direction => onShiftWeek(shiftDay(day, 7 * direction))}
-      style={[styles.strip, isColumnHeader && styles.columnHeader]}
+      onSwipe={direction => onSelectDay(shiftDay(day, 7 * direction))}
+      style={styles.strip}
     >
       {getWeekDays(day).map(weekDay => (
         <DayButton
@@ -39,7 +28,7 @@ export function WeekStrip({
           day={weekDay}
           agenda={agenda}
           isToday={weekDay === today}
-          isHighlighted={weekDay === (isColumnHeader ? today : day)}
+          isSelected={weekDay === day}
           onPress={() => onSelectDay(weekDay)}
         />
       ))}
@@ -51,24 +40,18 @@ interface DayButtonProps {
   day: Day;
   agenda: Agenda;
   isToday: boolean;
-  isHighlighted: boolean;
+  isSelected: boolean;
   onPress: () => void;
 }
 
-function DayButton({ day, agenda, isToday, isHighlighted, onPress }: DayButtonProps) {
-  const { t } = useTranslation('calendar');
+function DayButton({ day, agenda, isToday, isSelected, onPress }: DayButtonProps) {
   const { colors } = useTheme();
   const timeZone = useTimeZone();
   const holiday = findHoliday(agenda, day);
   const count = getEventsOfDay(agenda.appointments, day, timeZone).length;
-  const label = [
-    formatLongDay(day, timeZone),
-    holiday && t('holiday', { name: holiday.name }),
-    t('appointmentCount', { count }),
-  ];
 
   function getColor(defaultColor: ColorName): ColorName {
-    if (isHighlighted) {
+    if (isSelected) {
       return 'onAccent';
     }
     if (holiday) {
@@ -80,8 +63,8 @@ function DayButton({ day, agenda, isToday, isHighlighted, onPress }: DayButtonPr
   const dotColor = count > 0 ? colors[getColor('accent')] : fixedColors.transparent;
   return (
     <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
-      aria-selected={isHighlighted}
+      aria-label={describeDay(day, agenda, timeZone)}
+      aria-selected={isSelected}
       onPress={onPress}
       style={styles.target}
     >
@@ -89,7 +72,7 @@ function DayButton({ day, agenda, isToday, isHighlighted, onPress }: DayButtonPr
         style={[
           styles.day,
           isToday && { borderColor: colors.accent },
-          isHighlighted && { backgroundColor: colors.accent },
+          isSelected && { backgroundColor: colors.accent },
         ]}
       >
         <Text variant="caption" color={getColor('textMuted')} maxFontSizeMultiplier={1.3}>
@@ -112,7 +95,7 @@ function DayButton({ day, agenda, isToday, isHighlighted, onPress }: DayButtonPr
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: 6, paddingVertical: spacing.sm },
-  columnHeader: { paddingLeft: GUTTER_WIDTH, paddingRight: 0 },
+
   target: { flex: 1, alignItems: 'center' },
   day: {
     width: '88%',

@@ -5,7 +5,7 @@ const NOW = Date.parse('2027-02-09T13:30:00-05:00');
 const earlyAppointment = { contactId: 'contact', start: '2027-02-10T06:30:00-05:00' };
 
 function getFocusHour(day: string) {
-  return getFocusMinute([day], [earlyAppointment as AgendaEvent], NOW, 'America/Bogota') / 60;
+  return getFocusMinute(day, [earlyAppointment as AgendaEvent], NOW, 'America/Bogota') / 60;
 }
 
 it('opens today shortly before the current time', () => {

@@ -1,4 +1,7 @@
-export const HOUR_HEIGHT = 72;
+import { MIN_TOUCH_SIZE } from '@/design';
+
+/** A half-hour block is a full touch target. */
+export const HOUR_HEIGHT = 2 * MIN_TOUCH_SIZE;
 export const GUTTER_WIDTH = 60;
 export const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 

@@ -9,7 +9,7 @@ import {
   Divider,
   IconTile,
   ListSkeleton,
-  QueryView,
+  QueryPlaceholder,
   SCREEN_MARGIN,
   SectionLabel,
   spacing,
@@ -51,9 +51,10 @@ export function ImportResult({ contactImport }: { contactImport: ContactImport }
         <Column gap="xs">
           <SectionLabel>{t('import.skipped')}</SectionLabel>
           <Text color="textMuted">{t('import.skippedHint')}</Text>
-          <QueryView query={query} skeleton={<ListSkeleton rowCount={3} hasAvatar={false} />}>
-            {() => null}
-          </QueryView>
+          <QueryPlaceholder
+            query={query}
+            skeleton={<ListSkeleton rowCount={3} hasAvatar={false} />}
+          />
         </Column>
       )}
     </Column>

@@ -11,13 +11,17 @@ export type ChannelIconKind = keyof typeof channelColors;
 interface ChannelIconProps {
   kind: ChannelIconKind;
   size?: number;
+  /** The accessibility label, where no text beside the icon names the channel. */
+  label?: string;
 }
 
 /** The channel's glyph in white on a disc of its brand colour. */
-export function ChannelIcon({ kind, size = 28 }: ChannelIconProps) {
+export function ChannelIcon({ kind, size = 28, label }: ChannelIconProps) {
   return (
     <View
-      aria-hidden
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
       style={[styles.disc, { width: size, height: size, backgroundColor: channelColors[kind] }]}
     >
       <ChannelGlyph kind={kind} size={Math.round(size * 0.6)} color={fixedColors.white} />
@@ -31,7 +35,7 @@ interface ChannelGlyphProps {
   color: string;
 }
 
-export function ChannelGlyph({ kind, size, color }: ChannelGlyphProps) {
+function ChannelGlyph({ kind, size, color }: ChannelGlyphProps) {
   if (kind === 'email') {
     return <Mail size={size} color={color} />;
   }

@@ -4,25 +4,28 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../sheet/confirm';
 
-/**
- * Asks before the screen is removed while `isDirty` is true. Call the returned function after a
- * successful save, before navigating away, to leave without the prompt.
- */
-export function useDiscardPrompt(isDirty: boolean): () => void {
+/** Returns a function that resolves to whether the user agrees to lose their unsaved input. */
+export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation('design');
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const isLeavingAllowedRef = useRef(false);
-
-  function confirmDiscard() {
-    return confirm({
+  return () =>
+    confirm({
       title: t('discard.title'),
       message: t('discard.message'),
       confirmLabel: t('discard.confirm'),
       cancelLabel: t('discard.cancel'),
       isDestructive: true,
     });
-  }
+}
+
+/**
+ * Asks before the screen is removed while `isDirty` is true. Call the returned function after a
+ * successful save, before navigating away, to leave without the prompt.
+ */
+export function useDiscardPrompt(isDirty: boolean): () => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isLeavingAllowedRef.current) {

@@ -10,6 +10,8 @@ function TagsSheet({ isOpen }: { isOpen: boolean }) {
   return <Sheet isOpen={isOpen} title="Etiquetas" onClose={jest.fn()} />;
 }
 
+afterEach(() => jest.mocked(useKeyboardState).mockReturnValue(0));
+
 it('pads its content by the height of the keyboard', () => {
   jest.mocked(useKeyboardState).mockReturnValue(KEYBOARD_HEIGHT);
 

@@ -9,12 +9,12 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../Text';
 import { useTheme } from '../ThemeProvider';
 import { durations, radius, SCREEN_MARGIN, spacing } from '../tokens';
+import { useKeyboardHeight } from '../useKeyboardHeight';
 import { SheetContainer, useHideUnderlay } from './modality';
 
 const ANIMATION = { duration: durations.normal };
@@ -60,7 +60,7 @@ function OpenSheet({
   children,
 }: Omit<SheetProps, 'isOpen'>) {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   // Not the library's `bottomInset`: a presented sheet keeps its position when that prop changes.

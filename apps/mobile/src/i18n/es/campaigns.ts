@@ -150,6 +150,8 @@ export const campaigns = {
     excludedHint: 'Mira quiénes y por qué',
     nothingSent: 'No se envió ningún mensaje. Revisa los fallidos y los excluidos.',
     reconnect: 'Reconectar',
+    goneTitle: 'Esta campaña ya no existe',
+    goneMessage: 'Alguien de tu equipo la eliminó.',
   },
   holds: {
     sending_hours: 'La ley no permite enviar a esta hora. Sigue {{time}}',

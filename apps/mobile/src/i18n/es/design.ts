@@ -30,6 +30,7 @@ export const design = {
     title: 'Necesitas internet para ver esto',
     message: 'Lo cargaremos apenas vuelva la conexión.',
   },
+  notes: 'Notas',
   offline: 'Sin conexión',
   refreshFailed: 'No pudimos actualizar',
   remove: 'Quitar {{name}}',
@@ -37,4 +38,5 @@ export const design = {
   retry: 'Reintentar',
   revealText: 'Mostrar',
   undo: 'Deshacer',
+  unreadTab: '{{label}}, {{count}} sin leer',
 } as const;

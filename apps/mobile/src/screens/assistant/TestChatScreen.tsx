@@ -4,7 +4,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Fragment, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getErrorMessage } from '@/api/errors';
 import { zTestChatInput } from '@/api/generated/zod.gen';
 import { AssistantBubble, CustomerBubble, useTestChat } from '@/assistant';
@@ -21,6 +20,7 @@ import {
   StackHeader,
   Text,
   TextField,
+  useKeyboardHeight,
 } from '@/design';
 
 const EXAMPLES = ['hours', 'address', 'appointment'] as const;
@@ -32,7 +32,7 @@ export function TestChatScreen() {
   const [text, setText] = useState('');
   const scrollRef = useRef<ScrollView>(null);
   // The footer rises over the list with the keyboard, so the list makes room for both.
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const isEmpty = turns.length === 0 && pendingText === undefined;
   const canSend = text.trim() !== '' && !isReplying;
 

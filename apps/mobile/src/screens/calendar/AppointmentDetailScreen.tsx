@@ -21,6 +21,7 @@ import {
   IconTile,
   ListPanel,
   ListRow,
+  NotesSection,
   NotFoundScreen,
   Panel,
   PanelSkeleton,
@@ -28,7 +29,6 @@ import {
   Row,
   Screen,
   ScrollContent,
-  SectionLabel,
   StackHeader,
   Text,
 } from '@/design';
@@ -73,16 +73,7 @@ export function AppointmentDetailScreen({ route, navigation }: ScreenProps<'Appo
             <AppointmentSummary appointment={appointment} />
             <AppointmentParticipants appointment={appointment} />
             {scheduled && <ReminderList appointment={appointment} />}
-            {appointment.notes ? (
-              <>
-                <SectionLabel>{t('form.notes')}</SectionLabel>
-                <Panel>
-                  <Text selectable variant="message">
-                    {appointment.notes}
-                  </Text>
-                </Panel>
-              </>
-            ) : null}
+            <NotesSection notes={appointment.notes} />
           </ScrollContent>
         )}
       </QueryView>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentForm } from '@/calendar/form/AppointmentForm';
 import { useAppointment } from '@/calendar/queries';
 import { useBranches } from '@/company';
-import { PanelSkeleton, QueryView, Screen, StackHeader } from '@/design';
+import { PanelSkeleton, QueryPlaceholder, Screen, StackHeader } from '@/design';
 import type { ScreenProps } from '@/navigation';
 
 export function AppointmentFormScreen({ route }: ScreenProps<'AppointmentForm'>) {
@@ -24,12 +24,10 @@ export function AppointmentFormScreen({ route }: ScreenProps<'AppointmentForm'>)
   }
   return (
     <Screen header={header}>
-      <QueryView<unknown>
+      <QueryPlaceholder
         query={branchesQuery.data ? appointmentQuery : branchesQuery}
         skeleton={<PanelSkeleton heights={[44, 64, 64, 64]} />}
-      >
-        {() => null}
-      </QueryView>
+      />
     </Screen>
   );
 }

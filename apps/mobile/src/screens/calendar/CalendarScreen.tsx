@@ -13,6 +13,8 @@ import { WeekStrip } from '@/calendar/grid/WeekStrip';
 import { formatMonth } from '@/calendar/labels';
 import { MemberFilterButton } from '@/calendar/MemberFilterButton';
 import { useGoogleCalendar, useWeekAgenda } from '@/calendar/queries';
+import { WeekHeader } from '@/calendar/week/WeekHeader';
+import { WeekList } from '@/calendar/week/WeekList';
 import {
   Banner,
   Button,
@@ -21,6 +23,7 @@ import {
   Divider,
   IconButton,
   LargeHeader,
+  QueryView,
   radius,
   Row,
   Screen,
@@ -55,11 +58,15 @@ export function CalendarScreen() {
     [memberId, query.data],
   );
   const events = useMemo(() => listEvents(agenda), [agenda]);
-  const isEmpty = days.every(item => getEventsOfDay(events, item, timeZone).length === 0);
   const holiday = view === 'day' ? findHoliday(agenda, day) : undefined;
 
-  function openAppointmentForm() {
-    const start = day === today ? undefined : getInstant(day, DEFAULT_START_MINUTE, timeZone);
+  function shiftPage(direction: number) {
+    setChosenDay(shiftDay(day, direction * days.length));
+  }
+
+  function openAppointmentForm(startDay: Day) {
+    const start =
+      startDay === today ? undefined : getInstant(startDay, DEFAULT_START_MINUTE, timeZone);
     navigation.navigate('AppointmentForm', {
       start: start?.toISOString(),
       memberId: memberId ?? undefined,
@@ -83,7 +90,7 @@ export function CalendarScreen() {
         variant="raised"
         icon={Plus}
         label={t('newAppointment')}
-        onPress={openAppointmentForm}
+        onPress={() => openAppointmentForm(day)}
       />
     </>
   );
@@ -111,14 +118,15 @@ export function CalendarScreen() {
         </Column>
         <MemberFilterButton memberId={memberId} onChange={setMemberId} />
       </Row>
-      <WeekStrip
-        day={day}
-        today={today}
-        agenda={agenda}
-        isColumnHeader={view === 'week'}
-        onSelectDay={showDay}
-        onShiftWeek={setChosenDay}
-      />
+      {view === 'day' ? (
+        <WeekStrip day={day} today={today} agenda={agenda} onSelectDay={setChosenDay} />
+      ) : (
+        <WeekHeader
+          day={day}
+          appointmentCount={query.data && agenda.appointments.length}
+          onShiftWeek={shiftPage}
+        />
+      )}
       {holiday && (
         <Banner
           tone="neutral"
@@ -128,16 +136,37 @@ export function CalendarScreen() {
         />
       )}
       <Divider />
-      <View style={styles.grid}>
-        <TimeGrid
-          days={days}
-          events={events}
-          isLoaded={query.data !== undefined}
-          memberId={memberId}
-          onSwipe={direction => setChosenDay(shiftDay(day, direction * days.length))}
-          onRefresh={query.refetch}
-        />
-        <GridStatus query={query} isEmpty={isEmpty} />
+      <View style={styles.content}>
+        {view === 'day' ? (
+          <>
+            <TimeGrid
+              day={day}
+              events={events}
+              isLoaded={query.data !== undefined}
+              memberId={memberId}
+              onSwipe={shiftPage}
+              onRefresh={query.refetch}
+            />
+            <GridStatus
+              query={query}
+              isEmpty={getEventsOfDay(events, day, timeZone).length === 0}
+            />
+          </>
+        ) : (
+          <QueryView query={query}>
+            {() => (
+              <WeekList
+                day={day}
+                today={today}
+                agenda={agenda}
+                onSelectDay={showDay}
+                onBook={openAppointmentForm}
+                onSwipe={shiftPage}
+                onRefresh={query.refetch}
+              />
+            )}
+          </QueryView>
+        )}
         {!days.includes(today) && (
           <Button
             size="small"
@@ -162,7 +191,7 @@ export function CalendarScreen() {
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs },
   banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.sm },
-  grid: { flex: 1 },
+  content: { flex: 1 },
   todayButton: {
     position: 'absolute',
     right: SCREEN_MARGIN,

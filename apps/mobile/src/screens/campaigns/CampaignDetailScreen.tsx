@@ -3,13 +3,14 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { Campaign } from '@/api/generated';
 import { AudiencePanel } from '@/campaigns/AudiencePanel';
 import { CampaignHeading } from '@/campaigns/CampaignCard';
@@ -24,7 +25,9 @@ import {
   ActionSheet,
   Button,
   IconButton,
+  NotFoundScreen,
   PanelSkeleton,
+  QueryPlaceholder,
   QueryView,
   Screen,
   ScrollContent,
@@ -37,18 +40,21 @@ import type { ScreenProps } from '@/navigation';
 export function CampaignDetailScreen({ route }: ScreenProps<'CampaignDetail'>) {
   const { t } = useTranslation('campaigns');
   const query = useCampaign(route.params.campaignId);
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <NotFoundScreen
+        icon={Megaphone}
+        title={t('detail.goneTitle')}
+        message={t('detail.goneMessage')}
+      />
+    );
+  }
   if (query.data) {
     return <CampaignDetail campaign={query.data} query={query} />;
   }
   return (
     <Screen header={<StackHeader title={t('detail.title')} />}>
-      <QueryView
-        query={query}
-        skeleton={<PanelSkeleton heights={[48, 280, 112, 72]} />}
-        errorMessage={getErrorMessage(query.error)}
-      >
-        {() => null}
-      </QueryView>
+      <QueryPlaceholder query={query} skeleton={<PanelSkeleton heights={[48, 280, 112, 72]} />} />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import {
   StackHeader,
   StepProgress,
   Text,
-  useConfirm,
+  useConfirmDiscard,
   useToast,
 } from '@/design';
 import { FormIntro } from '@/forms/FormIntro';
@@ -46,9 +46,9 @@ interface WizardFrameProps extends SectionContent {
 
 function WizardFrame(props: WizardFrameProps) {
   const { section, stepIndex, onStepChange, save, isDirty = false, nextPage } = props;
-  const { t } = useTranslation(['company', 'design']);
+  const { t } = useTranslation('company');
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
   const updateWorkspace = useUpdateWorkspace();
   const isFinishedRef = useRef(false);
@@ -75,16 +75,7 @@ function WizardFrame(props: WizardFrameProps) {
 
   /** Saves what was typed, and asks before discarding what cannot be saved. */
   async function confirmLeavingStep(): Promise<boolean> {
-    if (isFinishedRef.current || !isDirty || (await save?.())) {
-      return true;
-    }
-    return confirm({
-      title: t('design:discard.title'),
-      message: t('design:discard.message'),
-      confirmLabel: t('design:discard.confirm'),
-      cancelLabel: t('design:discard.cancel'),
-      isDestructive: true,
-    });
+    return isFinishedRef.current || !isDirty || (await save?.()) || confirmDiscard();
   }
 
   async function leaveStep(action: NavigationAction) {

@@ -13,13 +13,12 @@ import { useContact } from '@/contacts/queries';
 import {
   Banner,
   IconButton,
+  NotesSection,
   NotFoundScreen,
-  Panel,
   PanelSkeleton,
   QueryView,
   Screen,
   ScrollContent,
-  SectionLabel,
   StackHeader,
   Text,
 } from '@/design';
@@ -78,16 +77,7 @@ function ContactSections({ contact }: { contact: ContactDetail }) {
       <ContactChannels contact={contact} />
       <ContactDealsSection contactId={contact.id} />
       <ContactAppointmentsSection contactId={contact.id} />
-      {contact.notes ? (
-        <>
-          <SectionLabel>{t('fields.notes')}</SectionLabel>
-          <Panel>
-            <Text selectable variant="message">
-              {contact.notes}
-            </Text>
-          </Panel>
-        </>
-      ) : null}
+      <NotesSection notes={contact.notes} />
       <Text variant="caption" color="textMuted" align="center">
         {t('detail.createdAt', { date: formatDate(contact.createdAt, timeZone) })}
       </Text>

@@ -19,7 +19,7 @@ import {
   FormTagsField,
   FormTextField,
   PanelSkeleton,
-  QueryView,
+  QueryPlaceholder,
   Screen,
   StackHeader,
   useConfirm,
@@ -35,9 +35,10 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>) {
   if (contactId && !query.data) {
     return (
       <Screen header={<StackHeader title={t('form.editTitle')} />}>
-        <QueryView query={query} skeleton={<PanelSkeleton heights={[72, 72, 72, 72, 120]} />}>
-          {() => null}
-        </QueryView>
+        <QueryPlaceholder
+          query={query}
+          skeleton={<PanelSkeleton heights={[72, 72, 72, 72, 120]} />}
+        />
       </Screen>
     );
   }

@@ -11,15 +11,13 @@ import {
   IconButton,
   ListPanel,
   ListRow,
+  NotesSection,
   NotFoundScreen,
-  Panel,
   PanelSkeleton,
   QueryView,
   Screen,
   ScrollContent,
-  SectionLabel,
   StackHeader,
-  Text,
 } from '@/design';
 import { formatDay, formatIsoDate, useNow, useTimeZone } from '@/format';
 import type { ScreenProps } from '@/navigation';
@@ -103,16 +101,7 @@ function DealSections({ deal, stages }: { deal: DealDetail; stages: Stage[] }) {
         />
         {owner && <ListRow icon={UserRound} title={owner.displayName} subtitle={t('deal.owner')} />}
       </ListPanel>
-      {deal.notes ? (
-        <>
-          <SectionLabel>{t('deal.notes')}</SectionLabel>
-          <Panel>
-            <Text selectable variant="message">
-              {deal.notes}
-            </Text>
-          </Panel>
-        </>
-      ) : null}
+      <NotesSection notes={deal.notes} />
       <StageHistory history={deal.history} />
     </>
   );

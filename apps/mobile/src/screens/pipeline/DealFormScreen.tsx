@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PanelSkeleton, QueryView, Screen, StackHeader } from '@/design';
+import { PanelSkeleton, QueryPlaceholder, Screen, StackHeader } from '@/design';
 import type { ScreenProps } from '@/navigation';
 import { DealForm } from '@/pipeline/DealForm';
 import { useDeal, useStages } from '@/pipeline/queries';
@@ -23,12 +23,10 @@ export function DealFormScreen({ route }: ScreenProps<'DealForm'>) {
   }
   return (
     <Screen header={header}>
-      <QueryView<unknown>
+      <QueryPlaceholder
         query={stagesQuery.data ? dealQuery : stagesQuery}
         skeleton={<PanelSkeleton heights={[64, 64, 64, 64]} />}
-      >
-        {() => null}
-      </QueryView>
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { Skeleton, SkeletonGroup, Column, QueryView, radius } from '@/design';
+import { Column, QueryPlaceholder, radius, Skeleton, SkeletonGroup } from '@/design';
 
 /** The loading, offline or error state of a section whose data has not arrived. */
 export function SectionPlaceholder({ query }: { query: UseQueryResult }) {
@@ -12,9 +12,5 @@ export function SectionPlaceholder({ query }: { query: UseQueryResult }) {
       </Column>
     </SkeletonGroup>
   );
-  return (
-    <QueryView query={query} skeleton={skeleton}>
-      {() => null}
-    </QueryView>
-  );
+  return <QueryPlaceholder query={query} skeleton={skeleton} />;
 }
