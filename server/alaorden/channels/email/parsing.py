@@ -3,13 +3,14 @@
 import hashlib
 import logging
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from email.message import Message
 from email.parser import BytesParser
 
 from alaorden.channels.email import mime
 from alaorden.channels.email.addresses import Mailbox
+from alaorden.channels.email.authentication import has_failed_dmarc
 from alaorden.channels.email.automatic import (
     DeliveryReport,
     ForwardingConfirmation,
@@ -37,6 +38,7 @@ MAX_PART_COUNT = 500
 MAX_LINE_COUNT = 1_000_000
 MAX_REFERENCE_COUNT = 30
 UNKNOWN_SENDER = Mailbox("desconocido@remitente.invalid", "Remitente desconocido")
+UNVERIFIED_SENDER = Mailbox("sin-verificar@remitente.invalid", "Remitente sin verificar")
 ORIGINAL_FILE_NAME = "correo-original.eml"
 
 logger = logging.getLogger(__name__)
@@ -150,9 +152,9 @@ def _build_message(
     )
     body, body_html = _split_history(content, details)
     message_ids = mime.read_message_ids(headers, "Message-ID")
-    return InboundMessage(
+    message = InboundMessage(
         external_id=message_ids[0] if message_ids else _derive_message_id(raw),
-        customer=Customer(external_id=customer.address, name=customer.name, email=customer.address),
+        customer=_build_customer(customer),
         # The Date header comes from the sender's clock and could put a reply before its parent.
         sent_at=received_at,
         body=body,
@@ -168,6 +170,22 @@ def _build_message(
         thread_references=tuple(details["references"]),
         to_list=mime.read_addresses(headers, "To"),
         cc_list=mime.read_addresses(headers, "Cc"),
+    )
+    return _isolate_message(message) if has_failed_dmarc(headers) else message
+
+
+def _build_customer(mailbox: Mailbox) -> Customer:
+    return Customer(external_id=mailbox.address, name=mailbox.name, email=mailbox.address)
+
+
+def _isolate_message(message: InboundMessage) -> InboundMessage:
+    """Keep an email that may be forged out of every real contact's threads, and unanswered."""
+    return replace(
+        message,
+        customer=_build_customer(UNVERIFIED_SENDER),
+        is_echo=False,
+        allows_automatic_reply=False,
+        thread_references=(),
     )
 
 
