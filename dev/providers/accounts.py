@@ -76,6 +76,7 @@ class Account:
     own_app_secret: str | None = None
     auto_deliver: bool = True
     token_version: int = 0
+    has_expiring_token: bool = True
     is_subscribed: bool = False
     faults: deque[Fault] = field(default_factory=deque)
     messages: list[RecordedMessage] = field(default_factory=list)

@@ -7,9 +7,8 @@ from alaorden.channels.types import ChannelKind
 from dev.providers.accounts import JsonObject, build_token
 from dev.providers.credentials import INSTAGRAM_APP_ID, INSTAGRAM_APP_SECRET
 from dev.providers.meta import graph, oauth
-from dev.providers.meta.protocol import GraphError, authenticate_request, render_error
+from dev.providers.meta.protocol import TOKEN_LIFETIME_SECONDS, GraphError, authenticate_request, render_error
 
-TOKEN_LIFETIME_SECONDS = 60 * 24 * 3600
 
 blueprint = Blueprint("instagram", __name__, url_prefix="/instagram")
 blueprint.register_error_handler(GraphError, render_error)

@@ -1,14 +1,16 @@
 """Facebook Login and WhatsApp Embedded Signup: the consent page, the SDK and code exchange."""
 
+import time
+from collections.abc import Sequence
 from urllib.parse import urlencode
 
 from flask import Blueprint, Response, redirect, render_template, request, url_for
 from werkzeug.wrappers import Response as BaseResponse
 
 from alaorden.channels.types import ChannelKind
-from dev.providers.accounts import DEMO_ACCOUNT_IDS, DEMO_BUSINESS_NAME, Account, JsonObject
+from dev.providers.accounts import DEMO_ACCOUNT_IDS, DEMO_BUSINESS_NAME, Account, JsonObject, build_token
 from dev.providers.credentials import META_APP_ID, META_APP_SECRET, WHATSAPP_SIGNUP_CONFIG_ID
-from dev.providers.meta.protocol import GraphError, get_access_token
+from dev.providers.meta.protocol import TOKEN_LIFETIME_SECONDS, GraphError, get_access_token
 from dev.providers.state import get_state
 
 blueprint = Blueprint("oauth", __name__)
@@ -75,9 +77,30 @@ def show_signup_dialog() -> str:
     return render_template("signup_result.html", code=code, event=event, data=data)
 
 
+def get_token_account(token: str, client: Sequence[str | None]) -> Account:
+    """Return the token's account. `client` is the ID and the secret of the token's app."""
+    account = get_state().authenticate_token(token)
+    if account is None:
+        raise GraphError(190, "Invalid OAuth access token", status=401)
+    if tuple(client) != (META_APP_ID, account.app_secret):
+        raise GraphError(101, "Error validating client secret")
+    return account
+
+
+@blueprint.get("/graph/debug_token")
+def inspect_token() -> JsonObject:
+    account = get_token_account(request.args["input_token"], get_access_token().split("|"))
+    expires_at = int(time.time()) + TOKEN_LIFETIME_SECONDS if account.has_expiring_token else 0
+    return {"data": {"app_id": META_APP_ID, "is_valid": True, "expires_at": expires_at}}
+
+
 @blueprint.get("/graph/oauth/access_token")
 def exchange_token() -> JsonObject:
     client = (request.args.get("client_id"), request.args.get("client_secret"))
+    if request.args.get("set_token_expires_in_60_days") == "true":
+        account = get_token_account(request.args["fb_exchange_token"], client)
+        token = build_token(account.kind, account.id, account.token_version + 1)
+        return {"access_token": token, "expires_in": TOKEN_LIFETIME_SECONDS}
     if client != (META_APP_ID, META_APP_SECRET):
         raise GraphError(101, "Error validating client secret")
     accounts = redeem_code(request.args.get("fb_exchange_token") or request.args["code"])

@@ -10,6 +10,8 @@ from alaorden.channels.types import ChannelKind
 from dev.providers.accounts import Account, Fault, FaultKind, JsonObject
 from dev.providers.state import get_state
 
+TOKEN_LIFETIME_SECONDS = 60 * 24 * 3600
+
 
 class GraphError(Exception):
     def __init__(

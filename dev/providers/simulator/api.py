@@ -78,11 +78,12 @@ def list_accounts() -> JsonObject:
 
 @blueprint.post("")
 def create_account() -> JsonObject:
-    """Fields: `kind`, and optionally `name`, `appSecret` and `autoDeliver`."""
+    """Fields: `kind`, and optionally `name`, `appSecret`, `autoDeliver`, `hasExpiringToken`."""
     fields = request.get_json()
     account = get_state().create_account(ChannelKind(fields["kind"]), fields.get("name", "Negocio"))
     account.own_app_secret = fields.get("appSecret")
     account.auto_deliver = fields.get("autoDeliver", True)
+    account.has_expiring_token = fields.get("hasExpiringToken", True)
     return serialize_account(account)
 
 

@@ -57,3 +57,13 @@ def fetch_messages(channel):
     db.session.commit()
     statement = select(Message).filter_by(channel_id=channel.id)
     return db.session.scalars(statement.order_by(Message.created_at, Message.id)).all()
+
+
+def connect_account(api, account, token=None, **changes):
+    token = token or account.token
+    body = {"accessToken": token, "appSecret": account.app_secret}
+    if account.kind is ChannelKind.TELEGRAM:
+        body = {"botToken": token}
+    if account.kind is ChannelKind.WHATSAPP:
+        body |= {"phoneNumberId": account.id, "businessAccountId": account.business_account_id}
+    return api.post(f"/channels/{account.kind}", body | changes)

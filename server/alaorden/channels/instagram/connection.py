@@ -3,8 +3,9 @@
 from urllib.parse import urlencode
 
 from alaorden.channels.instagram.adapter import InstagramAdapter
-from alaorden.channels.instagram.tokens import build_refresh_settings, exchange_code
+from alaorden.channels.instagram.tokens import exchange_code
 from alaorden.channels.linking import link_account
+from alaorden.channels.meta.token_schedule import build_refresh_settings
 from alaorden.channels.meta.verification import VerifiedAccount, build_credentials, check_app_secret
 from alaorden.channels.models import Channel
 from alaorden.channels.wire import Identifier, Text, WireModel

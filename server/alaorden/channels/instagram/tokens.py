@@ -1,17 +1,13 @@
 """Instagram's access tokens, which last 60 days and can be refreshed once they are a day old."""
 
 import re
-from datetime import timedelta
+from collections.abc import Mapping
 
 from pydantic import AliasChoices, AliasPath, Field
 
 from alaorden.channels.meta.graph import GraphClient
 from alaorden.channels.wire import Text, WireModel
-from alaorden.clock import get_now
 from alaorden.config import get_config
-
-REFRESH_INTERVAL = timedelta(days=2)
-REFRESH_TIME_SETTING = "token_refresh_at"
 
 
 class TokenResult(WireModel):
@@ -19,10 +15,6 @@ class TokenResult(WireModel):
     access_token: Text = Field(
         validation_alias=AliasChoices("access_token", AliasPath("data", 0, "access_token"))
     )
-
-
-def build_refresh_settings() -> dict[str, str]:
-    return {REFRESH_TIME_SETTING: (get_now() + REFRESH_INTERVAL).isoformat()}
 
 
 def request_token(path: str, **params: str | None) -> str:
@@ -56,7 +48,9 @@ def exchange_code(code: str, redirect_uri: str) -> str:
     )
 
 
-def refresh_token(access_token: str) -> str:
+def refresh_token(credentials: Mapping[str, str]) -> str:
     return request_token(
-        "/refresh_access_token", grant_type="ig_refresh_token", access_token=access_token
+        "/refresh_access_token",
+        grant_type="ig_refresh_token",
+        access_token=credentials["access_token"],
     )

@@ -1,4 +1,4 @@
-"""Token exchange with the operator's Meta app."""
+"""Token exchange with a Meta app."""
 
 from alaorden.channels.meta.graph import GraphClient
 from alaorden.channels.wire import Text, WireModel
@@ -10,7 +10,7 @@ class TokenResult(WireModel):
 
 
 def exchange_grant(**grant: str) -> str:
-    """Return the access token for a code or for a short-lived token."""
+    """Return the access token for `grant`, whose `client_id` defaults to the operator's app."""
     config = get_config()
     client = GraphClient(
         base_url=config.meta_graph_url, timeout_seconds=config.provider_timeout_seconds

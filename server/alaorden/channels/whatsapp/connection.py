@@ -10,6 +10,7 @@ from alaorden.channels.errors import PermanentError
 from alaorden.channels.linking import link_account
 from alaorden.channels.meta.graph import GraphClient, GraphObject
 from alaorden.channels.meta.oauth import exchange_grant
+from alaorden.channels.meta.token_schedule import build_refresh_settings
 from alaorden.channels.meta.verification import build_credentials, check_app_secret
 from alaorden.channels.models import Channel
 from alaorden.channels.whatsapp.adapter import create_client
@@ -51,7 +52,7 @@ def fetch_phone_number(
 def link_number(
     channel: Channel, business_account_id: str, number: PhoneNumber, credentials: dict[str, str]
 ) -> Iterator[None]:
-    settings = {"business_account_id": business_account_id}
+    settings = {"business_account_id": business_account_id} | build_refresh_settings()
     client = create_client(get_config(), credentials["access_token"])
     with link_account(channel, number.id, number.display_phone_number, credentials, settings):
         client.request("POST", f"/{business_account_id}/subscribed_apps", WireModel)

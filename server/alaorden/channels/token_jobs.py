@@ -1,28 +1,34 @@
-"""Refreshes Instagram tokens before they expire."""
+"""Refreshes Instagram and WhatsApp tokens before they expire."""
 
+import logging
 from uuid import UUID
 
 from sqlalchemy import Select, select
 
 from alaorden.channels.connection import mark_channel_error
-from alaorden.channels.errors import AccountError
-from alaorden.channels.instagram.tokens import (
-    REFRESH_TIME_SETTING,
-    build_refresh_settings,
-    refresh_token,
-)
+from alaorden.channels.errors import AccountError, PermanentError
+from alaorden.channels.instagram import tokens as instagram_tokens
+from alaorden.channels.meta.token_schedule import REFRESH_TIME_SETTING, build_refresh_settings
 from alaorden.channels.models import Channel
 from alaorden.channels.types import ChannelKind, ChannelStatus
+from alaorden.channels.whatsapp import tokens as whatsapp_tokens
 from alaorden.clock import get_now
 from alaorden.database import db
 from alaorden.jobs.background import define_tick
 from alaorden.jobs.queue import QueueName, define_job
 
+logger = logging.getLogger(__name__)
+
+REFRESH_FUNCTIONS = {
+    ChannelKind.INSTAGRAM: instagram_tokens.refresh_token,
+    ChannelKind.WHATSAPP: whatsapp_tokens.refresh_token,
+}
+
 
 def select_due_channels() -> Select[Channel]:
     return (
         select(Channel)
-        .filter_by(kind=ChannelKind.INSTAGRAM, status=ChannelStatus.CONNECTED)
+        .where(Channel.kind.in_(REFRESH_FUNCTIONS), Channel.status == ChannelStatus.CONNECTED)
         .where(Channel.settings[REFRESH_TIME_SETTING].astext <= get_now().isoformat())
     )
 
@@ -36,11 +42,13 @@ def refresh_channel_token(channel_id: UUID) -> None:
         return
     credentials = channel.to_account().credentials
     try:
-        access_token = refresh_token(credentials["access_token"])
+        access_token = REFRESH_FUNCTIONS[channel.kind](credentials)
     except AccountError as error:
         mark_channel_error(channel, error.code)
-        return
-    channel.credentials = {**credentials, "access_token": access_token}
+    except PermanentError as error:
+        logger.warning("The token of channel %s was not refreshed: %s", channel.id, error)
+    else:
+        channel.credentials = {**credentials, "access_token": access_token}
     channel.settings = channel.settings | build_refresh_settings()
 
 
