@@ -25,11 +25,15 @@ from alaorden.database import db
 
 @dataclass(frozen=True)
 class Responder:
-    """Answers one customer. `member` receives the orders and appointments that result."""
+    """Answers one customer. `member` receives the orders and appointments that result.
+
+    Without `is_contact_verified`, the customer can book, but not hear or change an appointment.
+    """
 
     config: AssistantConfig
     member: Member
     contact: Contact | None
+    is_contact_verified: bool = False
 
     def draft_reply(self, text: str, state: DialogueState) -> Reply:
         """Return the default engine's reply. This writes nothing."""
@@ -60,7 +64,7 @@ class Responder:
         return reply
 
     def _create_scheduler(self) -> CalendarScheduler:
-        contact_id = self.contact.id if self.contact else None
+        contact_id = self.contact.id if self.contact and self.is_contact_verified else None
         return CalendarScheduler(self.member, contact_id, self.config.appointment_duration_min)
 
 
@@ -70,7 +74,8 @@ def answer_caller(
     """Answer one utterance of a phone call and perform its actions; the caller commits.
 
     Pass the returned `state` with the next utterance. A `handoff_reason` means: transfer the call.
-    Calls skip the language model, whose latency a caller would hear.
+    Calls skip the language model, whose latency a caller would hear. A caller ID can be
+    forged, so `contact` is not verified.
     """
     responder = Responder(get_assistant_config(workspace.id), get_primary_owner(workspace), contact)
     reply = responder.apply_reply(responder.draft_reply(text, state))

@@ -9,14 +9,22 @@ from alaorden.appointments.queries import list_upcoming_appointments
 from alaorden.assistant.configuration import update_assistant_config
 from alaorden.assistant.engine.state import DialogueState
 from alaorden.assistant.replying import answer_caller
+from alaorden.channels.types import ChannelKind
+from alaorden.channels.updates import Customer
 from alaorden.conversations.models import Author
 from alaorden.pipeline.models import Deal
 from tests.support.database import count_rows, fetch_all
-from tests.support.factories import create_contact, queue_message
+from tests.support.factories import create_channel, create_contact, queue_message, receive_message
+from tests.support.jobs import run_jobs
 
 BOGOTA = ZoneInfo("America/Bogota")
 WEDNESDAY_3_PM = datetime(2027, 2, 10, 15, tzinfo=BOGOTA)
 BOOKING_REQUEST = "quiero una cita mañana a las 3"
+OWN_APPOINTMENT_REQUESTS = [
+    "¿cuándo es mi cita?",
+    "necesito cancelar mi cita",
+    "¿me pasa la cita para el viernes a las 10?",
+]
 
 
 def list_starts(conversation):
@@ -128,3 +136,28 @@ def test_anonymous_caller_is_transferred_instead_of_booked(assistant, workspace)
     reply = answer_caller(workspace, None, "sí", proposal.state)
 
     assert reply.handoff_reason is not None
+
+
+@pytest.mark.parametrize("text", OWN_APPOINTMENT_REQUESTS)
+def test_caller_id_gives_no_access_to_appointments(workspace, book_other_customer, text):
+    reply = answer_caller(workspace, book_other_customer().contact, text, DialogueState())
+
+    assert reply.handoff_reason is not None
+
+
+@pytest.mark.parametrize("text", OWN_APPOINTMENT_REQUESTS)
+def test_email_address_gives_no_access_to_appointments(workspace, book_other_customer, sends, text):
+    book_other_customer().contact.email = "luis@example.com"
+    customer = Customer(external_id="luis@example.com", email="luis@example.com")
+    channel = create_channel(workspace, ChannelKind.EMAIL)
+    channel.settings = {"address": "ventas@laespiga.example", "sender_name": "La Espiga"}
+    message = receive_message(channel, text, customer=customer, thread_references=())
+
+    run_jobs()
+
+    assert not message.conversation.ai_enabled
+
+
+@pytest.mark.parametrize("text", OWN_APPOINTMENT_REQUESTS)
+def test_whatsapp_customer_has_access_to_their_appointments(chat, text):
+    assert chat(BOOKING_REQUEST, "sí", text).ai_enabled

@@ -25,6 +25,7 @@ from alaorden.assistant.engine.pipeline import create_handoff_reply
 from alaorden.assistant.engine.types import HandoffReason, PlaceOrder, Reply
 from alaorden.assistant.models import ActivityKind, AssistantConfig
 from alaorden.assistant.replying import Responder
+from alaorden.channels.types import ChannelKind
 from alaorden.conversations.lifecycle import update_conversation
 from alaorden.conversations.models import Author, Conversation
 from alaorden.conversations.outbound import create_notice
@@ -103,7 +104,9 @@ def _create_responder(conversation: Conversation, config: AssistantConfig) -> Re
         member = get_primary_owner(config.workspace)
     else:
         member = get_active_member(conversation.workspace_id, conversation.assignee_id)
-    return Responder(config, member, conversation.contact)
+    # The chat providers authenticate a sender, but anyone can write an email's From and Reply-To.
+    is_contact_verified = conversation.channel.kind is not ChannelKind.EMAIL
+    return Responder(config, member, conversation.contact, is_contact_verified)
 
 
 def _deliver_reply(
