@@ -73,6 +73,7 @@ def build_settings(database_url: str, ports: Ports) -> dict[str, Any]:
         "google_client_secret": credentials.GOOGLE_CLIENT_SECRET,
         "voice_port": ports.voice,
         "voice_dialplan_token": credentials.VOICE_DIALPLAN_TOKEN,
+        "voice_allow_unassigned_numbers": True,
     }
 
 

@@ -2,10 +2,13 @@
 
 import click
 
+from alaorden.accounts.members import find_member_by_email
 from alaorden.app import create_base_app
-from alaorden.calls.settings import find_unavailability_reason
+from alaorden.calls.settings import assign_number, find_unavailability_reason
 from alaorden.calls.voice.server import run_voice_server
 from alaorden.config import Config, load_config
+from alaorden.contacts.phones import InvalidPhoneError, normalize_phone
+from alaorden.database import db
 from alaorden.operations.logs import configure_logging
 from alaorden.worker import create_worker_app, run_worker
 
@@ -42,3 +45,22 @@ def run_voice_command(config: Config) -> None:
     if reason := find_unavailability_reason(config):
         raise click.ClickException(f"Calls are off: {reason}")
     run_voice_server(create_base_app(config), config)
+
+
+@cli.command("assign-number")
+@click.argument("email")
+@click.argument("number")
+@click.pass_obj
+def run_assign_number_command(config: Config, email: str, number: str) -> None:
+    """Send the calls for NUMBER to the workspace of the member who signs in with EMAIL."""
+    try:
+        number = normalize_phone(number)
+    except InvalidPhoneError as error:
+        raise click.BadParameter(str(error), param_hint="NUMBER") from error
+    with create_base_app(config).app_context():
+        member = find_member_by_email(email.lower())
+        if member is None:
+            raise click.BadParameter(f"No member signs in with {email}", param_hint="EMAIL")
+        assign_number(member.workspace_id, number)
+        db.session.commit()
+        click.echo(f"{number} is assigned to {member.workspace.name}")

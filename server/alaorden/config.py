@@ -71,6 +71,7 @@ class Config(BaseSettings):
     voice_host: str = "127.0.0.1"
     voice_port: int = 9092
     voice_dialplan_token: str | None = Field(default=None, repr=False)
+    voice_allow_unassigned_numbers: bool = False
     vosk_url: str | None = None
     tts_base_url: str | None = None
     tts_model: str = "default"

@@ -4,14 +4,13 @@ import secrets
 from datetime import timedelta
 from functools import cache
 
-from sqlalchemy import select
 from werkzeug.security import check_password_hash, generate_password_hash
 
-from alaorden.accounts.models import Member, User
+from alaorden.accounts.members import find_member_by_email
+from alaorden.accounts.models import Member
 from alaorden.accounts.rate_limits import count_attempt, reset_attempts
 from alaorden.accounts.registration import find_user
 from alaorden.api.errors import ApiError
-from alaorden.database import db
 
 THROTTLE_WINDOW = timedelta(minutes=15)
 MAX_ATTEMPTS_PER_EMAIL = 10
@@ -37,9 +36,7 @@ def verify_credentials(email: str, password: str) -> Member:
     count_attempt(throttle_key, MAX_ATTEMPTS_PER_EMAIL, THROTTLE_WINDOW)
     user = find_user(email)
     is_match = check_password_hash(user.password_hash if user else get_dummy_hash(), password)
-    member = db.session.scalar(
-        select(Member).join(Member.user).where(User.email == email, Member.removed_at.is_(None))
-    )
+    member = find_member_by_email(email)
     if not is_match or member is None:
         raise ApiError(401, "invalid_credentials", "The email or the password is incorrect")
     reset_attempts(throttle_key)

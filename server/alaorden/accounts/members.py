@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from alaorden.accounts.models import Member, Workspace
+from alaorden.accounts.models import Member, User, Workspace
 from alaorden.api.errors import NotFoundError
 from alaorden.database import db, get_in_workspace
 
@@ -16,6 +16,12 @@ def get_active_member(workspace_id: UUID, member_id: UUID) -> Member:
     if member.removed_at is not None:
         raise NotFoundError("Member", member_id)
     return member
+
+
+def find_member_by_email(email: str) -> Member | None:
+    return db.session.scalar(
+        select(Member).join(Member.user).where(User.email == email, Member.removed_at.is_(None))
+    )
 
 
 def get_primary_owner(workspace: Workspace) -> Member:

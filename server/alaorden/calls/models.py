@@ -67,12 +67,13 @@ class CallLog(WorkspaceEntity):
 
 
 class CallSettings(WorkspaceEntity):
-    """The business's own number is the account of its `phone` channel."""
+    """The operator sets `assigned_number`. The number in use is the `phone` channel's account."""
 
     __tablename__ = "call_settings"
     __table_args__ = (UniqueConstraint("workspace_id"),)
 
     voice: Mapped[str] = mapped_column(default="")
+    assigned_number: Mapped[str | None] = mapped_column(unique=True)
     transfer_number: Mapped[str | None]
     greeting: Mapped[str] = mapped_column(default="")
     greeting_attachment_id: Mapped[UUID | None] = mapped_column(

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 import phonenumbers
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from alaorden.accounts.models import Member
 from alaorden.api.errors import FieldError
@@ -14,7 +14,13 @@ from alaorden.attachments.intake import claim_attachment
 from alaorden.attachments.models import Attachment
 from alaorden.calls.models import CallSettings
 from alaorden.calls.speech.synthesis import ESPEAK_VOICES, list_voices
-from alaorden.channels.connection import connect_channel, disconnect_channel, get_channel
+from alaorden.channels.connection import (
+    connect_channel,
+    disconnect_channel,
+    find_channel_by_account,
+    get_channel,
+)
+from alaorden.channels.models import Channel
 from alaorden.channels.types import ChannelKind, MediaKind
 from alaorden.config import Config, get_config
 from alaorden.contacts.phones import InvalidPhoneError, normalize_phone
@@ -85,15 +91,40 @@ def update_settings(member: Member, changes: dict[str, Any]) -> None:
         settings.transfer_number = _parse_transfer_number(changes["transfer_number"])
     if "phone_number" in changes:
         if number := _parse_number("phoneNumber", changes["phone_number"]):
-            connect_channel(
-                channel, external_account_id=number, display_name=number, credentials={}
-            )
+            _require_assigned_number(settings, number)
+            _connect_number(channel, number)
         else:
             disconnect_channel(channel)
     if settings.transfer_number and settings.transfer_number == channel.external_account_id:
         raise FieldError(
             "transferNumber", "same_as_business", "A transfer to phoneNumber would loop"
         )
+
+
+def assign_number(workspace_id: UUID, number: str) -> None:
+    """Give the E.164 `number` to the workspace, taking it from any other that has it."""
+    db.session.execute(
+        update(CallSettings).filter_by(assigned_number=number).values(assigned_number=None)
+    )
+    if previous_channel := find_channel_by_account(ChannelKind.PHONE, number):
+        disconnect_channel(lock_row(previous_channel))
+    _connect_number(lock_row(get_channel(workspace_id, ChannelKind.PHONE)), number)
+    settings = get_call_settings(workspace_id)
+    settings.assigned_number = number
+    if settings.transfer_number == number:
+        settings.transfer_number = None
+
+
+def _require_assigned_number(settings: CallSettings, number: str) -> None:
+    """Typing a number does not prove that it is the business's, so the operator assigns it."""
+    if number != settings.assigned_number and not get_config().voice_allow_unassigned_numbers:
+        raise FieldError(
+            "phoneNumber", "number_not_assigned", f"{number} is not assigned to this workspace"
+        )
+
+
+def _connect_number(channel: Channel, number: str) -> None:
+    connect_channel(channel, external_account_id=number, display_name=number, credentials={})
 
 
 def _parse_number(field_name: str, text: str | None) -> str | None:

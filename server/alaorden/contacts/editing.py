@@ -1,4 +1,4 @@
-"""Creates, changes and erases contacts."""
+"""Creates, changes and deletes contacts."""
 
 from typing import Any
 from uuid import UUID
@@ -7,9 +7,9 @@ from sqlalchemy import delete, select
 
 from alaorden.api.errors import ApiError, FieldError
 from alaorden.contacts.duplicates import fetch_address_owners, lock_addresses
-from alaorden.contacts.hooks import contact_erasing
 from alaorden.contacts.models import Contact, OptOutSource
 from alaorden.contacts.opt_out import set_opt_out
+from alaorden.contacts.suppression import restore_opt_outs
 from alaorden.contacts.tags import TagVocabulary
 from alaorden.conversations.lifecycle import publish_conversation
 from alaorden.conversations.models import Conversation, ConversationStatus
@@ -53,6 +53,8 @@ def update_contact(contact: Contact, **changes: Any) -> Contact:
     apply_changes(contact, changes)
     if not (contact.name or contact.phone or contact.email or contact.identities):
         raise FieldError("name", "contact_empty", "A contact needs a name, a phone or an email")
+    addresses = filter(None, (contact.phone, contact.email))
+    restore_opt_outs(contact.workspace_id, dict.fromkeys(addresses, contact.id))
     publish_contact(contact)
     return contact
 
@@ -73,9 +75,3 @@ def delete_contact_row(contact: Contact) -> None:
     db.session.flush()
     db.session.execute(delete(Contact).where(Contact.id == contact.id))
     publish_change(contact.workspace_id, "contacts", contact.id)
-
-
-def erase_contact(contact: Contact) -> None:
-    """Delete the contact with their messages, files and other features' rows."""
-    contact_erasing.emit(lock_for_deletion(contact))
-    delete_contact_row(contact)

@@ -2,6 +2,9 @@ from alaorden.contacts.archive import ContactArchive
 from alaorden.contacts.models import Contact
 from alaorden.hooks import Hook
 
+# A provider showed that two contacts are one person. Arguments: the one to keep, then the other.
+duplicate_found: Hook[[Contact, Contact]] = Hook()
+
 # Arguments: the contact that remains, then the duplicate, which is deleted afterwards.
 contacts_merging: Hook[[Contact, Contact]] = Hook()
 

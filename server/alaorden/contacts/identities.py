@@ -2,13 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import false, select
 
 from alaorden.channels.types import ChannelKind
 from alaorden.channels.updates import Customer
 from alaorden.contacts.duplicates import fetch_address_owners
+from alaorden.contacts.hooks import duplicate_found
 from alaorden.contacts.limits import MAX_NAME_LENGTH
 from alaorden.contacts.models import Contact, ContactIdentity
+from alaorden.contacts.suppression import list_identity_addresses, restore_opt_outs
 from alaorden.database import db, find_or_create, insert_row
 from alaorden.realtime.events import publish_change
 
@@ -16,25 +18,17 @@ from alaorden.realtime.events import publish_change
 def find_identity(
     workspace_id: UUID, kind: ChannelKind, customer: Customer
 ) -> ContactIdentity | None:
-    """Match the provider's ID first, then the phone alias."""
-    identities = select(ContactIdentity).where(
-        ContactIdentity.workspace_id == workspace_id, ContactIdentity.kind == kind
+    """Match the provider's ID or the phone alias. One with a user ID outranks a bare phone."""
+    has_external_id = ContactIdentity.external_id == customer.external_id
+    has_phone = ContactIdentity.phone == customer.phone if customer.phone else false()
+    is_bare_phone = ContactIdentity.external_id.is_not_distinct_from(ContactIdentity.phone)
+    return db.session.scalar(
+        select(ContactIdentity)
+        .filter_by(workspace_id=workspace_id, kind=kind)
+        .where(has_external_id | has_phone)
+        .order_by(is_bare_phone, ~has_external_id)
+        .limit(1)
     )
-    identity = db.session.scalar(
-        identities.where(ContactIdentity.external_id == customer.external_id)
-    )
-    if identity is None and customer.phone:
-        return db.session.scalar(identities.where(ContactIdentity.phone == customer.phone))
-    return identity
-
-
-def find_contact(workspace_id: UUID, customer: Customer) -> Contact | None:
-    contacts = select(Contact).where(Contact.workspace_id == workspace_id)
-    if customer.phone:
-        return db.session.scalar(contacts.where(Contact.phone == customer.phone))
-    if customer.email:
-        return db.session.scalar(contacts.where(Contact.email == customer.email))
-    return None
 
 
 def find_address_owner(workspace_id: UUID, customer: Customer) -> Contact | None:
@@ -59,7 +53,7 @@ def create_identity(workspace_id: UUID, kind: ChannelKind, customer: Customer) -
             Contact(workspace_id=workspace_id, phone=customer.phone, email=customer.email)
         )
         publish_change(workspace_id, "contacts", contact.id)
-    return insert_row(
+    identity = insert_row(
         ContactIdentity(
             workspace_id=workspace_id,
             contact=contact,
@@ -68,19 +62,36 @@ def create_identity(workspace_id: UUID, kind: ChannelKind, customer: Customer) -
             phone=customer.phone,
         )
     )
+    restore_identity_opt_out(identity)
+    return identity
+
+
+def restore_identity_opt_out(identity: ContactIdentity) -> None:
+    addresses = list_identity_addresses(identity)
+    restore_opt_outs(identity.workspace_id, dict.fromkeys(addresses, identity.contact_id))
+
+
+def update_identity_phone(identity: ContactIdentity, customer: Customer) -> None:
+    """Record a revealed or changed phone. Another contact who has it is the same person."""
+    contact = identity.contact
+    phone_owner = find_address_owner(identity.workspace_id, customer) or contact
+    if phone_owner is not contact:
+        duplicate_found.emit(phone_owner, contact)
+    elif contact.phone in (None, identity.phone):
+        contact.phone = customer.phone
+    identity.phone = customer.phone
 
 
 def update_identity(identity: ContactIdentity, customer: Customer) -> None:
     """Record what the provider now reports. A user ID is never replaced by a bare phone."""
+    previous_addresses = (identity.external_id, identity.phone)
     if customer.external_id != customer.phone:
         identity.external_id = customer.external_id
-    identity.username = customer.username or identity.username
     if customer.phone and customer.phone != identity.phone:
-        contact = identity.contact
-        follows_identity = contact.phone in (None, identity.phone)
-        if follows_identity and find_contact(identity.workspace_id, customer) is None:
-            contact.phone = customer.phone
-        identity.phone = customer.phone
+        update_identity_phone(identity, customer)
+    if (identity.external_id, identity.phone) != previous_addresses:
+        restore_identity_opt_out(identity)
+    identity.username = customer.username or identity.username
     fill_missing_name(identity.contact, customer)
 
 

@@ -1,5 +1,7 @@
 """Merges a duplicate into a contact, keeping every identity and all history."""
 
+from typing import Any
+
 from sqlalchemy import update
 
 from alaorden.api.errors import FieldError
@@ -14,7 +16,7 @@ from alaorden.contacts.notes import append_notes
 from alaorden.database import apply_changes, db, lock_row
 
 
-def combine_fields(contact: Contact, duplicate: Contact) -> dict[str, object]:
+def combine_fields(contact: Contact, duplicate: Contact) -> dict[str, Any]:
     """`contact` keeps its name, phone and email; differing ones of `duplicate` go to the notes."""
     kept = {
         field: getattr(contact, field) or getattr(duplicate, field)
@@ -25,14 +27,11 @@ def combine_fields(contact: Contact, duplicate: Contact) -> dict[str, object]:
         contact.notes,
         [duplicate.notes, *(value for value in displaced if value not in kept.values())],
     )
-    tags = list(dict.fromkeys(contact.tags + duplicate.tags))
-    if len(notes) > MAX_NOTES_LENGTH or len(tags) > MAX_TAG_COUNT:
-        raise FieldError("sourceId", "merge_too_large", "The merged notes or tags exceed the limit")
     opt_out_holder = contact if contact.opt_out else duplicate
     return {
         **kept,
         "notes": notes,
-        "tags": tags,
+        "tags": list(dict.fromkeys(contact.tags + duplicate.tags)),
         "opt_out": opt_out_holder.opt_out,
         "opt_out_at": opt_out_holder.opt_out_at,
         "opt_out_source": opt_out_holder.opt_out_source,
@@ -52,9 +51,16 @@ def move_identities(contact: Contact, duplicate: Contact) -> None:
     db.session.expire(contact, ["identities"])
 
 
-def merge_contacts(contact: Contact, duplicate: Contact) -> Contact:
+def check_merge(contact: Contact, duplicate: Contact) -> None:
+    """Validate a member's merge. An automatic merge may exceed the limits, and loses nothing."""
     if contact.id == duplicate.id:
         raise FieldError("sourceId", "invalid", "sourceId must be another contact")
+    merged = combine_fields(contact, duplicate)
+    if len(merged["notes"]) > MAX_NOTES_LENGTH or len(merged["tags"]) > MAX_TAG_COUNT:
+        raise FieldError("sourceId", "merge_too_large", "The merged notes or tags exceed the limit")
+
+
+def merge_contacts(contact: Contact, duplicate: Contact) -> Contact:
     lock_addresses(contact.workspace_id)
     changes = combine_fields(lock_row(contact), lock_for_deletion(duplicate))
     move_identities(contact, duplicate)

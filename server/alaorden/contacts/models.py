@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from alaorden.channels.types import ChannelKind
 from alaorden.channels.updates import Customer
-from alaorden.database import WorkspaceEntity
+from alaorden.database import Base, WorkspaceEntity
 from alaorden.text import build_fold_sql
 
 SEARCHED_FIELDS_SQL = "name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')"
@@ -100,3 +100,16 @@ class ContactIdentity(WorkspaceEntity):
             phone=self.phone,
             email=self.external_id if self.kind is ChannelKind.EMAIL else None,
         )
+
+
+class SuppressedAddress(Base):
+    """The opt-out of an erased contact, under a keyed hash of one of their addresses."""
+
+    __tablename__ = "suppressed_addresses"
+
+    workspace_id: Mapped[UUID] = mapped_column(
+        ForeignKey("workspaces.id", ondelete="CASCADE"), primary_key=True
+    )
+    address_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    opt_out_at: Mapped[datetime | None]
+    opt_out_source: Mapped[OptOutSource | None]

@@ -2,6 +2,7 @@
 
 from alaorden.clock import get_now
 from alaorden.contacts.models import Contact, OptOutSource
+from alaorden.contacts.suppression import release_addresses
 from alaorden.realtime.events import publish_change
 
 
@@ -13,5 +14,7 @@ def record_opt_out(contact: Contact, opt_out: bool, source: OptOutSource) -> Non
 
 
 def set_opt_out(contact: Contact, opt_out: bool, source: OptOutSource) -> None:
+    if contact.opt_out and not opt_out:
+        release_addresses(contact)
     record_opt_out(contact, opt_out, source)
     publish_change(contact.workspace_id, "contacts", contact.id)

@@ -11,7 +11,8 @@ from alaorden.api.paging import Page
 from alaorden.contacts import editing, exports, schemas
 from alaorden.contacts.access import check_full_access
 from alaorden.contacts.details import ContactDetail, fetch_contact_detail
-from alaorden.contacts.merging import merge_contacts
+from alaorden.contacts.erasure import erase_contact
+from alaorden.contacts.merging import check_merge, merge_contacts
 from alaorden.contacts.models import Contact
 from alaorden.contacts.search import count_contacts, search_contacts
 from alaorden.contacts.tags import fetch_tag_counts
@@ -96,7 +97,7 @@ def delete_contact(contact_id: UUID) -> None:
     """Erase the contact with their conversations, files, deals and appointments."""
     contact = get_own_contact(contact_id)
     check_full_access(get_current_member(), contact)
-    editing.erase_contact(contact)
+    erase_contact(contact)
 
 
 @blueprint.post("/contacts/<uuid:contact_id>/merge")
@@ -109,6 +110,7 @@ def merge_contact(contact_id: UUID, source_id: UUID) -> ContactDetail:
     contact, duplicate = get_own_contact(contact_id), get_own_contact(source_id)
     check_full_access(member, contact)
     check_full_access(member, duplicate)
+    check_merge(contact, duplicate)
     return fetch_contact_detail(member, merge_contacts(contact, duplicate))
 
 

@@ -178,3 +178,13 @@ def test_erasing_a_contact_deletes_the_report_that_names_them(api):
     api.delete(f"/contacts/{fetch_all(Contact)[0].id}")
 
     assert api.get(f"/contacts/imports/{result['id']}").status_code == 404
+
+
+@pytest.mark.parametrize("row", ["Ana;3005550101;;;", "Ana;;ana@example.com;;"])
+def test_import_restores_the_opt_out_of_an_erased_contact(api, workspace, row):
+    contact = factories.create_contact(
+        workspace, phone="+573005550101", email="ana@example.com", opt_out=True
+    )
+    api.delete(f"/contacts/{contact.id}")
+    import_file(api, f"{HEADER}{row}\nLuis;3005550102;;;\n")
+    assert {item.name: item.opt_out for item in fetch_all(Contact)} == {"Ana": True, "Luis": False}
