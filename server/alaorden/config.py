@@ -24,6 +24,7 @@ class Config(BaseSettings):
     worker_concurrency: int = 8
 
     storage_directory: Path = Path("attachments")
+    workspace_storage_quota_mb: int = Field(default=10_240, ge=0)
     s3_endpoint_url: str | None = None
     s3_bucket: str | None = None
     s3_access_key: str | None = Field(default=None, repr=False)

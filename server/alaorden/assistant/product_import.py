@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from tempfile import TemporaryFile
 from typing import IO
 from uuid import UUID
 
@@ -19,7 +20,8 @@ from alaorden.assistant.product_cells import parse_price, parse_stock
 from alaorden.assistant.products import build_name_key, check_product_limit, select_products
 from alaorden.database import db
 from alaorden.spreadsheets.errors import SpreadsheetError
-from alaorden.spreadsheets.reader import Row, open_table
+from alaorden.spreadsheets.isolated import extract_table
+from alaorden.spreadsheets.rows import Row, read_rows
 
 TOTAL_LABEL = re.compile(r"(sub ?|gran |suma )?total(es| general)?:?", re.IGNORECASE)
 PREVIEW_ROW_COUNT = 5
@@ -74,7 +76,8 @@ class ImportReport:
 def import_products(workspace_id: UUID, file: IO[bytes], dry_run: bool) -> ImportReport:
     """Import the valid rows and report the others. With `dry_run`, only report."""
     try:
-        price_column, parsed_rows = _read_file(file)
+        with TemporaryFile() as rows_file:
+            price_column, parsed_rows = _read_file(file, rows_file)
     except SpreadsheetError as error:
         raise FieldError("file", error.code, str(error)) from error
     rows_by_key, errors = _separate_errors(parsed_rows)
@@ -98,8 +101,8 @@ def import_products(workspace_id: UUID, file: IO[bytes], dry_run: bool) -> Impor
     )
 
 
-def _read_file(file: IO[bytes]) -> tuple[str, list[ProductRow | RowError]]:
-    table = open_table(file, COLUMN_ALIASES, max_row_count=MAX_PRODUCTS)
+def _read_file(file: IO[bytes], rows_file: IO[bytes]) -> tuple[str, list[ProductRow | RowError]]:
+    table = extract_table(file, rows_file, COLUMN_ALIASES, max_row_count=MAX_PRODUCTS)
     indexes = {field: table.mapping.index(field) for field in table.mapping if field}
     # Accounting exports call the product's name its "descripción".
     if "name" not in indexes and "description" in indexes:
@@ -107,7 +110,7 @@ def _read_file(file: IO[bytes]) -> tuple[str, list[ProductRow | RowError]]:
     if not {"name", "price"} <= indexes.keys():
         raise FieldError("file", "missing_columns", "The header needs a name and a price column")
     rows = (
-        row for row in table.iter_rows() if not TOTAL_LABEL.fullmatch(row.cells[indexes["name"]])
+        row for row in read_rows(rows_file) if not TOTAL_LABEL.fullmatch(row.cells[indexes["name"]])
     )
     return table.headers[indexes["price"]], [_parse_row(row, indexes) for row in rows]
 

@@ -20,7 +20,7 @@ from alaorden.assistant.schemas import (
     ProductSchema,
 )
 from alaorden.database import get_in_workspace
-from alaorden.spreadsheets.reader import MAX_FILE_BYTES
+from alaorden.spreadsheets.isolated import MAX_FILE_BYTES
 
 blueprint = Blueprint("assistant_products", __name__)
 

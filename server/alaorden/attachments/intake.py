@@ -8,6 +8,8 @@ from uuid import UUID
 from alaorden.accounts.models import Member
 from alaorden.api.errors import ApiError, FieldError
 from alaorden.attachments.files import (
+    DEFAULT_FILE_NAME,
+    DEFAULT_MIME_TYPE,
     MAX_ATTACHMENT_BYTES,
     classify_media,
     measure_size,
@@ -17,12 +19,14 @@ from alaorden.attachments.files import (
 )
 from alaorden.attachments.jobs import enqueue_processing
 from alaorden.attachments.models import Attachment, AttachmentState
+from alaorden.attachments.quota import require_storage_quota
 from alaorden.channels.types import MediaKind
 from alaorden.channels.updates import InboundMedia
 from alaorden.clock import get_now
 from alaorden.database import db, insert_row, lock_row
-from alaorden.media.audio import AudioInfo, analyze_audio
 from alaorden.media.errors import UnreadableMediaError
+from alaorden.media.isolated import analyze_audio
+from alaorden.media.types import AudioInfo
 
 MAX_VOICE_NOTE_SECONDS = 300
 # A recorder that is stopped at the limit writes slightly past it.
@@ -72,6 +76,7 @@ def create_upload(
         raise ApiError(413, "too_large", f"The file exceeds {MAX_ATTACHMENT_BYTES} bytes")
     if size_bytes == 0:
         raise FieldError("file", "empty_file", "The file has no content")
+    require_storage_quota(uploader.workspace_id, size_bytes)
 
     mime_type = normalize_mime_type(mime_type, file_name)
     attachment = Attachment(
@@ -88,6 +93,21 @@ def create_upload(
     store_content(attachment, content)
     enqueue_processing(insert_row(attachment))
     return attachment
+
+
+def create_temporary_file(
+    workspace_id: UUID, content: IO[bytes], lifetime: timedelta
+) -> Attachment:
+    """Store a feature's working file, which is deleted after `lifetime` at the latest."""
+    attachment = Attachment(
+        workspace_id=workspace_id,
+        expires_at=get_now() + lifetime,
+        kind=MediaKind.DOCUMENT,
+        file_name=DEFAULT_FILE_NAME,
+        mime_type=DEFAULT_MIME_TYPE,
+    )
+    store_content(attachment, content)
+    return insert_row(attachment)
 
 
 def create_inbound_attachment(workspace_id: UUID, message_id: UUID, media: InboundMedia) -> None:

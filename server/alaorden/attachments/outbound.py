@@ -12,8 +12,8 @@ from alaorden.channels.adapter import ChannelRules, OutboundFile
 from alaorden.channels.errors import PermanentError
 from alaorden.channels.types import FailureReason, MediaKind
 from alaorden.config import get_config
-from alaorden.media.audio import convert_audio
 from alaorden.media.errors import UnreadableMediaError
+from alaorden.media.isolated import convert_audio
 from alaorden.media.storage import get_storage
 
 VOICE_FILE_NAMES = {"audio/ogg": "nota-de-voz.ogg", "audio/mp4": "nota-de-voz.m4a"}

@@ -8,9 +8,13 @@ from alaorden.attachments.files import open_stored_file
 from alaorden.attachments.models import Attachment
 from alaorden.channels.types import MediaKind
 from alaorden.config import get_config
-from alaorden.media.audio import analyze_audio, convert_audio
 from alaorden.media.errors import UnreadableMediaError
-from alaorden.media.images import create_thumbnail, create_video_thumbnail
+from alaorden.media.isolated import (
+    analyze_audio,
+    convert_audio,
+    create_thumbnail,
+    create_video_thumbnail,
+)
 from alaorden.media.storage import get_storage
 
 logger = logging.getLogger(__name__)

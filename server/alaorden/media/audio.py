@@ -12,17 +12,12 @@ from av.container import InputContainer
 
 from alaorden.media.containers import open_container
 from alaorden.media.errors import UnreadableMediaError
+from alaorden.media.types import AudioInfo
 
 MAX_DURATION_SEC = 60 * 60
 WAVEFORM_LENGTH = 48
 ANALYSIS_SAMPLE_RATE = 8000
 ANALYSIS_FRAME_SIZE = 80
-
-
-@dataclass(frozen=True)
-class AudioInfo:
-    duration_sec: int
-    waveform: list[int]
 
 
 @dataclass(frozen=True)

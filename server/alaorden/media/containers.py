@@ -11,7 +11,7 @@ from alaorden.media.errors import UnreadableMediaError
 
 # Playlist demuxers (hls, concat, dash) are absent: they open files and URLs that the content names.
 ALLOWED_DEMUXERS = "aac,amr,flac,matroska,mov,mp3,ogg,wav"
-MAX_PIXEL_COUNT = 64_000_000
+MAX_FRAME_PIXEL_COUNT = 7680 * 4320
 
 
 @contextmanager
@@ -23,7 +23,7 @@ def open_container(source: IO[bytes]) -> Iterator[InputContainer]:
             source,
             mode="r",
             container_options={"format_whitelist": ALLOWED_DEMUXERS, "protocol_whitelist": "none"},
-            options={"max_pixels": str(MAX_PIXEL_COUNT)},
+            options={"max_pixels": str(MAX_FRAME_PIXEL_COUNT)},
         ) as container:
             yield container
     except av.FFmpegError as error:

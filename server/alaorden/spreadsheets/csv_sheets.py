@@ -5,24 +5,24 @@ import io
 from collections.abc import Iterator
 from dataclasses import dataclass
 
-import charset_normalizer
-
 from alaorden.spreadsheets.cells import clean_cell
 from alaorden.spreadsheets.errors import SpreadsheetError, SpreadsheetErrorCode
 
 DELIMITERS = ",;\t|"
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# UTF-16 is accepted only with its byte order mark. Windows-1252 accepts nearly any bytes.
+ENCODINGS = ("utf-8-sig", "utf-16", "cp1252")
 
 
 @dataclass
 class CsvSheet:
-    utf8_content: bytes
+    content: bytes
+    encoding: str
     delimiter: str
     name: str = ""
     is_delimited: bool = True
 
     def iter_cells(self, column_count: int) -> Iterator[list[str]]:
-        lines = io.TextIOWrapper(io.BytesIO(self.utf8_content), encoding="utf-8", newline="")
+        lines = _open_text(self.content, self.encoding)
         # Without `strict`, an unclosed quote swallows the following rows into one cell.
         reader = csv.reader(lines, delimiter=self.delimiter, skipinitialspace=True, strict=True)
         row_count = 0
@@ -38,12 +38,23 @@ class CsvSheet:
 
 
 def open_csv_sheets(content: bytes) -> list[CsvSheet]:
-    """Return one reading of `content` per delimiter."""
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    if match is None or "\x00" in str(match):
-        raise SpreadsheetError(
-            SpreadsheetErrorCode.UNSUPPORTED_FORMAT,
-            "file is neither XLSX nor text in UTF-8, UTF-16 or Windows-1252",
-        )
-    utf8_content = str(match).encode()
-    return [CsvSheet(utf8_content, delimiter) for delimiter in DELIMITERS]
+    """Return one reading of `content` per delimiter, in the first encoding that fits it."""
+    for encoding in ENCODINGS:
+        if _is_text(content, encoding):
+            return [CsvSheet(content, encoding, delimiter) for delimiter in DELIMITERS]
+    raise SpreadsheetError(
+        SpreadsheetErrorCode.UNSUPPORTED_FORMAT,
+        "file is neither XLSX nor text in UTF-8, UTF-16 or Windows-1252",
+    )
+
+
+def _open_text(content: bytes, encoding: str) -> io.TextIOWrapper:
+    """Decode line by line: as one string, a file of 25 MB can take 100 MB."""
+    return io.TextIOWrapper(io.BytesIO(content), encoding=encoding, newline="")
+
+
+def _is_text(content: bytes, encoding: str) -> bool:
+    try:
+        return all("\x00" not in line for line in _open_text(content, encoding))
+    except UnicodeError:
+        return False

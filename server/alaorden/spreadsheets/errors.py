@@ -20,3 +20,7 @@ class SpreadsheetError(ValueError):
         super().__init__(message)
         self.code = code
         self.row_number = row_number
+
+    def __reduce__(self) -> tuple[object, ...]:
+        """Keep the fields when the error is pickled by the child process that parses the file."""
+        return SpreadsheetError, (self.code, str(self), self.row_number)

@@ -8,26 +8,15 @@ from typing import IO, Generic
 from alaorden.spreadsheets.csv_sheets import open_csv_sheets
 from alaorden.spreadsheets.errors import SpreadsheetError, SpreadsheetErrorCode
 from alaorden.spreadsheets.headers import ColumnAliases, FieldT, Header, find_header
+from alaorden.spreadsheets.isolated import MAX_FILE_BYTES, TableSummary
+from alaorden.spreadsheets.rows import Row, write_rows
 from alaorden.spreadsheets.sheets import MAX_COLUMN_COUNT, Sheet
 from alaorden.spreadsheets.xlsx_sheets import open_xlsx_sheets
 
-MAX_FILE_BYTES = 25 * 1024 * 1024
 # A workbook can repeat one long shared string in every cell.
 MAX_CHARACTER_COUNT = 50_000_000
 HEADER_SEARCH_ROW_COUNT = 100
 ZIP_SIGNATURE = b"PK\x03\x04"
-
-
-@dataclass(frozen=True, slots=True)
-class Row:
-    """`number` is the row as a spreadsheet program shows it; `cells` has one item per column.
-
-    `is_misaligned` marks a CSV row with more values than the header, as after an unquoted comma.
-    """
-
-    number: int
-    cells: list[str]
-    is_misaligned: bool = False
 
 
 @dataclass(frozen=True)
@@ -44,8 +33,7 @@ class Table(Generic[FieldT]):
     def iter_rows(self) -> Iterator[Row]:
         """Yield the data rows, without blank ones and repetitions of the header.
 
-        Raises `SpreadsheetError` on reaching a malformed row or a limit, so a caller that must
-        import all or nothing reads the rows once before it writes.
+        Raises `SpreadsheetError` on reaching a malformed row or a limit.
         """
         column_count = len(self.headers)
         row_count = character_count = 0
@@ -115,6 +103,25 @@ def open_table(
         sheet_names=[candidate.sheet.name for candidate in filled if candidate.sheet.name],
         first_row_number=rows_above_data[-1].number + 1 if rows_above_data else 1,
         max_row_count=max_row_count,
+    )
+
+
+def extract_table(
+    source: IO[bytes],
+    target: IO[bytes],
+    aliases: ColumnAliases[FieldT],
+    *,
+    max_row_count: int,
+    sheet_name: str | None,
+) -> TableSummary[FieldT]:
+    """The child's side of `isolated.extract_table`."""
+    table = open_table(source, aliases, max_row_count=max_row_count, sheet_name=sheet_name)
+    return TableSummary(
+        headers=table.headers,
+        mapping=table.mapping,
+        sheet_name=table.sheet.name or None,
+        sheet_names=table.sheet_names,
+        row_count=write_rows(target, table.iter_rows()),
     )
 
 

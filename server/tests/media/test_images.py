@@ -5,7 +5,9 @@ import pytest
 from PIL import ExifTags, Image
 
 from alaorden.media.errors import UnreadableMediaError
-from alaorden.media.images import ImageSize, VideoInfo, create_thumbnail, create_video_thumbnail
+from alaorden.media.images import create_thumbnail
+from alaorden.media.types import ImageSize, VideoInfo
+from alaorden.media.video import create_video_thumbnail
 
 
 def encode_image(image, image_format, **options):

@@ -27,7 +27,7 @@ from alaorden.contacts.notes import append_notes
 from alaorden.contacts.suppression import restore_opt_outs
 from alaorden.contacts.tags import TagVocabulary
 from alaorden.database import db
-from alaorden.spreadsheets.reader import Row
+from alaorden.spreadsheets.rows import Row
 
 MAX_REPORTED_VALUE_LENGTH = 120
 

@@ -4,7 +4,7 @@ from collections.abc import Callable, Sequence
 from enum import StrEnum, auto
 
 from alaorden.contacts.imports.phone_cells import is_phone_cell
-from alaorden.spreadsheets.reader import Row
+from alaorden.spreadsheets.rows import Row
 
 
 class ContactColumn(StrEnum):

@@ -27,7 +27,7 @@ class ImportColumn(TypedDict):
 
 
 class ContactImport(WorkspaceEntity):
-    """An uploaded spreadsheet. `content` and `compressed_rows` are cleared when it ends."""
+    """An uploaded spreadsheet. Its two files are deleted when the import ends."""
 
     __tablename__ = "contact_imports"
     __table_args__ = (Index(None, "workspace_id"),)
@@ -35,8 +35,13 @@ class ContactImport(WorkspaceEntity):
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
     status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.READING)
     file_name: Mapped[str]
-    content: Mapped[bytes] = mapped_column(deferred=True)
-    compressed_rows: Mapped[bytes] = mapped_column(deferred=True, default=b"")
+    upload_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("attachments.id", ondelete="SET NULL"), index=True
+    )
+    # The rows that the preview read, so that the import does not parse the upload again.
+    rows_file_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("attachments.id", ondelete="SET NULL"), index=True
+    )
     sheet_name: Mapped[str | None]
     sheet_names: Mapped[list[str]] = mapped_column(default=list)
     columns: Mapped[list[ImportColumn]] = mapped_column(JSONB, default=list)

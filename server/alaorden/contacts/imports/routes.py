@@ -10,7 +10,7 @@ from alaorden.api.uploads import allow_upload
 from alaorden.contacts.imports import schemas, steps
 from alaorden.contacts.imports.columns import ColumnMapping
 from alaorden.contacts.imports.models import ContactImport, SkippedRow
-from alaorden.spreadsheets.reader import MAX_FILE_BYTES
+from alaorden.spreadsheets.isolated import MAX_FILE_BYTES
 
 blueprint = Blueprint("contact_imports", __name__)
 

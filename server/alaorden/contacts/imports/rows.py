@@ -16,7 +16,7 @@ from alaorden.contacts.imports.phone_cells import (
     split_phone_cell,
 )
 from alaorden.contacts.phones import InvalidPhoneError
-from alaorden.spreadsheets.reader import Row
+from alaorden.spreadsheets.rows import Row
 
 _EMPTY_VALUE = re.compile(
     r"[-–—.?]+|#?n[/.]?[ad]\.?|null|none|nan|ninguno|no (tiene|aplica|registra)|sin \w+",

@@ -8,9 +8,11 @@ from sqlalchemy import select
 
 from alaorden.accounts.models import Member
 from alaorden.api.errors import ApiError, ConflictError, FieldError, NotFoundError
-from alaorden.attachments.files import normalize_file_name
+from alaorden.attachments.files import measure_size, normalize_file_name
+from alaorden.attachments.intake import create_temporary_file
+from alaorden.attachments.quota import require_storage_quota
 from alaorden.contacts.imports.columns import ColumnMapping, ContactColumn
-from alaorden.contacts.imports.jobs import read_import, run_import
+from alaorden.contacts.imports.jobs import RETENTION, enqueue_reading, run_import
 from alaorden.contacts.imports.models import ContactImport, ImportStatus
 from alaorden.database import db, get_in_workspace, insert_row, lock_row
 
@@ -35,15 +37,16 @@ def fetch_started_imports(member: Member) -> Sequence[ContactImport]:
 
 
 def create_import(member: Member, file: IO[bytes], file_name: str | None) -> ContactImport:
+    require_storage_quota(member.workspace_id, measure_size(file))
     contact_import = insert_row(
         ContactImport(
             workspace_id=member.workspace_id,
             member_id=member.id,
             file_name=normalize_file_name(file_name, "text/csv"),
-            content=file.read(),
+            upload_id=create_temporary_file(member.workspace_id, file, RETENTION).id,
         )
     )
-    read_import.enqueue(contact_import.id)
+    enqueue_reading(contact_import)
     return contact_import
 
 
@@ -57,7 +60,7 @@ def select_sheet(contact_import: ContactImport, sheet_name: str) -> ContactImpor
     if sheet_name not in contact_import.sheet_names:
         raise FieldError("sheetName", "not_found", "sheetName is not one of sheetNames")
     contact_import.sheet_name, contact_import.status = sheet_name, ImportStatus.READING
-    read_import.enqueue(contact_import.id)
+    enqueue_reading(contact_import)
     return contact_import
 
 
