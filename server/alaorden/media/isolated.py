@@ -1,4 +1,4 @@
-"""The functions of `audio`, `images` and `video`, each run in a child process. Features use these."""
+"""The decoders of this package, each run in a child process. Features use only these."""
 
 from typing import IO, Any, cast
 

@@ -1,7 +1,10 @@
 import io
+import zipfile
 
+import openpyxl
 import pytest
 
+from alaorden.attachments.models import Attachment
 from alaorden.contacts.imports import batches, jobs
 from alaorden.contacts.models import Contact, OptOutSource
 from tests.support import factories
@@ -188,3 +191,39 @@ def test_import_restores_the_opt_out_of_an_erased_contact(api, workspace, row):
     api.delete(f"/contacts/{contact.id}")
     import_file(api, f"{HEADER}{row}\nLuis;3005550102;;;\n")
     assert {item.name: item.opt_out for item in fetch_all(Contact)} == {"Ana": True, "Luis": False}
+
+
+def test_finished_import_keeps_no_file(api):
+    import_file(api, HEADER + "Ana;3005550101")
+    assert count_rows(Attachment) == 0
+
+
+def test_malformed_file_is_refused_with_its_row(api):
+    preview = preview_file(api, HEADER + 'Ana;3005550101\n"Luz;3005550102')
+    assert (preview["errorCode"], preview["errorRowNumber"]) == ("malformed_csv", 3)
+
+
+def test_workbook_with_expanding_xml_entities_is_refused(api):
+    entities = "".join(f'<!ENTITY e{level + 1} "{f"&e{level};" * 10}">' for level in range(10))
+    file = io.BytesIO()
+    with zipfile.ZipFile(file, "w") as archive:
+        content_types = f'<!DOCTYPE a [<!ENTITY e0 "text">{entities}]><a>&e10;</a>'
+        archive.writestr("[Content_Types].xml", content_types)
+    assert preview_file(api, file.getvalue())["errorCode"] == "unsupported_format"
+
+
+def test_other_sheet_can_be_imported(api):
+    workbook, file = openpyxl.Workbook(write_only=True), io.BytesIO()
+    for sheet_name, phone in (("Suba", 3005550101), ("Bosa", 3005550102)):
+        sheet = workbook.create_sheet(sheet_name)
+        sheet.append(["Nombre", "Celular"])
+        sheet.append(["Ana", phone])
+    workbook.save(file)
+    preview = preview_file(api, file.getvalue())
+
+    api.patch(f"/contacts/imports/{preview['id']}", {"sheetName": "Bosa"})
+    run_jobs()
+    start_import(api, preview)
+    run_jobs()
+
+    assert [contact.phone for contact in fetch_all(Contact)] == ["+573005550102"]
