@@ -75,6 +75,10 @@ class Account:
     name: str
     own_app_secret: str | None = None
     auto_deliver: bool = True
+    auto_read: bool = False
+    latency_seconds: float = 0
+    throughput_level: str = "STANDARD"
+    is_on_business_app: bool = False
     token_version: int = 0
     has_expiring_token: bool = True
     is_subscribed: bool = False

@@ -88,6 +88,8 @@ def list_phone_numbers(object_id: str) -> JsonObject:
         "display_phone_number": account.phone,
         "verified_name": account.name,
         "platform_type": "CLOUD_API" if is_registered else "NOT_APPLICABLE",
+        "is_on_biz_app": account.is_on_business_app,
+        "throughput": {"level": account.throughput_level},
     }
     return {"data": [number]}
 

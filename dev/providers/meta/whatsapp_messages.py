@@ -1,5 +1,6 @@
 """The fake WhatsApp send and upload endpoints."""
 
+import time
 from datetime import timedelta
 from functools import partial
 
@@ -32,6 +33,7 @@ MAX_BYTES_BY_TYPE_PREFIX = {
     "text/plain": 100 * MEGABYTE,
 }
 WINDOW_CLOSED_CODE = 131047
+READ_DELAY_SECONDS = 1
 
 
 def upload_media() -> JsonObject:
@@ -73,6 +75,7 @@ def send_message(account: Account) -> JsonObject:
         run_later(DELIVERY_DELAY_SECONDS, report)
     elif account.auto_deliver:
         run_later(DELIVERY_DELAY_SECONDS, partial(report_delivery, account, message))
+    time.sleep(account.latency_seconds)
     delay_response(fault)
     return {"messaging_product": "whatsapp", "messages": [{"id": message.id}]}
 
@@ -80,6 +83,9 @@ def send_message(account: Account) -> JsonObject:
 def report_delivery(account: Account, message: RecordedMessage) -> None:
     report_status(account, message, "sent")
     report_status(account, message, "delivered")
+    if account.auto_read:
+        time.sleep(READ_DELAY_SECONDS)
+        report_status(account, message, "read")
 
 
 def read_recipient(payload: JsonObject) -> str:

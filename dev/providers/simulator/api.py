@@ -78,12 +78,19 @@ def list_accounts() -> JsonObject:
 
 @blueprint.post("")
 def create_account() -> JsonObject:
-    """Fields: `kind`, and optionally `name`, `appSecret`, `autoDeliver`, `hasExpiringToken`."""
+    """Fields: `kind`, and optionally `name`, `appSecret`, `autoDeliver`, `hasExpiringToken`.
+
+    WhatsApp also takes `autoRead`, `latencySeconds`, `throughputLevel` and `isOnBusinessApp`.
+    """
     fields = request.get_json()
     account = get_state().create_account(ChannelKind(fields["kind"]), fields.get("name", "Negocio"))
     account.own_app_secret = fields.get("appSecret")
     account.auto_deliver = fields.get("autoDeliver", True)
     account.has_expiring_token = fields.get("hasExpiringToken", True)
+    account.auto_read = fields.get("autoRead", False)
+    account.latency_seconds = fields.get("latencySeconds", 0)
+    account.throughput_level = fields.get("throughputLevel", "STANDARD")
+    account.is_on_business_app = fields.get("isOnBusinessApp", False)
     return serialize_account(account)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from alaorden.attachments.intake import create_upload
 from alaorden.campaigns.audience import insert_recipients
-from alaorden.campaigns.content import build_drafts
+from alaorden.campaigns.content import build_drafts, load_content
 from alaorden.campaigns.editing import create_campaign
 from alaorden.campaigns.lifecycle import launch_campaign
 from alaorden.campaigns.models import Campaign, CampaignRecipient, CampaignStatus, RecipientState
@@ -59,7 +59,7 @@ def add_past_send(
     identity = resolve_contact_identity(contact, ChannelKind.WHATSAPP)
     assert identity is not None
     conversation = resolve_chat(campaign.channel, identity)
-    (draft,) = build_drafts(campaign, contact.name)
+    (draft,) = build_drafts(load_content(campaign), contact.name)
     columns = {"body": draft.body, "details": draft.details, "kind": MessageKind.TEMPLATE}
     message = add_past_message(conversation, Author.CAMPAIGN, sent_at, (), **columns)
     recipient.message_id, recipient.queued_at = message.id, sent_at

@@ -68,4 +68,5 @@ def open_outbound_file(attachment: Attachment, rules: ChannelRules) -> Iterator[
             mime_type=mime_type,
             content=stack.enter_context(open_stored_file(storage_id)),
             public_url=create_public_url(storage_id, mime_type, file_name),
+            storage_id=storage_id,
         )

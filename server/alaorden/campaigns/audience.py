@@ -111,13 +111,6 @@ def estimate_audience(
     return Audience(counts.get(None, 0), exclusions, sends_at, sends_at > requested_at)
 
 
-def find_exclusion(channel: Channel, contact: Contact) -> ExclusionReason | None:
-    reason = db.session.scalar(
-        select(build_exclusion_column(channel, get_now())).where(Contact.id == contact.id)
-    )
-    return ExclusionReason(reason) if reason else None
-
-
 def insert_recipients(campaign: Campaign) -> None:
     """Fix the segment as it is now, one row per contact."""
     now = get_now()

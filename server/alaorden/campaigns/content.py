@@ -1,6 +1,6 @@
-"""Checks a campaign's content and turns it into one contact's messages."""
+"""Checks a campaign's content and renders it for one contact."""
 
-from dataclasses import replace
+from dataclasses import dataclass, replace
 
 from alaorden.accounts.models import Workspace
 from alaorden.api.errors import FieldError
@@ -11,17 +11,12 @@ from alaorden.campaigns.placeholders import (
     render_placeholders,
     uses_placeholder,
 )
-from alaorden.campaigns.unsubscribing import build_unsubscribe_footer, build_unsubscribe_url
 from alaorden.channels.registry import get_rules
 from alaorden.channels.types import ChannelKind
-from alaorden.contacts.identities import resolve_contact_identity
 from alaorden.contacts.limits import MAX_NAME_LENGTH
-from alaorden.contacts.models import Contact, ContactIdentity
-from alaorden.conversations.lifecycle import create_conversation, resolve_chat
-from alaorden.conversations.models import Author, Message
-from alaorden.conversations.outbound import Draft, check_limits, create_outbound_message
+from alaorden.conversations.models import Author
+from alaorden.conversations.outbound import Draft, check_limits
 from alaorden.database import db
-from alaorden.emails.headers import build_email_details
 from alaorden.message_templates.models import MessageTemplate
 from alaorden.message_templates.rendering import check_header_file, render_template
 from alaorden.message_templates.variables import VARIABLE
@@ -37,28 +32,50 @@ def get_approved_template(campaign: Campaign) -> MessageTemplate:
     return template
 
 
-def get_placeholder_values(campaign: Campaign, contact_name: str) -> dict[str, str]:
+@dataclass(frozen=True)
+class CampaignContent:
+    """A campaign with the rows that its text needs, loaded once for many recipients."""
+
+    campaign: Campaign
+    business_name: str
+    approved_template: MessageTemplate | None
+
+    def get_values(self, contact_name: str) -> dict[str, str]:
+        return {"name": contact_name, "business": self.business_name}
+
+
+def load_content(campaign: Campaign) -> CampaignContent:
     workspace = db.session.get_one(Workspace, campaign.workspace_id)
-    return {"name": contact_name, "business": workspace.name}
+    needs_template = get_rules(campaign.channel.kind).supports_templates
+    template = get_approved_template(campaign) if needs_template else None
+    return CampaignContent(campaign, workspace.name, template)
 
 
-def build_drafts(campaign: Campaign, contact_name: str) -> list[Draft]:
-    """Return the message, preceded by the file where the channel cannot caption it."""
-    values = get_placeholder_values(campaign, contact_name)
+def build_drafts(content: CampaignContent, contact_name: str) -> list[Draft]:
+    """Return the message, preceded by the file where the channel cannot caption it.
+
+    Raise 422 if it exceeds the channel's limits.
+    """
+    campaign, values = content.campaign, content.get_values(contact_name)
     rules = get_rules(campaign.channel.kind)
     files = [campaign.attachment] if campaign.attachment else []
     draft = Draft(author=Author.CAMPAIGN, attachments=files)
-    if rules.supports_templates:
+    if content.approved_template:
         parameters = {
             variable: render_parameter(text, values, campaign.fallback_name)
             for variable, text in campaign.template_values.items()
         }
-        rendered = render_template(get_approved_template(campaign), parameters)
-        return [replace(draft, body=rendered.body, details=rendered.details)]
-    body = render_placeholders(campaign.template, values).strip()
-    if files and len(body) > rules.max_caption_length:
-        return [draft, Draft(author=Author.CAMPAIGN, body=body)]
-    return [replace(draft, body=body)]
+        rendered = render_template(content.approved_template, parameters)
+        drafts = [replace(draft, body=rendered.body, details=rendered.details)]
+    else:
+        body = render_placeholders(campaign.template, values).strip()
+        if files and len(body) > rules.max_caption_length:
+            drafts = [draft, Draft(author=Author.CAMPAIGN, body=body)]
+        else:
+            drafts = [replace(draft, body=body)]
+    for draft in drafts:
+        check_limits(draft, rules)
+    return drafts
 
 
 def copy_template_text(campaign: Campaign) -> None:
@@ -92,43 +109,16 @@ def check_approved_template(campaign: Campaign) -> None:
 
 def check_content(campaign: Campaign) -> None:
     """Raise 422 unless the content can be sent to a contact with the longest possible name."""
-    rules = get_rules(campaign.channel.kind)
     if campaign.channel.kind is ChannelKind.EMAIL:
         check_placeholders("subject", campaign.subject)
     try:
-        if rules.supports_templates:
+        if get_rules(campaign.channel.kind).supports_templates:
             check_approved_template(campaign)
         else:
             check_placeholders("template", campaign.template)
-        for draft in build_drafts(campaign, "x" * MAX_NAME_LENGTH):
-            check_limits(draft, rules)
+        build_drafts(load_content(campaign), "x" * MAX_NAME_LENGTH)
     except FieldError as error:
         error.field_errors = {
             CAMPAIGN_FIELD_NAMES.get(name, name): code for name, code in error.field_errors.items()
         }
         raise
-
-
-def queue_email(campaign: Campaign, identity: ContactIdentity, draft: Draft) -> Message:
-    values = get_placeholder_values(campaign, identity.contact.name)
-    subject = " ".join(render_placeholders(campaign.subject, values).split())
-    details = build_email_details(campaign.channel, subject)
-    if unsubscribe_url := build_unsubscribe_url(identity):
-        details["unsubscribe_url"] = unsubscribe_url
-    body = f"{draft.body}\n\n{build_unsubscribe_footer(values['business'], unsubscribe_url)}"
-    conversation = create_conversation(campaign.channel, identity, subject)
-    return create_outbound_message(
-        conversation, replace(draft, body=body, details={"email": details})
-    )
-
-
-def queue_messages(campaign: Campaign, contact: Contact) -> list[Message]:
-    """Queue the campaign for `contact`; the last message has the text. Raise 422 if it cannot."""
-    identity = resolve_contact_identity(contact, campaign.channel.kind)
-    if identity is None:
-        raise FieldError("contactId", "unreachable", "The contact has no address on the channel")
-    drafts = build_drafts(campaign, contact.name)
-    if campaign.channel.kind is ChannelKind.EMAIL:
-        return [queue_email(campaign, identity, draft) for draft in drafts]
-    conversation = resolve_chat(campaign.channel, identity)
-    return [create_outbound_message(conversation, draft) for draft in drafts]

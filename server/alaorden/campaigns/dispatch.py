@@ -1,4 +1,4 @@
-"""Hands a campaign's recipients to the send queue, a batch at a time."""
+"""Decides a sending campaign's next step: finish, hold, pause or queue a batch."""
 
 from datetime import datetime
 
@@ -6,8 +6,7 @@ from sqlalchemy import exists, select
 
 from alaorden.api.errors import FieldError
 from alaorden.campaigns import pacing
-from alaorden.campaigns.audience import find_exclusion
-from alaorden.campaigns.content import check_content, queue_messages
+from alaorden.campaigns.content import check_content
 from alaorden.campaigns.lifecycle import pause_campaign, set_status
 from alaorden.campaigns.models import (
     SENT_STATES,
@@ -15,18 +14,15 @@ from alaorden.campaigns.models import (
     Campaign,
     CampaignRecipient,
     CampaignStatus,
-    ExclusionReason,
     HoldReason,
     RecipientState,
 )
+from alaorden.campaigns.queueing import queue_recipients
 from alaorden.campaigns.sending_hours import get_next_sending_time, is_sending_permitted
-from alaorden.campaigns.tracking import copy_send_state
 from alaorden.campaigns.withdrawal import withdraw_queued_messages
-from alaorden.channels.types import ChannelStatus, FailureReason
+from alaorden.channels.types import ChannelStatus
 from alaorden.clock import get_now
-from alaorden.contacts.duplicates import lock_addresses
-from alaorden.contacts.models import Contact
-from alaorden.database import db, lock_row
+from alaorden.database import db
 
 
 def has_recipients(campaign: Campaign, *states: RecipientState) -> bool:
@@ -48,57 +44,16 @@ def hold_campaign(campaign: Campaign, reason: HoldReason, earliest_time: datetim
     set_status(campaign, CampaignStatus.SENDING, get_next_sending_time(earliest_time), reason)
 
 
-def queue_recipient(campaign: Campaign, recipient: CampaignRecipient, contact: Contact) -> None:
-    recipient.queued_at = get_now()
-    try:
-        with db.session.begin_nested():
-            *file_messages, message = queue_messages(campaign, contact)
-    except FieldError:
-        recipient.state = RecipientState.FAILED
-        recipient.failure_reason = FailureReason.PROVIDER_REJECTED
-        return
-    recipient.message_id = message.id
-    recipient.file_message_id = file_messages[0].id if file_messages else None
-    copy_send_state(recipient, message)
-
-
-def dispatch_next_recipient(campaign: Campaign) -> bool:
-    """Queue or exclude one pending recipient, and return whether there was one."""
-    # The lock also keeps another campaign from reaching the contact between check and insert.
-    lock_addresses(campaign.workspace_id)
-    recipient = db.session.scalar(
-        select(CampaignRecipient)
-        .filter_by(campaign_id=campaign.id, state=RecipientState.PENDING)
-        .order_by(CampaignRecipient.id)
-        .limit(1)
-        .with_for_update(key_share=True)
-    )
-    if recipient is None:
-        return False
-    contact = recipient.contact
-    reason = find_exclusion(campaign.channel, contact) if contact else ExclusionReason.NO_ADDRESS
-    if contact and not reason:
-        queue_recipient(campaign, recipient, contact)
-    else:
-        recipient.state, recipient.exclusion_reason = RecipientState.EXCLUDED, reason
-    return True
-
-
 def dispatch_batch(campaign: Campaign) -> None:
-    """Commit each recipient with their message, so that a crash neither loses nor repeats one."""
-    batch_size = pacing.count_free_slots(campaign)
+    send_times = pacing.plan_send_times(campaign)
     if campaign.daily_limit is not None and has_recipients(campaign, RecipientState.PENDING):
         send_count, next_slot_at = pacing.fetch_daily_usage(campaign)
         if send_count >= campaign.daily_limit:
             hold_campaign(campaign, HoldReason.DAILY_LIMIT, next_slot_at)
             return
-        batch_size = min(batch_size, campaign.daily_limit - send_count)
-    for _ in range(batch_size):
-        if not dispatch_next_recipient(campaign):
-            break
-        db.session.commit()
-        if lock_row(campaign).status is not CampaignStatus.SENDING:
-            return
+        send_times = send_times[: campaign.daily_limit - send_count]
+    if send_times:
+        queue_recipients(campaign, send_times)
     set_status(campaign, CampaignStatus.SENDING, get_now())
 
 

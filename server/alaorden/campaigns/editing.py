@@ -15,7 +15,7 @@ from alaorden.attachments.models import Attachment
 from alaorden.campaigns import lifecycle
 from alaorden.campaigns.content import copy_template_text
 from alaorden.campaigns.models import Campaign, CampaignStatus
-from alaorden.campaigns.pacing import DEFAULT_DAILY_LIMITS, RECIPIENTS_PER_SECOND
+from alaorden.campaigns.pacing import DEFAULT_DAILY_LIMITS, MAX_RECIPIENTS_PER_SECOND
 from alaorden.channels.models import Channel
 from alaorden.clock import get_now
 from alaorden.database import apply_changes, db, get_in_workspace, insert_row
@@ -40,7 +40,7 @@ COPIED_COLUMNS = (
 
 def get_campaign_channel(workspace_id: UUID, channel_id: UUID) -> Channel:
     channel = get_in_workspace(Channel, workspace_id, channel_id)
-    if channel.kind not in RECIPIENTS_PER_SECOND:
+    if channel.kind not in MAX_RECIPIENTS_PER_SECOND:
         raise FieldError("channelId", "invalid", f"The {channel.kind} channel has no campaigns")
     return channel
 

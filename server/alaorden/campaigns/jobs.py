@@ -30,7 +30,7 @@ def advance_campaign(campaign_id: UUID) -> None:
         advance_sending(campaign)
 
 
-@define_tick(seconds=0.5)
+@define_tick(seconds=0.25)
 def enqueue_due_campaigns() -> None:
     due_campaigns = db.session.scalars(
         select(Campaign)

@@ -105,6 +105,7 @@ class CampaignRecipient(Entity):
 
     `file_message_id` is set where the channel needs the file in a message of its own. Neither
     message ID is a foreign key: erasure would then update the row twice in one cascade and fail.
+    `queued_at` is the time for which the send was scheduled.
     """
 
     __tablename__ = "campaign_recipients"

@@ -1,8 +1,9 @@
 """Keeps the campaigns of a channel within its provider's rate and daily limits."""
 
+import math
 from datetime import datetime, timedelta
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import func, select
 
 from alaorden.campaigns.models import (
     CONTACTED_STATES,
@@ -10,20 +11,29 @@ from alaorden.campaigns.models import (
     CampaignRecipient,
     RecipientState,
 )
+from alaorden.channels.models import Channel
 from alaorden.channels.types import ChannelKind, FailureReason
+from alaorden.channels.whatsapp.throughput import get_throughput
 from alaorden.clock import get_now
+from alaorden.conversations.models import Author, Message
 from alaorden.database import db
 
-RATE_WINDOW = timedelta(seconds=1)
 DAILY_WINDOW = timedelta(hours=24)
-# Below each provider's limit, which leaves room for agents' replies.
-RECIPIENTS_PER_SECOND = {
-    ChannelKind.WHATSAPP: 15,
+# WhatsApp's is what a standard number allows. The others are below their provider's limit.
+MAX_RECIPIENTS_PER_SECOND = {
+    ChannelKind.WHATSAPP: 80,
     ChannelKind.TELEGRAM: 12,
     ChannelKind.FACEBOOK: 8,
     ChannelKind.INSTAGRAM: 8,
     ChannelKind.EMAIL: 2,
 }
+# The part of a WhatsApp number's throughput that is kept free for a sudden rise in chats.
+RESERVED_MESSAGES_PER_SECOND = 4
+CHAT_RATE_WINDOW = timedelta(seconds=5)
+# A batch is scheduled this far ahead, which is two ticks, so that one late tick leaves no gap.
+SCHEDULE_HORIZON = timedelta(seconds=0.5)
+# A stalled queue holds at most this many seconds' worth of messages.
+MAX_QUEUED_SECONDS = 2
 # A new WhatsApp account may write to 250 people a day, and a Gmail account to 500.
 DEFAULT_DAILY_LIMITS = {ChannelKind.WHATSAPP: 250, ChannelKind.EMAIL: 400}
 REJECTION_STREAK_LENGTH = 10
@@ -35,20 +45,49 @@ SYSTEMIC_FAILURES = (
 )
 
 
-def count_free_slots(campaign: Campaign) -> int:
-    """Messages that are still queued take a slot too, so a stalled queue never builds a burst."""
+def measure_chat_rate(channel: Channel) -> float:
+    """Return the recent messages per second, in both directions, that are not a campaign's."""
     now = get_now()
-    used_slot_count = db.session.execute(
+    message_count = db.session.execute(
         select(func.count()).where(
-            CampaignRecipient.channel_id == campaign.channel_id,
-            CampaignRecipient.queued_at > now - DAILY_WINDOW,
-            or_(
-                CampaignRecipient.queued_at > now - RATE_WINDOW,
-                CampaignRecipient.state == RecipientState.QUEUED,
-            ),
+            Message.workspace_id == channel.workspace_id,
+            Message.created_at.between(now - CHAT_RATE_WINDOW, now),
+            Message.channel_id == channel.id,
+            Message.author != Author.CAMPAIGN,
         )
     ).scalar_one()
-    return max(0, RECIPIENTS_PER_SECOND[campaign.channel.kind] - used_slot_count)
+    return message_count / CHAT_RATE_WINDOW.total_seconds()
+
+
+def calculate_rate(channel: Channel) -> float:
+    """Return the recipients per second. WhatsApp counts chats against the same throughput."""
+    max_rate = MAX_RECIPIENTS_PER_SECOND[channel.kind]
+    if channel.kind is not ChannelKind.WHATSAPP:
+        return max_rate
+    used_rate = RESERVED_MESSAGES_PER_SECOND + measure_chat_rate(channel)
+    return min(max_rate, max(1, get_throughput(channel.settings) - used_rate))
+
+
+def plan_send_times(campaign: Campaign) -> list[datetime]:
+    """Return evenly spaced times that continue the channel's schedule up to `SCHEDULE_HORIZON`."""
+    last_send_at, queued_count = db.session.execute(
+        select(
+            select(func.max(CampaignRecipient.queued_at))
+            .filter_by(channel_id=campaign.channel_id)
+            .scalar_subquery(),
+            select(func.count(CampaignRecipient.id))
+            .filter_by(campaign_id=campaign.id, state=RecipientState.QUEUED)
+            .scalar_subquery(),
+        )
+    ).one()
+    now, rate = get_now(), calculate_rate(campaign.channel)
+    interval = timedelta(seconds=1 / rate)
+    first_send_at = max(now, last_send_at + interval) if last_send_at else now
+    send_count = min(
+        math.ceil((now + SCHEDULE_HORIZON - first_send_at) / interval),
+        math.ceil(rate * MAX_QUEUED_SECONDS) - queued_count,
+    )
+    return [first_send_at + index * interval for index in range(send_count)]
 
 
 def fetch_daily_usage(campaign: Campaign) -> tuple[int, datetime]:

@@ -128,7 +128,7 @@ def cancel_campaign(campaign_id: UUID) -> CampaignReport:
 @blueprint.arguments(schemas.CampaignTrialRequestSchema)
 @blueprint.response(201, schemas.CampaignTrialSchema)
 def send_campaign_trial(address: dict[str, Any], campaign_id: UUID) -> Message:
-    return send_trial(get_own_campaign(campaign_id), **address)
+    return send_trial(get_current_member(), get_own_campaign(campaign_id), **address)
 
 
 @blueprint.get("/campaigns/<uuid:campaign_id>/recipients")

@@ -9,7 +9,7 @@ from alaorden.campaigns.models import (
 )
 from alaorden.campaigns.opt_out_phrases import is_opt_out_request
 from alaorden.campaigns.sending_hours import get_next_sending_time
-from alaorden.campaigns.tracking import copy_send_state, find_recipient, record_reply
+from alaorden.campaigns.tracking import copy_send_state, find_campaign_status, record_reply
 from alaorden.channels.errors import PermanentError, RetryableError
 from alaorden.channels.types import FailureReason
 from alaorden.clock import get_now
@@ -17,6 +17,7 @@ from alaorden.contacts.archive import ContactArchive
 from alaorden.contacts.hooks import contact_erasing, contact_exported, contacts_merging
 from alaorden.contacts.models import Contact, OptOutSource
 from alaorden.contacts.opt_out import set_opt_out
+from alaorden.conversations.delivery import is_bulk
 from alaorden.conversations.hooks import message_received, message_sending, send_state_changed
 from alaorden.conversations.models import Message
 from alaorden.conversations.outbound import create_notice
@@ -28,12 +29,11 @@ STOPPED_RETRY_SECONDS = 600
 @message_sending.subscribe
 def check_campaign_send(message: Message) -> None:
     """The last check before the provider request, however long the message has waited."""
-    recipient = find_recipient(message)
-    if recipient is None:
+    if not is_bulk(message):
         return
     if message.conversation.contact.opt_out:
         raise PermanentError("The contact opted out", FailureReason.RECIPIENT_OPTED_OUT)
-    if recipient.campaign.status in (CampaignStatus.PAUSED, CampaignStatus.CANCELLED):
+    if find_campaign_status(message) in (CampaignStatus.PAUSED, CampaignStatus.CANCELLED):
         raise RetryableError("The campaign is stopped", STOPPED_RETRY_SECONDS)
     now = get_now()
     if wait_seconds := (get_next_sending_time(now) - now).total_seconds():
@@ -42,10 +42,9 @@ def check_campaign_send(message: Message) -> None:
 
 @send_state_changed.subscribe
 def track_send_state(message: Message) -> None:
-    recipient = find_recipient(message)
-    if recipient is None or recipient.message_id != message.id:
+    if not is_bulk(message):
         return
-    copy_send_state(recipient, message)
+    copy_send_state(message)
     if message.failure_reason is FailureReason.RECIPIENT_OPTED_OUT:
         set_opt_out(message.conversation.contact, True, OptOutSource.PROVIDER)
 

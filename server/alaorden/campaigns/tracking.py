@@ -2,23 +2,27 @@
 
 from datetime import timedelta
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import bindparam, or_, select, update
 
 from alaorden.campaigns.models import (
     CONTACTED_STATES,
+    Campaign,
     CampaignRecipient,
+    CampaignStatus,
     ExclusionReason,
     RecipientState,
 )
 from alaorden.channels.types import FailureReason
-from alaorden.conversations.models import Author, Message
+from alaorden.conversations.models import Message
 from alaorden.database import db
+from alaorden.realtime.events import publish_event
+from alaorden.realtime.models import EventType
 
 REPLY_WINDOW = timedelta(days=7)
 # Providers stamp a message in whole seconds.
 CLOCK_TOLERANCE = timedelta(seconds=1)
 
-# Every inbound message runs this, so it is built once.
+# These statements run for every message, so they are built once.
 LAST_CONTACTED_RECIPIENT = (
     select(CampaignRecipient)
     .where(
@@ -30,29 +34,39 @@ LAST_CONTACTED_RECIPIENT = (
     .order_by(CampaignRecipient.queued_at.desc())
     .limit(1)
 )
-
-
-def find_recipient(message: Message) -> CampaignRecipient | None:
-    """Return None for a message that is not a campaign's, or is only its trial."""
-    if message.author is not Author.CAMPAIGN:
-        return None
-    return db.session.scalar(
-        select(CampaignRecipient).where(
-            or_(
-                CampaignRecipient.message_id == message.id,
-                CampaignRecipient.file_message_id == message.id,
-            )
+CAMPAIGN_STATUS_OF_MESSAGE = (
+    select(Campaign.status)
+    .join(CampaignRecipient)
+    .where(
+        or_(
+            CampaignRecipient.message_id == bindparam("message_id"),
+            CampaignRecipient.file_message_id == bindparam("message_id"),
         )
     )
+)
+UPDATE_RECIPIENT_OF_MESSAGE = (
+    update(CampaignRecipient)
+    .where(CampaignRecipient.message_id == bindparam("tracked_message_id"))
+    .execution_options(dml_strategy="core_only")
+)
 
 
-def copy_send_state(recipient: CampaignRecipient, message: Message) -> None:
-    if message.failure_reason is FailureReason.RECIPIENT_OPTED_OUT:
-        recipient.state = RecipientState.EXCLUDED
-        recipient.exclusion_reason = ExclusionReason.OPTED_OUT
-    elif message.send_state:
-        recipient.state = RecipientState(message.send_state.value)
-        recipient.failure_reason, recipient.exclusion_reason = message.failure_reason, None
+def find_campaign_status(message: Message) -> CampaignStatus | None:
+    return db.session.scalar(CAMPAIGN_STATUS_OF_MESSAGE, {"message_id": message.id})
+
+
+def copy_send_state(message: Message) -> None:
+    """Give the message's recipient its state. An opt-out is an exclusion, not a failure."""
+    is_opted_out = message.failure_reason is FailureReason.RECIPIENT_OPTED_OUT
+    parameters = {
+        "tracked_message_id": message.id,
+        "state": RecipientState.EXCLUDED
+        if is_opted_out
+        else RecipientState(str(message.send_state)),
+        "exclusion_reason": ExclusionReason.OPTED_OUT if is_opted_out else None,
+        "failure_reason": None if is_opted_out else message.failure_reason,
+    }
+    db.session.execute(UPDATE_RECIPIENT_OF_MESSAGE, parameters)
 
 
 def record_reply(message: Message) -> None:
@@ -66,3 +80,5 @@ def record_reply(message: Message) -> None:
     recipient = db.session.scalar(LAST_CONTACTED_RECIPIENT, parameters)
     if recipient and recipient.replied_at is None:
         recipient.replied_at = message.created_at
+        if recipient.message_id:  # Its events were skipped while the conversation was closed.
+            publish_event(message.workspace_id, EventType.MESSAGE_STATE, recipient.message_id)

@@ -1,11 +1,14 @@
 """Sends a campaign to the owner's own address, at any hour and outside its metrics."""
 
+from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID
 
+from alaorden.accounts.models import Member
 from alaorden.accounts.rate_limits import count_attempt
 from alaorden.api.errors import FieldError
-from alaorden.campaigns.content import check_content, queue_messages
+from alaorden.campaigns.addressing import address_drafts
+from alaorden.campaigns.content import check_content, load_content
 from alaorden.campaigns.lifecycle import check_channel
 from alaorden.campaigns.models import Campaign
 from alaorden.channels.types import ChannelKind
@@ -13,6 +16,7 @@ from alaorden.channels.updates import Customer
 from alaorden.contacts.identities import resolve_identity
 from alaorden.contacts.models import Contact
 from alaorden.conversations.models import Message
+from alaorden.conversations.outbound import create_outbound_message
 from alaorden.database import get_in_workspace
 
 MAX_TRIALS_PER_HOUR = 20
@@ -36,6 +40,7 @@ def resolve_trial_contact(
 
 
 def send_trial(
+    member: Member,
     campaign: Campaign,
     contact_id: UUID | None = None,
     phone: str | None = None,
@@ -49,4 +54,8 @@ def send_trial(
     contact = resolve_trial_contact(campaign, contact_id, phone, email)
     if contact.opt_out:
         raise FieldError("contactId", "opted_out", "The contact opted out of campaigns")
-    return queue_messages(campaign, contact)[-1]
+    messages = [
+        create_outbound_message(conversation, replace(draft, author_id=member.id))
+        for conversation, draft in address_drafts(load_content(campaign), contact)
+    ]
+    return messages[-1]

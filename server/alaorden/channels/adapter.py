@@ -60,6 +60,7 @@ class OutboundFile:
     mime_type: str
     content: IO[bytes]
     public_url: str | None = None
+    storage_id: str | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -5,22 +5,18 @@ from dataclasses import fields, is_dataclass, replace
 from enum import Enum
 from typing import Any, assert_never
 
-from sqlalchemy import select
-
 from alaorden.attachments.cleanup_jobs import delete_attachments
 from alaorden.attachments.models import Attachment
 from alaorden.channels import updates
 from alaorden.channels.connection import mark_channel_error
 from alaorden.channels.models import Channel
-from alaorden.channels.types import FailureReason, SendState
 from alaorden.clock import get_now
 from alaorden.contacts.hooks import opt_out_reported
 from alaorden.contacts.identities import find_identity, resolve_identity, update_identity
-from alaorden.contacts.models import ContactIdentity
-from alaorden.conversations.delivery import advance_send_state, publish_message_state
+from alaorden.conversations.delivery import publish_message_state
 from alaorden.conversations.inbound import find_message, store_inbound_message
-from alaorden.conversations.models import Conversation, Message
-from alaorden.database import db, lock_row
+from alaorden.conversations.receipts import apply_status, apply_watermark
+from alaorden.database import lock_row
 from alaorden.text import remove_unstorable_characters
 
 
@@ -39,53 +35,6 @@ def clean_strings(value: Any) -> Any:
         cleaned = {field.name: clean_strings(getattr(value, field.name)) for field in fields(value)}
         return replace(value, **cleaned)
     return value
-
-
-def apply_receipt(
-    message: Message, state: SendState, is_read: bool, reason: FailureReason | None = None
-) -> None:
-    if state is SendState.FAILED:
-        reason = reason or FailureReason.PROVIDER_REJECTED
-    advance_send_state(message, state, reason)
-    if is_read and not message.read:
-        message.read = True
-        publish_message_state(message)
-
-
-def apply_status(channel: Channel, status: updates.StatusUpdate) -> None:
-    message = find_message(channel, status.external_id)
-    if message is None and status.message_id is not None:
-        message = db.session.get(Message, status.message_id)
-    if message is None or message.channel_id != channel.id:
-        return
-    lock_row(message)
-    is_current_attempt = message.external_id in (None, status.external_id)
-    if message.send_state and is_current_attempt and message.send_started_at:
-        message.external_id = status.external_id
-    if message.send_state and message.external_id == status.external_id:
-        apply_receipt(message, status.send_state, status.is_read, status.failure_reason)
-
-
-def apply_watermark(channel: Channel, watermark: updates.WatermarkUpdate) -> None:
-    is_behind = ~Message.read if watermark.is_read else Message.send_state != SendState.DELIVERED
-    messages = db.session.scalars(
-        select(Message)
-        .join(Conversation)
-        .join(ContactIdentity)
-        .where(
-            Conversation.channel_id == channel.id,
-            ContactIdentity.workspace_id == channel.workspace_id,
-            ContactIdentity.kind == channel.kind,
-            ContactIdentity.external_id == watermark.customer_external_id,
-            Message.send_state != SendState.FAILED,
-            Message.send_started_at <= watermark.sent_until,
-            is_behind,
-        )
-        .order_by(Message.id)
-        .with_for_update(of=Message, key_share=True)
-    )
-    for message in messages.all():
-        apply_receipt(message, SendState.DELIVERED, watermark.is_read)
 
 
 def apply_message_change(

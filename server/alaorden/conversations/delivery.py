@@ -2,7 +2,7 @@
 
 from alaorden.channels.types import FailureReason, SendState
 from alaorden.conversations.hooks import send_state_changed
-from alaorden.conversations.models import Message
+from alaorden.conversations.models import Author, ConversationStatus, Message
 from alaorden.realtime.events import publish_event
 from alaorden.realtime.models import EventType
 
@@ -10,8 +10,19 @@ from alaorden.realtime.models import EventType
 STATE_ORDER = (SendState.QUEUED, SendState.SENT, SendState.FAILED, SendState.DELIVERED)
 
 
+def is_bulk(message: Message) -> bool:
+    """A campaign's trial is not bulk: it has the `author_id` of the member who sent it."""
+    return message.author is Author.CAMPAIGN and message.author_id is None
+
+
+def publish_message(message: Message, event_type: EventType) -> None:
+    """Skip bulk messages outside the Inbox, which would cost every socket four frames each."""
+    if not is_bulk(message) or message.conversation.status is not ConversationStatus.CLOSED:
+        publish_event(message.workspace_id, event_type, message.id)
+
+
 def publish_message_state(message: Message) -> None:
-    publish_event(message.workspace_id, EventType.MESSAGE_STATE, message.id)
+    publish_message(message, EventType.MESSAGE_STATE)
 
 
 def set_send_state(

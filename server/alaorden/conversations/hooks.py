@@ -11,7 +11,8 @@ message_received: Hook[[Message]] = Hook()
 # An outbound message or an echo was stored. A subscriber may still complete a queued message.
 outbound_message_created: Hook[[Message]] = Hook()
 
-# The worker is about to send. A subscriber raises `PermanentError` to fail the message instead.
+# The worker is about to send. A subscriber raises `PermanentError` to fail the message instead,
+# or `RetryableError` to postpone it.
 message_sending: Hook[[Message]] = Hook()
 
 send_state_changed: Hook[[Message]] = Hook()

@@ -15,7 +15,7 @@ from alaorden.channels.adapter import ChannelRules
 from alaorden.channels.registry import get_rules
 from alaorden.channels.types import MessageKind, SendState
 from alaorden.channels.updates import MessageDetails, Notice
-from alaorden.conversations.delivery import set_send_state
+from alaorden.conversations.delivery import publish_message, set_send_state
 from alaorden.conversations.hooks import outbound_message_created
 from alaorden.conversations.lifecycle import record_last_message
 from alaorden.conversations.models import (
@@ -27,7 +27,6 @@ from alaorden.conversations.models import (
 )
 from alaorden.conversations.sending_jobs import enqueue_send
 from alaorden.database import db, insert_row, lock_row
-from alaorden.realtime.events import publish_event
 from alaorden.realtime.models import EventType
 
 
@@ -72,28 +71,37 @@ def check_limits(draft: Draft, rules: ChannelRules) -> None:
         raise FieldError("body", "too_long", f"body has length {length}; the limit is {limit}")
 
 
-def insert_draft(conversation: Conversation, draft: Draft, kind: MessageKind) -> Message:
-    message = insert_row(
-        Message(
-            workspace_id=conversation.workspace_id,
-            conversation_id=conversation.id,
-            channel_id=conversation.channel_id,
-            direction=Direction.OUT,
-            kind=kind,
-            author=draft.author,
-            author_id=draft.author_id,
-            client_id=draft.client_id,
-            body=draft.body,
-            details=draft.details,
-            reply_to_id=draft.reply_to_id,
-            to_list=list(draft.to_list),
-            cc_list=list(draft.cc_list),
-        )
+def choose_kind(draft: Draft) -> MessageKind:
+    if "template" in draft.details:
+        return MessageKind.TEMPLATE
+    return MessageKind.MEDIA if draft.attachments else MessageKind.TEXT
+
+
+def build_message(
+    conversation: Conversation, draft: Draft, kind: MessageKind, send_state: SendState | None = None
+) -> Message:
+    return Message(
+        workspace_id=conversation.workspace_id,
+        conversation_id=conversation.id,
+        channel_id=conversation.channel_id,
+        direction=Direction.OUT,
+        kind=kind,
+        send_state=send_state,
+        author=draft.author,
+        author_id=draft.author_id,
+        client_id=draft.client_id,
+        body=draft.body,
+        details=draft.details,
+        reply_to_id=draft.reply_to_id,
+        to_list=list(draft.to_list),
+        cc_list=list(draft.cc_list),
     )
+
+
+def attach_files_and_publish(message: Message, draft: Draft) -> None:
     for attachment in draft.attachments:
         claim_attachment(attachment, message.id)
-    publish_event(message.workspace_id, EventType.MESSAGE_NEW, message.id)
-    return message
+    publish_message(message, EventType.MESSAGE_NEW)
 
 
 def find_earlier_submission(conversation: Conversation, draft: Draft) -> Message | None:
@@ -105,32 +113,41 @@ def find_earlier_submission(conversation: Conversation, draft: Draft) -> Message
     return message
 
 
-def choose_kind(draft: Draft) -> MessageKind:
-    if "template" in draft.details:
-        return MessageKind.TEMPLATE
-    return MessageKind.MEDIA if draft.attachments else MessageKind.TEXT
+def record_outbound_message(conversation: Conversation, message: Message) -> None:
+    """Only an agent opens a closed conversation, and a campaign does not move an active one."""
+    is_closed = conversation.status is ConversationStatus.CLOSED
+    if is_closed or message.author is not Author.CAMPAIGN:
+        record_last_message(conversation, message)
+    if message.author is Author.AGENT:
+        conversation.last_agent_reply_at = message.created_at
+        if is_closed:
+            conversation.status = ConversationStatus.OPEN
+
+
+def insert_queued_messages(drafts: Sequence[tuple[Conversation, Draft]]) -> list[Message]:
+    """Store checked drafts in their locked conversations. The caller enqueues their sends."""
+    messages = [
+        build_message(conversation, draft, choose_kind(draft), SendState.QUEUED)
+        for conversation, draft in drafts
+    ]
+    db.session.add_all(messages)
+    db.session.flush()
+    for message, (conversation, draft) in zip(messages, drafts, strict=True):
+        attach_files_and_publish(message, draft)
+        record_outbound_message(conversation, message)
+        outbound_message_created.emit(message)
+    return messages
 
 
 def create_outbound_message(conversation: Conversation, draft: Draft) -> Message:
     """Store the message as `queued` with its send job, or as `failed` if it cannot be sent.
 
-    A draft past the channel's limits raises 422. Only an agent's message opens a closed
-    conversation, and a campaign's does not move an active one in the Inbox.
+    A draft past the channel's limits raises 422.
     """
     if earlier_message := find_earlier_submission(conversation, draft):
         return earlier_message
     check_limits(draft, get_rules(conversation.channel.kind))
-    message = insert_draft(conversation, draft, choose_kind(draft))
-    message.send_state = SendState.QUEUED
-
-    is_closed = conversation.status is ConversationStatus.CLOSED
-    if is_closed or draft.author is not Author.CAMPAIGN:
-        record_last_message(conversation, message)
-    if draft.author is Author.AGENT:
-        conversation.last_agent_reply_at = message.created_at
-        if is_closed:
-            conversation.status = ConversationStatus.OPEN
-    outbound_message_created.emit(message)
+    (message,) = insert_queued_messages([(conversation, draft)])
     enqueue_send(message)
     return message
 
@@ -145,11 +162,17 @@ def retry_message(message: Message) -> Message:
     return message
 
 
+def insert_internal_message(conversation: Conversation, draft: Draft, kind: MessageKind) -> Message:
+    message = insert_row(build_message(conversation, draft, kind))
+    attach_files_and_publish(message, draft)
+    return message
+
+
 def create_note(conversation: Conversation, draft: Draft) -> Message:
     """Store an internal note. It has no send state, which a check constraint enforces."""
     if not draft.body and not draft.attachments:
         raise FieldError("body", "required", "A note needs a body or an attachment")
-    return find_earlier_submission(conversation, draft) or insert_draft(
+    return find_earlier_submission(conversation, draft) or insert_internal_message(
         conversation, draft, MessageKind.NOTE
     )
 
@@ -157,4 +180,4 @@ def create_note(conversation: Conversation, draft: Draft) -> Message:
 def create_notice(conversation: Conversation, code: str, **values: str) -> Message:
     """Add a line for staff, which the app renders from `code` and `values`."""
     draft = Draft(author=Author.SYSTEM, details={"notice": Notice(code=code, values=values)})
-    return insert_draft(conversation, draft, MessageKind.NOTICE)
+    return insert_internal_message(conversation, draft, MessageKind.NOTICE)

@@ -8,9 +8,13 @@ from tests.support.channels import create_template
 
 
 @pytest.fixture
-def clock():
-    """Stopped on a Tuesday at 10:00 in Bogotá, when the law permits advertising."""
+def clock(monkeypatch):
+    """Stopped on a Tuesday at 10:00 in Bogotá, when the law permits advertising.
+
+    A wait for a message's send time advances it.
+    """
     with time_machine.travel(datetime.fromisoformat("2027-02-09T15:00Z"), tick=False) as traveller:
+        monkeypatch.setattr("alaorden.campaigns.sending_jobs.sleep", traveller.shift)
         yield traveller
 
 

@@ -1,7 +1,8 @@
 """Sends and downloads through the WhatsApp Cloud API.
 
 The account's external ID is the phone number ID. Credentials: `access_token`, and `app_secret`
-if the owner's own Meta app signs the webhooks. Settings: `business_account_id`.
+if the owner's own Meta app signs the webhooks. Settings: `business_account_id` and
+`messages_per_second`.
 """
 
 from datetime import timedelta
@@ -23,6 +24,7 @@ from alaorden.channels.meta.graph import GraphClient, GraphObject
 from alaorden.channels.meta.media import download_content
 from alaorden.channels.types import ChannelKind, FailureReason, MediaKind
 from alaorden.channels.updates import TemplateUse
+from alaorden.channels.whatsapp.uploads import upload_media, upload_media_once
 from alaorden.channels.wire import JsonObject, Text, WireModel
 from alaorden.config import Config
 
@@ -83,10 +85,11 @@ class WhatsAppAdapter(ChannelAdapter):
     def send_message(self, account: ChannelAccount, message: OutboundMessage) -> str:
         client = create_client(self.config, account.credentials["access_token"])
         file = message.files[0] if message.files else None
-        media = upload_media(client, account, file) if file else {}
         if template := message.details.get("template"):
+            media = upload_media_once(client, account, file) if file else {}
             content = build_template_content(template, file, media)
         elif file:
+            media = upload_media(client, account, file)
             content = build_media_content(file, media, caption=message.body)
         else:
             content = {"type": "text", "text": {"body": message.body, "preview_url": True}}
@@ -111,20 +114,6 @@ class WhatsAppAdapter(ChannelAdapter):
         client = create_client(self.config, account.credentials["access_token"])
         location = client.request("GET", f"/{reference}", MediaLocation)
         download_content(client, location.url, target, sends_token=True)
-
-
-def upload_media(client: GraphClient, account: ChannelAccount, file: OutboundFile) -> JsonObject:
-    """Upload `file` and return the media object that refers to it in a message."""
-    uploaded = client.request(
-        "POST",
-        f"/{account.external_account_id}/media",
-        GraphObject,
-        data={"messaging_product": "whatsapp", "type": file.mime_type},
-        files={"file": (file.file_name, file.content, file.mime_type)},
-    )
-    if file.kind is MediaKind.DOCUMENT:
-        return {"id": uploaded.id, "filename": file.file_name}
-    return {"id": uploaded.id}
 
 
 def build_media_content(file: OutboundFile, media: JsonObject, caption: str) -> JsonObject:

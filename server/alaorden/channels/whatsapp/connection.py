@@ -14,16 +14,23 @@ from alaorden.channels.meta.token_schedule import build_refresh_settings
 from alaorden.channels.meta.verification import build_credentials, check_app_secret
 from alaorden.channels.models import Channel
 from alaorden.channels.whatsapp.adapter import create_client
-from alaorden.channels.wire import Text, WireModel
+from alaorden.channels.whatsapp.throughput import THROUGHPUT_SETTING, choose_throughput
+from alaorden.channels.wire import Lenient, Text, WireModel
 from alaorden.config import get_config
 from alaorden.message_templates.jobs import refresh_templates
 
 logger = logging.getLogger(__name__)
 
 
+class Throughput(WireModel):
+    level: Text = ""
+
+
 class PhoneNumber(GraphObject):
     display_phone_number: Text
     platform_type: Text = ""
+    is_on_biz_app: Lenient[bool] = None
+    throughput: Lenient[Throughput] = None
 
 
 class PhoneNumberList(WireModel):
@@ -35,7 +42,7 @@ def fetch_phone_number(
 ) -> PhoneNumber:
     """Return the account's number with that ID or, without an ID, its newest number."""
     path = f"/{business_account_id}/phone_numbers"
-    params = {"fields": "id,display_phone_number,platform_type", "limit": 100}
+    params = {"fields": ",".join(PhoneNumber.model_fields), "limit": 100}
     try:
         numbers = client.request("GET", path, PhoneNumberList, params=params).data
     except PermanentError as error:
@@ -52,7 +59,12 @@ def fetch_phone_number(
 def link_number(
     channel: Channel, business_account_id: str, number: PhoneNumber, credentials: dict[str, str]
 ) -> Iterator[None]:
-    settings = {"business_account_id": business_account_id} | build_refresh_settings()
+    level = number.throughput.level if number.throughput else ""
+    settings = {
+        "business_account_id": business_account_id,
+        THROUGHPUT_SETTING: str(choose_throughput(level, bool(number.is_on_biz_app))),
+        **build_refresh_settings(),
+    }
     client = create_client(get_config(), credentials["access_token"])
     with link_account(channel, number.id, number.display_phone_number, credentials, settings):
         client.request("POST", f"/{business_account_id}/subscribed_apps", WireModel)
@@ -87,6 +99,8 @@ def connect_from_signup(
     access_token = exchange_grant(code=code)
     client = create_client(get_config(), access_token)
     number = fetch_phone_number(client, business_account_id, phone_number_id)
+    if keeps_business_app:
+        number = number.model_copy(update={"is_on_biz_app": True})
     with link_number(channel, business_account_id, number, {"access_token": access_token}):
         if keeps_business_app:
             request_business_app_data(client, number.id)
