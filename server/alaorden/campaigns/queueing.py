@@ -37,15 +37,15 @@ def claim_recipients(campaign: Campaign, limit: int) -> dict[CampaignRecipient, 
             Contact.id.in_([recipient.contact_id for recipient in recipients])
         )
     )
-    checks = {contact.id: (contact, reason) for contact, reason in rows}
+    reasons = {contact: ExclusionReason(reason) if reason else None for contact, reason in rows}
     contacts = {}
     for recipient in recipients:
-        contact, reason = checks.get(recipient.contact_id, (None, ExclusionReason.NO_ADDRESS))
-        if reason:
-            recipient.state = RecipientState.EXCLUDED
-            recipient.exclusion_reason = ExclusionReason(reason)
-        else:
+        contact = recipient.contact
+        if contact and not reasons[contact]:
             contacts[recipient] = contact
+        else:
+            reason = reasons[contact] if contact else ExclusionReason.NO_ADDRESS
+            recipient.state, recipient.exclusion_reason = RecipientState.EXCLUDED, reason
     return contacts
 
 

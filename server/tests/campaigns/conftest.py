@@ -3,6 +3,7 @@ from datetime import datetime
 import pytest
 import time_machine
 
+from alaorden.channels.whatsapp.throughput import STANDARD_THROUGHPUT, THROUGHPUT_SETTING
 from tests.support.campaigns import CampaignClient
 from tests.support.channels import create_template
 
@@ -16,6 +17,12 @@ def clock(monkeypatch):
     with time_machine.travel(datetime.fromisoformat("2027-02-09T15:00Z"), tick=False) as traveller:
         monkeypatch.setattr("alaorden.campaigns.sending_jobs.sleep", traveller.shift)
         yield traveller
+
+
+@pytest.fixture
+def whatsapp(whatsapp):
+    whatsapp.settings = {THROUGHPUT_SETTING: str(STANDARD_THROUGHPUT)}
+    return whatsapp
 
 
 @pytest.fixture
