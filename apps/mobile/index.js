@@ -9,7 +9,7 @@ import { createPhoneNativeModules, parseApiUrl } from './src/native/phone';
 
 const native = createPhoneNativeModules();
 
-/** MainActivity.kt and AppDelegate.swift pass the ALAORDEN_API_URL build setting as `apiUrl`. */
+/** MainActivity.kt and SceneDelegate.swift pass the ALAORDEN_API_URL build setting as `apiUrl`. */
 function Root({ apiUrl }) {
   return <App native={native} apiUrl={parseApiUrl(apiUrl, { allowHttp: __DEV__ })} />;
 }
