@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, findConversation, openApp, restartOffline, test } from './support';
+import { expect, findConversation, openApp, restartOffline, stallRequests, test } from './support';
 import { getBubble, getButton, getMessageInput, sendText } from './support/chat';
 import { DIEGO, getInboxRow, LAURA } from './support/inbox';
 
@@ -102,6 +102,18 @@ test.describe('with two unread chats', () => {
     await expect(getInboxRow(page, LAURA.customerName)).toHaveAccessibleName(
       /Borrador, Claro que sí/,
     );
+  });
+
+  test('the list shows after a restart before any request is answered', async ({ page }) => {
+    await expect
+      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+      .toMatch(/Para el sábado.*¿Hacen domicilios|¿Hacen domicilios.*Para el sábado/);
+    await stallRequests(page, '/');
+    await page.routeWebSocket('**/ws', () => undefined);
+
+    await page.reload();
+
+    await expect(getButton(page, 'Opciones del chat')).toHaveCount(2);
   });
 
   test('the list and an opened chat stay readable after a restart without network', async ({

@@ -54,7 +54,6 @@ export function createToneRecorder(): AudioRecorder {
       const durationMs = Date.now() - startedAt;
       return { ...createTemporaryFile(createWavBlob(durationMs), 'nota-de-voz.wav'), durationMs };
     },
-    cancel: async () => window.clearInterval(timer),
   };
 }
 

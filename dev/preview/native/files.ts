@@ -88,9 +88,8 @@ function sendRequest(
 }
 
 async function uploadFile(options: UploadOptions) {
-  const { file, fields = {} } = options;
+  const { file } = options;
   const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
   form.append('file', new Blob([await readBlob(file.uri)], { type: file.mimeType }), file.name);
   const { status, blob } = await sendRequest(options, form);
   return { status, body: await blob.text() };

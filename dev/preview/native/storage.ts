@@ -9,6 +9,5 @@ export function createBrowserStorage(prefix: string): KeyValueStorage {
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),
     removeItem: async key => localStorage.removeItem(prefix + key),
     getAllKeys: async () => listStoredKeys().map(key => key.slice(prefix.length)),
-    clear: async () => listStoredKeys().forEach(key => localStorage.removeItem(key)),
   };
 }

@@ -38,7 +38,6 @@ function createMemoryStorage(): KeyValueStorage {
       items.delete(key);
     },
     getAllKeys: async () => [...items.keys()],
-    clear: async () => items.clear(),
   };
 }
 
@@ -91,7 +90,6 @@ const recorder: AudioRecorder = {
     sizeBytes: 24_000,
     durationMs: 3000,
   }),
-  cancel: resolveImmediately,
 };
 
 const player: AudioPlayer = {

@@ -5,7 +5,7 @@ import { parseResponse, sendRequest } from './http';
 import { createAuthorizationHeaders, isUnauthorized, refreshTokens } from './tokens';
 
 export { getApiUrl } from './http';
-export { getAuthorizationHeaders, useAuthorizationHeaders } from './tokens';
+export { getAuthorizationHeaders } from './tokens';
 
 type RequestOptions = Pick<AxiosRequestConfig, 'params' | 'responseType' | 'signal' | 'timeout'>;
 

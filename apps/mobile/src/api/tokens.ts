@@ -3,7 +3,6 @@ import {
   expireSession,
   getSession,
   updateSession,
-  useSessionStore,
   type Session,
   type Tokens,
 } from '@/state/sessionStore';
@@ -88,11 +87,4 @@ export async function getFreshSession(): Promise<Session> {
 /** Headers for uploads, downloads and playback, which native modules request themselves. */
 export async function getAuthorizationHeaders(): Promise<Record<string, string>> {
   return createAuthorizationHeaders((await getFreshSession()).tokens.accessToken);
-}
-
-/** Headers for `Image` sources. The component renders again when the token rotates. */
-export function useAuthorizationHeaders(): Record<string, string> {
-  return createAuthorizationHeaders(
-    useSessionStore(state => state.session?.tokens.accessToken ?? ''),
-  );
 }

@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { fetchNextPage } from './fetchNextPage';
 
 export interface Page<Item> {
   items: Item[];
@@ -47,10 +48,6 @@ export function usePagedList<Item extends { id: string }>({
     query,
     items,
     isLoadingMore: query.isFetchingNextPage,
-    loadMore: () => {
-      if (query.hasNextPage) {
-        void query.fetchNextPage({ cancelRefetch: false });
-      }
-    },
+    loadMore: () => void fetchNextPage(query),
   };
 }

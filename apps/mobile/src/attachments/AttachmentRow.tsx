@@ -1,5 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
-import { useState } from 'react';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Attachment } from '@/api/generated';
@@ -14,10 +15,12 @@ import { useAttachmentActions, useDownloadProgress } from './useAttachmentAction
 interface AttachmentCardProps {
   attachment: Attachment;
   onLongPress: () => void;
+  /** Shown after the download button. */
+  menuButton?: ReactNode;
 }
 
 /** A file's name, size and download button. A tap opens it. */
-export function AttachmentCard({ attachment, onLongPress }: AttachmentCardProps) {
+export function AttachmentCard({ attachment, onLongPress, menuButton }: AttachmentCardProps) {
   const { t } = useTranslation('attachments');
   const { open, download } = useAttachmentActions();
   const progress = useDownloadProgress(attachment.id);
@@ -35,13 +38,16 @@ export function AttachmentCard({ attachment, onLongPress }: AttachmentCardProps)
       onPress={() => open(attachment)}
       onLongPress={onLongPress}
       trailing={
-        <IconButton
-          icon={Download}
-          color="textMuted"
-          label={t('downloadFile', { name: attachment.fileName })}
-          isBusy={progress !== undefined}
-          onPress={() => download(attachment)}
-        />
+        <>
+          <IconButton
+            icon={Download}
+            color="textMuted"
+            label={t('downloadFile', { name: attachment.fileName })}
+            isBusy={progress !== undefined}
+            onPress={() => download(attachment)}
+          />
+          {menuButton}
+        </>
       }
     />
   );
@@ -51,8 +57,9 @@ interface AttachmentRowProps {
   attachment: Attachment;
 }
 
-/** An `AttachmentCard` with its own long-press menu. */
+/** An `AttachmentCard` with its own menu, which a button or a long press opens. */
 export function AttachmentRow({ attachment }: AttachmentRowProps) {
+  const { t } = useTranslation('attachments');
   const { haptics } = useNative();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -63,7 +70,18 @@ export function AttachmentRow({ attachment }: AttachmentRowProps) {
 
   return (
     <>
-      <AttachmentCard attachment={attachment} onLongPress={openMenu} />
+      <AttachmentCard
+        attachment={attachment}
+        onLongPress={openMenu}
+        menuButton={
+          <IconButton
+            icon={EllipsisVertical}
+            color="textMuted"
+            label={t('options', { name: attachment.fileName })}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+      />
       {isMenuOpen && (
         <AttachmentMenu attachment={attachment} onClose={() => setIsMenuOpen(false)} />
       )}

@@ -4,7 +4,13 @@ import { attachmentsApi, type AttachmentVariant } from '@/api/attachmentsApi';
 import type { Attachment } from '@/api/generated';
 import { useNative, type Files, type LocalFile } from '@/native';
 
-const LOCAL_URI_OPTIONS = { staleTime: Infinity, meta: { persist: false } };
+const LOCAL_URI_OPTIONS = {
+  staleTime: Infinity,
+  // The file may be on the device already, so the query runs offline too.
+  networkMode: 'always',
+  refetchOnReconnect: true,
+  meta: { persist: false },
+} as const;
 
 export async function loadAttachmentUri(
   files: Files,

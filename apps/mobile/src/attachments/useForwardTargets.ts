@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { conversationsApi } from '@/api/conversationsApi';
 import type { Attachment, Conversation } from '@/api/generated';
 import { usePagedList } from '@/api/usePagedList';
-import { getChannelName, useConversations } from '@/conversations';
+import { getChannelName, getWindowMinutesLeft, useConversations } from '@/conversations';
 import { useNow } from '@/format';
 import { useChannels, useDebouncedValue } from '@/state';
 
@@ -30,8 +30,9 @@ export function useForwardTargets(attachment: Attachment, searchText: string) {
   const channels = useChannels().data;
   const now = useNow();
 
-  function findProblem({ channelId, channelKind, windowEndsAt }: Conversation): string | null {
-    if (windowEndsAt !== null && Date.parse(windowEndsAt) <= now) {
+  function findProblem(conversation: Conversation): string | null {
+    const { channelId, channelKind } = conversation;
+    if (getWindowMinutesLeft(conversation, now) === 0) {
       return t('forward.windowClosed');
     }
     const rules = channels?.find(channel => channel.id === channelId)?.rules;

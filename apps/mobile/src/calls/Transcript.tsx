@@ -1,14 +1,14 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { CallDetail } from '@/api/generated';
-import { Column, getTint, Icon, radius, Row, spacing, Text, useTheme } from '@/design';
+import { Bubble, BubbleLabel } from '@/chat';
+import { joinAmountsAndTimes } from '@/conversations';
+import { Column, Row, Text } from '@/design';
 import { capitalize, formatDuration, getFirstName } from '@/format';
 
 export function Transcript({ call }: { call: CallDetail }) {
   const { t } = useTranslation('calls');
-  const { colors } = useTheme();
   if (call.transcript.length === 0) {
     return <Text color="textMuted">{t('detail.noTranscript')}</Text>;
   }
@@ -16,47 +16,25 @@ export function Transcript({ call }: { call: CallDetail }) {
     <Column gap="sm">
       {call.transcript.map(({ speaker, text, offsetSec }, index) => {
         const isAssistant = speaker === 'assistant';
-        const backgroundColor = isAssistant
-          ? getTint(colors.assistantAccent)
-          : colors.surfaceRaised;
+        const callerName = getFirstName(call.contactName) || t('detail.caller');
         return (
-          <Column
-            key={index}
-            gap="xs"
-            style={[styles.bubble, isAssistant && styles.assistant, { backgroundColor }]}
-          >
+          <Bubble key={index} tone={isAssistant ? 'assistant' : 'inbound'}>
             <Row gap="xs">
-              {isAssistant && <Icon icon={Sparkles} size={12} color="assistantAccent" />}
-              <Text
-                variant="caption"
-                weight="bold"
-                color={isAssistant ? 'assistantAccent' : 'accent'}
-              >
-                {isAssistant
-                  ? t('detail.assistant')
-                  : getFirstName(call.contactName) || t('detail.caller')}
-              </Text>
+              {isAssistant ? (
+                <BubbleLabel icon={Sparkles} color="assistantAccent" text={t('detail.assistant')} />
+              ) : (
+                <BubbleLabel color="accent" text={callerName} />
+              )}
               <Text variant="caption" color="textMuted">
                 {formatDuration(offsetSec)}
               </Text>
             </Row>
             <Text variant="message" selectable>
-              {capitalize(text)}
+              {joinAmountsAndTimes(capitalize(text))}
             </Text>
-          </Column>
+          </Bubble>
         );
       })}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  bubble: {
-    alignSelf: 'flex-start',
-    maxWidth: '86%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.bubble,
-  },
-  assistant: { alignSelf: 'flex-end' },
-});

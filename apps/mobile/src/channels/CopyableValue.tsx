@@ -1,8 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { useTranslation } from 'react-i18next';
 
-import { Column, IconButton, Row, Text, useToast } from '@/design';
-import { useNative } from '@/native';
+import { useCopyText } from '@/chat';
+import { Column, IconButton, Row, Text } from '@/design';
 
 interface CopyableValueProps {
   label: string;
@@ -12,15 +11,7 @@ interface CopyableValueProps {
 }
 
 export function CopyableValue({ label, value, copyLabel, testID }: CopyableValueProps) {
-  const { t } = useTranslation('email');
-  const { clipboard } = useNative();
-  const showToast = useToast();
-
-  async function copyValue() {
-    await clipboard.copyText(value);
-    showToast({ message: t('channel.copied'), tone: 'success' });
-  }
-
+  const copyText = useCopyText();
   return (
     <Row>
       <Column gap="xs" fill>
@@ -31,7 +22,7 @@ export function CopyableValue({ label, value, copyLabel, testID }: CopyableValue
           {value}
         </Text>
       </Column>
-      <IconButton icon={Copy} variant="raised" label={copyLabel} onPress={() => void copyValue()} />
+      <IconButton icon={Copy} variant="raised" label={copyLabel} onPress={() => copyText(value)} />
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { Conversation, LastMessage, Message } from '@/api/generated';
 import { formatDuration, formatPhone } from '@/format';
 import { i18n } from '@/i18n';
+import { removeMarkup } from './textSpans';
 
 const SNIPPET_LENGTH = 140;
 
@@ -37,9 +38,12 @@ export function summarizeMessage(message: Message): LastMessage {
 }
 
 /** One line that stands for a message of any kind. */
-export function describeMessage(message: LastMessage): string {
+export function describeMessage(
+  message: LastMessage,
+  channelKind: Conversation['channelKind'],
+): string {
   const { kind, mediaKind, durationSec } = message;
-  const text = message.snippet.replace(/\s+/g, ' ').trim();
+  const text = removeMarkup(message.snippet, channelKind).replace(/\s+/g, ' ').trim();
   if (message.isDeleted) {
     return i18n.t('inbox:snippet.deleted');
   }

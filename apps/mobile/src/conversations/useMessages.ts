@@ -1,10 +1,11 @@
 import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { fetchNextPage } from '@/api/fetchNextPage';
 import { messagesApi, type HistoryPosition } from '@/api/messagesApi';
 import { messageKeys } from './messageCache';
 import { shareItemsById } from './sortedPages';
 
-export function getHistoryOptions(conversationId: string, aroundMessageId?: string) {
+function getHistoryOptions(conversationId: string, aroundMessageId?: string) {
   const initialPageParam: HistoryPosition = aroundMessageId ? { around: aroundMessageId } : {};
   return infiniteQueryOptions({
     queryKey: messageKeys.getWindowKey(conversationId, aroundMessageId),
@@ -30,11 +31,7 @@ export function useMessages(conversationId: string, aroundMessageId?: string) {
   return {
     query,
     messages,
-    loadOlder: () => {
-      if (query.hasNextPage) {
-        void query.fetchNextPage({ cancelRefetch: false });
-      }
-    },
+    loadOlder: () => void fetchNextPage(query),
     loadNewer: () => {
       if (query.hasPreviousPage) {
         void query.fetchPreviousPage({ cancelRefetch: false });

@@ -60,7 +60,6 @@ export function UnsentEmail({ item }: UnsentEmailProps) {
       {item.files.map(({ file }) => (
         <FileCard key={file.uri} file={getFileInfo(file)} />
       ))}
-      {item.forwardedAttachment && <FileCard file={item.forwardedAttachment} />}
       {uploadProgress !== undefined && (
         <ProgressBar progress={uploadProgress} label={t('compose.sending')} height={4} />
       )}

@@ -1,26 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Channel } from '@/api/generated';
-import { getChannelName } from '@/conversations';
+import { getChannelName, useOpenChannel } from '@/conversations';
 import { Banner, SCREEN_MARGIN, spacing } from '@/design';
-import { useAppNavigation } from '@/navigation';
 import { useChannels, useSession } from '@/state';
 
 export function ChannelErrorBanners() {
   const { t } = useTranslation('inbox');
-  const navigation = useAppNavigation();
+  const openChannel = useOpenChannel();
   const isOwner = useSession().member.role === 'owner';
   const { data: channels = [] } = useChannels();
-
-  function openChannel(kind: Channel['kind']) {
-    if (kind === 'email') {
-      navigation.navigate('EmailChannel');
-    } else if (kind === 'phone') {
-      navigation.navigate('Calls');
-    } else {
-      navigation.navigate('ChannelDetail', { kind });
-    }
-  }
 
   return channels
     .filter(channel => channel.status === 'error')

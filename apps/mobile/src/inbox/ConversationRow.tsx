@@ -41,7 +41,7 @@ export const ConversationRow = memo(function ConversationRow({
         label: t(isClosed ? 'actions.reopen' : 'actions.close'),
         icon: isClosed ? RotateCcw : CircleCheck,
         color: 'success',
-        onTrigger: () => actions.setStatus(conversation, isClosed ? 'open' : 'closed'),
+        onTrigger: () => actions.changeStatus(conversation, isClosed ? 'open' : 'closed'),
       }}
     >
       {isSwiping => (

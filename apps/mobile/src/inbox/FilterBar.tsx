@@ -1,21 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
-import Inbox from 'lucide-react-native/icons/inbox';
 import Layers from 'lucide-react-native/icons/layers';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getChannelName, useConversationCounts } from '@/conversations';
+import { getChannelName, STATUS_ICONS, STATUSES, useConversationCounts } from '@/conversations';
 import { ChannelIcon, Chip, ChipRow, OptionSheet } from '@/design';
 import { INBOX_CHANNEL_KINDS } from './channelStatus';
 import { SCOPES, type InboxFilters } from './filters';
-
-const STATUSES = [
-  { status: 'open', icon: Inbox },
-  { status: 'pending', icon: Clock },
-  { status: 'closed', icon: CircleCheck },
-] as const;
 
 interface FilterBarProps {
   filters: InboxFilters;
@@ -89,11 +80,11 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
         title={t('filters.status')}
         value={status}
         onSelect={value => onChange({ status: value })}
-        options={STATUSES.map(option => ({
-          value: option.status,
-          label: t(`statuses.${option.status}`),
-          description: t(`statusHints.${option.status}`),
-          icon: option.icon,
+        options={STATUSES.map(value => ({
+          value,
+          label: t(`statuses.${value}`),
+          description: t(`statusHints.${value}`),
+          icon: STATUS_ICONS[value],
         }))}
       />
     </>

@@ -1,7 +1,6 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
+import { STATUS_ICONS } from '@/conversations';
 import { EmptyState, NoResults } from '@/design';
 import { useAppNavigation } from '@/navigation';
 import { useSession } from '@/state';
@@ -23,11 +22,21 @@ export function InboxEmptyState({ filters, needsChannel, onClearFilters }: Inbox
     return <NoResults onClear={onClearFilters} />;
   }
   if (filters.status === 'pending') {
-    return <EmptyState icon={Clock} title={t('empty.pending')} message={t('empty.noPending')} />;
+    return (
+      <EmptyState
+        icon={STATUS_ICONS.pending}
+        title={t('empty.pending')}
+        message={t('empty.noPending')}
+      />
+    );
   }
   if (filters.status === 'closed') {
     return (
-      <EmptyState icon={CircleCheck} title={t('empty.closed')} message={t('empty.noClosed')} />
+      <EmptyState
+        icon={STATUS_ICONS.closed}
+        title={t('empty.closed')}
+        message={t('empty.noClosed')}
+      />
     );
   }
   if (!needsChannel) {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { MessageMatch } from '@/api/generated';
-import { getConversationTitle, useOpenConversation } from '@/conversations';
+import { getConversationTitle, removeMarkup, useOpenConversation } from '@/conversations';
 import { Avatar, Column, Row, SCREEN_MARGIN, spacing, Text, Touchable } from '@/design';
 import { formatListTime, useTimeZone } from '@/format';
 import { splitByMatches } from './highlight';
@@ -14,7 +14,8 @@ export function MessageMatchRow({ match, query }: MessageMatchRowProps) {
   const timeZone = useTimeZone();
   const openConversation = useOpenConversation();
   const { conversation } = match;
-  const excerptSegments = splitByMatches(match.excerpt.replace(/\s+/g, ' '), query);
+  const excerpt = removeMarkup(match.excerpt, conversation.channelKind).replace(/\s+/g, ' ');
+  const excerptSegments = splitByMatches(excerpt, query);
   // An email also matches by its subject.
   const segments =
     conversation.subject && !excerptSegments.some(segment => segment.isMatch)

@@ -4,7 +4,12 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Conversation } from '@/api/generated';
-import { getChannelName, getConversationTitle } from '@/conversations';
+import {
+  getChannelName,
+  getConversationTitle,
+  getWindowMinutesLeft,
+  WINDOW_WARNING_MINUTES,
+} from '@/conversations';
 import {
   Avatar,
   Badge,
@@ -17,10 +22,20 @@ import {
   Touchable,
   useTheme,
 } from '@/design';
-import { formatListTime, useTimeZone } from '@/format';
+import { formatCoarseMinutes, formatListTime, useTimeZone } from '@/format';
+import { i18n } from '@/i18n';
 import { useMember } from '@/state';
 import { useRowSnippet } from './useRowSnippet';
-import { getWindowWarning } from './windowWarning';
+
+/** "Quedan 2 h" during the last hours in which the channel accepts a free-form reply. */
+function getWindowWarning(conversation: Conversation, now: number): string | null {
+  const minutes = getWindowMinutesLeft(conversation, now);
+  if (!minutes || minutes > WINDOW_WARNING_MINUTES || conversation.status === 'closed') {
+    return null;
+  }
+  const count = minutes < 60 ? minutes : Math.floor(minutes / 60);
+  return i18n.t('inbox:row.windowRemaining', { count, time: formatCoarseMinutes(minutes) });
+}
 
 interface RowSummaryProps {
   conversation: Conversation;

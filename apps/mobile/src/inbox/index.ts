@@ -4,6 +4,7 @@ export { ConversationList } from './ConversationList';
 export { FilterBar } from './FilterBar';
 export { FirstSteps } from './FirstSteps';
 export { InboxEmptyState } from './InboxEmptyState';
+export { PagedListFooter } from './PagedListFooter';
 export { RecipientSearch } from './RecipientSearch';
 export { SearchResults } from './SearchResults';
 export { useInbox, useUnreadConversationCount } from './useInbox';

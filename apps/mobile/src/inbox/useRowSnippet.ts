@@ -8,8 +8,8 @@ import Sticker from 'lucide-react-native/icons/sticker';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 import type { Conversation, Member } from '@/api/generated';
-import { removeMarkup, useDraft } from '@/chat';
-import { describeMessage } from '@/conversations';
+import { useDraft } from '@/chat';
+import { describeMessage, removeMarkup } from '@/conversations';
 import type { ColorName, IconComponent } from '@/design';
 import { getFirstName } from '@/format';
 import { i18n } from '@/i18n';
@@ -40,8 +40,7 @@ function describeConversation(
   if (subject || !lastMessage) {
     return subject ?? '';
   }
-  const description = describeMessage(lastMessage);
-  const text = channelKind === 'whatsapp' ? removeMarkup(description) : description;
+  const text = describeMessage(lastMessage, channelKind);
   if (lastMessage.authorId === viewerId) {
     return i18n.t('inbox:snippet.fromMe', { text });
   }
@@ -65,13 +64,16 @@ export function useRowSnippet(conversation: Conversation): RowSnippet {
 
   if (unsentItem) {
     const queued = { icon: Clock, status: { label: t('row.queued'), color: 'textMuted' } } as const;
-    return { ...(unsentItem.errorCode ? failed : queued), text: unsentItem.body };
+    return {
+      ...(unsentItem.errorCode ? failed : queued),
+      text: removeMarkup(unsentItem.body, channelKind),
+    };
   }
   if (draftText && unread === 0) {
     return { status: { label: t('row.draft'), color: 'warning' }, text: draftText };
   }
   if (lastMessage?.sendState === 'failed') {
-    return { ...failed, text: describeMessage(lastMessage) };
+    return { ...failed, text: describeMessage(lastMessage, channelKind) };
   }
   const mediaKind = channelKind !== 'email' && !lastMessage?.isDeleted && lastMessage?.mediaKind;
   return {

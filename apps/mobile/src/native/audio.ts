@@ -17,8 +17,6 @@ export interface AudioRecorder extends Capability {
   start(onProgress: (progress: RecordingProgress) => void): Promise<void>;
   /** Returns a temporary file; `Files.keep` makes it durable. */
   stop(): Promise<Recording>;
-  /** Stops and deletes the recording. Does nothing when none is in progress. */
-  cancel(): Promise<void>;
 }
 
 export interface PlaybackProgress {

@@ -29,7 +29,6 @@ export interface UploadOptions extends TransferOptions {
   /** Sent as the multipart part `file`. */
   file: LocalFile;
   /** Additional multipart text parts. */
-  fields?: Record<string, string>;
 }
 
 export interface UploadResponse {

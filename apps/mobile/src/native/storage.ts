@@ -13,5 +13,4 @@ export interface KeyValueStorage extends Capability {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<string[]>;
-  clear(): Promise<void>;
 }

@@ -37,7 +37,7 @@ async function renderCenter(handlers = {}) {
     },
   );
   await waitFor(() => expect(environment.queryClient.isFetching()).toBe(0));
-  await act(() => new Promise<void>(resolve => setTimeout(resolve, 0)));
+  await act(() => jest.advanceTimersByTimeAsync(0));
   return { ...environment, showSpy: jest.spyOn(environment.native.push, 'show') };
 }
 
@@ -60,9 +60,18 @@ function emitUpdate(changes: Partial<Conversation>) {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   installFakeSocket();
   updatePreferences({ notificationsEnabled: true });
   AppState.currentState = 'active';
+});
+
+it("notifies without WhatsApp's markers", async () => {
+  const { native } = await renderCenter();
+
+  emitMessage({}, { body: 'Para *hoy*' });
+
+  expect(native.device.notifications).toMatchObject([{ body: 'Para hoy' }]);
 });
 
 it.each([

@@ -57,7 +57,7 @@ export function buildNotification(
       return undefined;
     }
     const summary = summarizeMessage(message);
-    const text = describeMessage(summary);
+    const text = describeMessage(summary, conversation.channelKind);
     const body = subject ? i18n.t('notifications:email', { subject, text }) : text;
     return createNotification(conversation, summary, body);
   }

@@ -1,4 +1,3 @@
-export { registerAccountCleanup } from './accountCleanup';
 export * from './directory';
 export { updatePreferences, usePreferences, type Preferences } from './preferences';
 export { getSession, updateSession, type Account } from './sessionStore';

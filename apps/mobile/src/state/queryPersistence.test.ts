@@ -84,3 +84,14 @@ it('drops the oldest queries past the size limit', async () => {
 
   expect(queries.map(query => query.queryKey)).toEqual([['new']]);
 });
+
+it('keeps the Inbox when newer queries exceed the size limit', async () => {
+  const client = createTestQueryClient();
+  const text = 'x'.repeat(MAX_CACHE_LENGTH * 0.6);
+  client.setQueryData(['conversations', 'list'], text, { updatedAt: 1 });
+  client.setQueryData(['emailContent'], text, { updatedAt: 2 });
+
+  const queries = (await saveAndRestore(client)).getQueryCache().getAll();
+
+  expect(queries.map(query => query.queryKey)).toEqual([['conversations', 'list']]);
+});

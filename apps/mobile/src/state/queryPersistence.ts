@@ -14,6 +14,8 @@ type StoredQuery = DehydratedState['queries'][number];
 export const MAX_CACHE_LENGTH = 600_000;
 export const MAX_STORED_PAGE_COUNT = 2;
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+/** What the Inbox needs to open offline. Other queries never displace these. */
+const INBOX_RESOURCES: readonly unknown[] = ['conversations', 'channels', 'members'];
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
@@ -39,15 +41,17 @@ function compactQuery(query: StoredQuery): StoredQuery {
   };
 }
 
-/** Keeps the first pages of the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
-export function serializeCache(client: PersistedClient): string {
-  const newestFirst = client.clientState.queries
-    .map(compactQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+function compareByPriority(first: StoredQuery, second: StoredQuery): number {
+  const getRank = ({ queryKey }: StoredQuery) => (INBOX_RESOURCES.includes(queryKey[0]) ? 0 : 1);
+  return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
 
+/** Keeps the first pages of the queries that fit in `MAX_CACHE_LENGTH`: the Inbox, then the newest. */
+export function serializeCache(client: PersistedClient): string {
+  const candidates = client.clientState.queries.map(compactQuery).sort(compareByPriority);
   const queries: StoredQuery[] = [];
   let totalLength = 0;
-  for (const query of newestFirst) {
+  for (const query of candidates) {
     const queryLength = JSON.stringify(query).length;
     if (totalLength + queryLength <= MAX_CACHE_LENGTH) {
       queries.push(query);

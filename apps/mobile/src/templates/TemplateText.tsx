@@ -1,6 +1,9 @@
-import { Text, type TextProps } from '@/design';
+import { Text as NativeText } from 'react-native';
+
+import { splitTextSpans, spanStyles } from '@/conversations';
+import { fonts, Text, useTheme, type TextProps } from '@/design';
 import { getVariableLabel } from './labels';
-import { splitBody } from './variables';
+import { splitBody, type BodyPart } from './variables';
 
 export type TemplateValues = Record<string, string | undefined>;
 
@@ -9,19 +12,27 @@ interface TemplateTextProps extends TextProps {
   values?: TemplateValues;
 }
 
-/** A template's body. A variable shows its value or, without one, its label in brackets. */
+/** A template's styled body. A variable shows its value or, without one, its label in brackets. */
 export function TemplateText({ body, values = {}, ...textProps }: TemplateTextProps) {
+  const { colors } = useTheme();
+
+  function renderPart({ text, isVariable }: BodyPart, index: number) {
+    return isVariable ? (
+      <NativeText key={index} style={{ color: colors.accent, fontFamily: fonts.semiBold }}>
+        {values[text]?.trim() || `[${getVariableLabel(text)}]`}
+      </NativeText>
+    ) : (
+      text
+    );
+  }
+
   return (
     <Text {...textProps}>
-      {splitBody(body).map(({ text, isVariable }, index) =>
-        isVariable ? (
-          <Text key={index} variant={textProps.variant} weight="semiBold" color="accent">
-            {values[text]?.trim() || `[${getVariableLabel(text)}]`}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
+      {splitTextSpans(body, true).map((span, index) => (
+        <NativeText key={index} style={spanStyles[span.style]}>
+          {splitBody(span.text).map(renderPart)}
+        </NativeText>
+      ))}
     </Text>
   );
 }

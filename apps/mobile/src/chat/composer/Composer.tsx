@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Conversation } from '@/api/generated';
 import { usePickFiles } from '@/attachments';
-import { getChannelName } from '@/conversations';
+import { getChannelName, getWindowMinutesLeft } from '@/conversations';
 import { spacing, Text, useDiscardPrompt, useTheme } from '@/design';
+import { useNow } from '@/format';
 import type { LocalFile } from '@/native';
 import { useOutbox } from '@/outbox';
 import { sendTyping } from '@/realtime';
@@ -24,7 +25,7 @@ import { DraftBars } from './DraftBars';
 import { takeDraftQuote, takeDraftText, updateDraft, useDraft } from './drafts';
 import type { MessageContent } from './fileMessages';
 import { MessageInput } from './MessageInput';
-import { ClosedWindow, useWindowMinutesLeft, WindowCountdown } from './ReplyWindow';
+import { ClosedWindow, WindowCountdown } from './ReplyWindow';
 import { SendFilesSheet } from './SendFilesSheet';
 import { getExcessLength } from './textLimits';
 
@@ -47,7 +48,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
   const channelName = getChannelName(channelKind);
   const channelRules = useChannel(channelId)?.rules ?? null;
   const rules = isNote ? null : channelRules;
-  const minutesLeft = useWindowMinutesLeft(conversation);
+  const minutesLeft = getWindowMinutesLeft(conversation, useNow());
   const excess = getExcessLength(text, rules);
   const shortcutQuery = findShortcutQuery(text) ?? (isBrowsingReplies ? '' : null);
 
@@ -131,7 +132,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
           <DraftBars conversationId={conversationId} draft={draft} />
           {excess > 0 && (
             <Text variant="caption" color="danger" align="center" role="alert">
-              {t('composer.tooLong', { channel: channelName, excess })}
+              {t('composer.tooLong', { channel: channelName, count: excess })}
             </Text>
           )}
           <ComposerRow

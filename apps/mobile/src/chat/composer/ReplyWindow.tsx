@@ -5,24 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Conversation } from '@/api/generated';
-import { getChannelName } from '@/conversations';
+import { getChannelName, WINDOW_WARNING_MINUTES } from '@/conversations';
 import { Button, Column, Icon, IconTile, Row, spacing, Text } from '@/design';
-import { formatCoarseMinutes, useNow } from '@/format';
+import { formatCoarseMinutes } from '@/format';
 
-const WARNING_MINUTES = 3 * 60;
 const MINUTES_PER_DAY = 24 * 60;
-
-/** Minutes until the channel stops taking free-form replies: 0 once it has, null if it never does. */
-export function useWindowMinutesLeft({ windowEndsAt }: Conversation): number | null {
-  const now = useNow();
-  return windowEndsAt === null
-    ? null
-    : Math.max(0, Math.ceil((Date.parse(windowEndsAt) - now) / 60_000));
-}
 
 export function WindowCountdown({ minutesLeft }: { minutesLeft: number }) {
   const { t } = useTranslation('chat');
-  const color = minutesLeft <= WARNING_MINUTES ? 'warning' : 'textMuted';
+  const color = minutesLeft <= WINDOW_WARNING_MINUTES ? 'warning' : 'textMuted';
   const dayCount = Math.floor(minutesLeft / MINUTES_PER_DAY);
   const duration =
     dayCount > 1 ? t('window.days', { count: dayCount }) : formatCoarseMinutes(minutesLeft);
@@ -77,7 +68,7 @@ export function ClosedWindow({
           )}
         </Column>
       </Row>
-      <Row>
+      <Row wrap>
         {onChooseTemplate && (
           <Button
             size="small"

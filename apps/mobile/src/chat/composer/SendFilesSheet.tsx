@@ -93,7 +93,9 @@ export function SendFilesSheet({
         placeholder={t('files.caption')}
         value={caption}
         onChangeText={setCaption}
-        error={excess > 0 ? t('composer.tooLong', { channel: channelName, excess }) : undefined}
+        error={
+          excess > 0 ? t('composer.tooLong', { channel: channelName, count: excess }) : undefined
+        }
       />
       <Button
         icon={SendHorizontal}

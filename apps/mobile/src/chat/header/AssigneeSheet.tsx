@@ -40,8 +40,10 @@ export function AssigneeSheet({ conversation, ...sheetProps }: AssigneeSheetProp
       value={conversation.assigneeId}
       onSelect={assigneeId => updateConversation.mutate({ id: conversation.id, assigneeId })}
     >
-      {membersQuery.isPending && <ListSkeleton rowCount={2} />}
-      {membersQuery.isLoadingError && <InlineError onRetry={() => void membersQuery.refetch()} />}
+      {membersQuery.isLoading && <ListSkeleton rowCount={2} />}
+      {!membersQuery.data && !membersQuery.isLoading && (
+        <InlineError onRetry={() => void membersQuery.refetch()} />
+      )}
     </OptionSheet>
   );
 }

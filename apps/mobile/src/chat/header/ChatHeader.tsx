@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,21 +28,24 @@ import { useMember } from '@/state';
 
 import { AssigneeSheet } from './AssigneeSheet';
 import { ConversationMenu } from './ConversationMenu';
+import { useLeaveAsUnread } from './useLeaveAsUnread';
 
-/** Below this width the AI switch drops its icon, to leave room for the name. */
+/** Below this width, in units of the text size, the AI switch drops its icon for the name. */
 const WIDE_HEADER_WIDTH = 360;
 
 export function ChatHeader({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   const updateConversation = useUpdateConversation();
-  const isWide = useWindowDimensions().width >= WIDE_HEADER_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= WIDE_HEADER_WIDTH;
   const [openSheet, setOpenSheet] = useState<'assignee' | 'menu' | null>(null);
   const { id, contactId, channelKind, assigneeId, aiEnabled } = conversation;
   const title = getConversationTitle(conversation);
   const assignee = useMember(assigneeId);
   const unnamedAssignee = t(assigneeId ? 'authors.teammate' : 'header.unassigned');
   const assigneeName = assignee ? getFirstName(assignee.displayName) : unnamedAssignee;
+  const leaveAsUnread = useLeaveAsUnread(id);
   const closeSheet = () => setOpenSheet(null);
 
   const actions = (
@@ -104,6 +108,11 @@ export function ChatHeader({ conversation }: { conversation: Conversation }) {
         isOpen={openSheet === 'menu'}
         onClose={closeSheet}
         onAssign={() => setOpenSheet('assignee')}
+        extraAction={{
+          icon: MessageSquareDot,
+          label: t('menu.markUnread'),
+          onPress: leaveAsUnread,
+        }}
       />
     </View>
   );

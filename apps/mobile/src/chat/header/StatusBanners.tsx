@@ -1,18 +1,20 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Conversation } from '@/api/generated';
-import { getChannelName, useUpdateConversation } from '@/conversations';
+import {
+  getChannelName,
+  STATUS_ICONS,
+  useOpenChannel,
+  useUpdateConversation,
+} from '@/conversations';
 import { Banner, spacing } from '@/design';
-import { useAppNavigation } from '@/navigation';
 import { useChannel, useSession } from '@/state';
 
 /** Says that the channel is down, or that the chat is pending or closed. */
 export function StatusBanners({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation('chat');
-  const navigation = useAppNavigation();
+  const openChannel = useOpenChannel();
   const updateConversation = useUpdateConversation();
   const isOwner = useSession().member.role === 'owner';
   const channel = useChannel(conversation.channelId);
@@ -25,7 +27,7 @@ export function StatusBanners({ conversation }: { conversation: Conversation }) 
           message={t('composer.channelDown', { channel: getChannelName(channelKind) })}
           action={
             isOwner
-              ? { label: t('composer.reconnect'), onPress: () => navigation.navigate('Channels') }
+              ? { label: t('composer.reconnect'), onPress: () => openChannel(channelKind) }
               : undefined
           }
           style={styles.banner}
@@ -33,7 +35,7 @@ export function StatusBanners({ conversation }: { conversation: Conversation }) 
       )}
       {status !== 'open' && lastMessage && (
         <Banner
-          icon={status === 'closed' ? CircleCheck : Hourglass}
+          icon={STATUS_ICONS[status]}
           message={t(`status.${status}`)}
           action={{
             label: t('status.reopen'),

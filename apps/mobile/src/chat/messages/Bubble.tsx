@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import {
   getTint,
@@ -28,12 +28,15 @@ function getBackgroundColor(tone: BubbleTone, colors: Colors): string | undefine
   }[tone];
 }
 
-interface BubbleProps extends Pick<PressableProps, 'onLongPress' | 'testID'> {
+interface BubbleProps {
   tone: BubbleTone;
   /** Defaults to the left for the `inbound` tone and to the right for the others. */
   side?: 'left' | 'right';
   /** A fixed width, for content that fills the bubble, such as an image. */
   width?: number;
+  /** Called by a tap and by a long press. */
+  onOpenMenu?: () => void;
+  testID?: string;
   children: ReactNode;
 }
 
@@ -41,13 +44,16 @@ export function Bubble({
   tone,
   side = tone === 'inbound' ? 'left' : 'right',
   width,
+  onOpenMenu,
+  testID,
   children,
-  ...pressableProps
 }: BubbleProps) {
   const { colors } = useTheme();
   return (
     <Pressable
-      {...pressableProps}
+      testID={testID}
+      onPress={onOpenMenu}
+      onLongPress={onOpenMenu}
       // Screen readers reach the text and controls inside one by one.
       accessible={false}
       tabIndex={-1}
@@ -56,7 +62,7 @@ export function Bubble({
         styles.bubble,
         styles[side],
         { width, backgroundColor: getBackgroundColor(tone, colors) },
-        pressed && pressableProps.onLongPress && styles.pressed,
+        pressed && onOpenMenu && styles.pressed,
       ]}
     >
       {children}

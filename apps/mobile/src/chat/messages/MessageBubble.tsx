@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '@/api/generated';
-import { getChannelName } from '@/conversations';
+import { getChannelName, supportsMarkup } from '@/conversations';
 import { Icon, radius, Row, spacing, Text, useTheme, type IconComponent } from '@/design';
 import { getFailureText } from '@/outbox';
 
@@ -96,7 +96,7 @@ function MessageContent({ message }: MessageProps) {
           text={t('message.unsupported', { channel: getChannelName(channelKind) })}
         />
       )}
-      {body !== '' && <MessageText text={body} hasMarkup={channelKind === 'whatsapp'} />}
+      {body !== '' && <MessageText text={body} hasMarkup={supportsMarkup(channelKind)} />}
     </>
   );
 }
@@ -128,7 +128,7 @@ export function MessageBubble({ message }: MessageProps) {
         tone={getTone(message)}
         side={side}
         width={getWidth(message)}
-        onLongPress={openOwnMenu}
+        onOpenMenu={openOwnMenu}
       >
         {direction === 'out' && <AuthorLabel message={message} />}
         <MessageContent message={message} />

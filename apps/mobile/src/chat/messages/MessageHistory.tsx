@@ -68,8 +68,10 @@ export function MessageHistory({ conversation, messageId }: MessageHistoryProps)
 
   useEffect(() => () => void stopPlayback(player), [player]);
 
+  const isUnavailable = query.data === undefined && (query.isError || query.isPaused);
+
   // A window around a message is not cached, so without it the latest messages are shown.
-  if (anchorId && query.isError && !query.data) {
+  if (anchorId && isUnavailable) {
     setAnchorId(undefined);
   }
 
@@ -93,7 +95,7 @@ export function MessageHistory({ conversation, messageId }: MessageHistoryProps)
   );
 
   // Queued messages stay visible in a chat whose history could not be loaded.
-  const hasContent = query.data !== undefined || (query.isError && rows.length > 0);
+  const hasContent = query.data !== undefined || (isUnavailable && rows.length > 0);
 
   return (
     <ChatContext value={context}>

@@ -24,13 +24,14 @@ interface MessageMenuProps extends MenuTarget {
 
 export function MessageMenu({ message, attachmentId, onClose }: MessageMenuProps) {
   const { t } = useTranslation('chat');
-  const authorName = useAuthorName(message, useChatContext().contactTitle);
+  const { channelKind, contactTitle } = useChatContext();
+  const authorName = useAuthorName(message, contactTitle);
   const quoteMessage = useQuoteMessage(message);
   const copyText = useCopyText();
   const attachment = message.attachments.find(
     ({ id, state }) => id === attachmentId && state === 'ready',
   );
-  const summary = describeMessage(summarizeMessage(message));
+  const summary = describeMessage(summarizeMessage(message), channelKind);
   const copiedText = message.body || attachment?.transcript;
   const actions = [
     canQuote(message) && { icon: Reply, label: t('message.quote'), onPress: quoteMessage },

@@ -1,8 +1,8 @@
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { Text as NativeText } from 'react-native';
 
-import { fonts, Text, useTheme } from '@/design';
+import { getLinkUrl, joinAmountsAndTimes, spanStyles, splitTextSpans } from '@/conversations';
+import { Text, useTheme } from '@/design';
 
-import { getLinkUrl, splitTextSpans } from './textSpans';
 import { useOpenLink } from './useOpenLink';
 
 interface MessageTextProps {
@@ -15,7 +15,7 @@ export function MessageText({ text, hasMarkup }: MessageTextProps) {
   const openLink = useOpenLink();
   return (
     <Text variant="message">
-      {splitTextSpans(text, hasMarkup).map((span, index) => {
+      {splitTextSpans(joinAmountsAndTimes(text), hasMarkup).map((span, index) => {
         if (span.style === 'plain') {
           return span.text;
         }
@@ -24,12 +24,12 @@ export function MessageText({ text, hasMarkup }: MessageTextProps) {
             key={index}
             role="link"
             onPress={() => openLink(getLinkUrl(span.text))}
-            style={[styles.link, { color: colors.accent }]}
+            style={[spanStyles.link, { color: colors.accent }]}
           >
             {span.text}
           </NativeText>
         ) : (
-          <NativeText key={index} style={styles[span.style]}>
+          <NativeText key={index} style={spanStyles[span.style]}>
             {span.text}
           </NativeText>
         );
@@ -37,10 +37,3 @@ export function MessageText({ text, hasMarkup }: MessageTextProps) {
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  link: { textDecorationLine: 'underline' },
-  bold: { fontFamily: fonts.bold },
-  italic: { fontStyle: 'italic' },
-  strikethrough: { textDecorationLine: 'line-through' },
-});

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FileCard, getFileInfo, getMediaKind, LocalThumbnail } from '@/attachments';
+import { supportsMarkup } from '@/conversations';
 import { ActionSheet, Button, ProgressBar, useConfirm } from '@/design';
 import { formatPercent } from '@/format';
 import { useNative } from '@/native';
@@ -77,7 +78,7 @@ export function QueuedBubble({ item }: { item: OutboxItem }) {
         testID="message-bubble"
         tone={isNote ? 'note' : 'outbound'}
         width={(firstFile ?? forwardedAttachment) && MEDIA_BUBBLE_WIDTH}
-        onLongPress={openMenu}
+        onOpenMenu={openMenu}
       >
         {isNote && <NoteLabel authorName={t('authors.you')} />}
         {quote && (
@@ -93,7 +94,7 @@ export function QueuedBubble({ item }: { item: OutboxItem }) {
             <FileCard file={forwardedAttachment} />
           </BubbleMedia>
         )}
-        {body !== '' && <MessageText text={body} hasMarkup={channelKind === 'whatsapp'} />}
+        {body !== '' && <MessageText text={body} hasMarkup={supportsMarkup(channelKind)} />}
         {uploadText && (
           <>
             <ProgressBar progress={progress ?? 0} label={uploadText} height={4} />

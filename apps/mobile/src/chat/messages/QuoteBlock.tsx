@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { QuotedMessage } from '@/api/generated';
+import { removeMarkup } from '@/conversations';
 import { spacing, Text, Touchable, useTheme } from '@/design';
 
 import { BubbleInset } from './Bubble';
 import { useChatContext } from './ChatContext';
-import { removeMarkup } from './textSpans';
 import { useAuthorName } from './useAuthorName';
 
 interface QuoteTextProps {
@@ -34,7 +34,7 @@ export function QuoteBlock({ quoted }: { quoted: QuotedMessage }) {
   const { t } = useTranslation(['chat', 'inbox']);
   const { channelKind, contactTitle, jumpToMessage } = useChatContext();
   const authorName = useAuthorName(quoted, contactTitle);
-  const body = channelKind === 'whatsapp' ? removeMarkup(quoted.body) : quoted.body;
+  const body = removeMarkup(quoted.body, channelKind);
   return (
     <BubbleInset>
       <Touchable

@@ -14,9 +14,10 @@ export function canQuote({ kind, deletedAt }: Message): boolean {
 /** Returns the function that makes the draft a reply to `message`. */
 export function useQuoteMessage(message: Message): () => void {
   const { haptics } = useNative();
-  const authorName = useAuthorName(message, useChatContext().contactTitle);
+  const { channelKind, contactTitle } = useChatContext();
+  const authorName = useAuthorName(message, contactTitle);
   return () => {
-    const text = describeMessage(summarizeMessage(message));
+    const text = describeMessage(summarizeMessage(message), channelKind);
     haptics.trigger('selection');
     updateDraft(message.conversationId, { quote: { messageId: message.id, authorName, text } });
   };

@@ -29,8 +29,10 @@ export function QuickReplySuggestions({
   return (
     <View>
       <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
-        {repliesQuery.isPending && <ListSkeleton rowCount={2} hasAvatar={false} />}
-        {repliesQuery.isLoadingError && <InlineError onRetry={() => void repliesQuery.refetch()} />}
+        {repliesQuery.isLoading && <ListSkeleton rowCount={2} hasAvatar={false} />}
+        {!repliesQuery.data && !repliesQuery.isLoading && (
+          <InlineError onRetry={() => void repliesQuery.refetch()} />
+        )}
         {matches.map(({ id, shortcut, body }) => (
           <ListRow
             key={id}

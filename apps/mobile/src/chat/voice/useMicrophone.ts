@@ -14,6 +14,7 @@ export function useMicrophone() {
     queryKey: ['microphonePermission'],
     queryFn: () => permissions.check('microphone'),
     staleTime: 0,
+    networkMode: 'always',
     meta: { persist: false },
   });
 

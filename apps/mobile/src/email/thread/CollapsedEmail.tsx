@@ -20,7 +20,7 @@ export function CollapsedEmail({ message, onExpand }: CollapsedEmailProps) {
   const { t } = useTranslation('email');
   const timeZone = useTimeZone();
   const name = useSenderName(message);
-  const snippet = describeMessage(summarizeMessage(message));
+  const snippet = describeMessage(summarizeMessage(message), 'email');
   return (
     <Touchable
       aria-label={t('thread.expand', { name, snippet })}

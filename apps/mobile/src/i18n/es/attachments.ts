@@ -3,6 +3,7 @@ export const attachments = {
   downloadFile: 'Descargar {{name}}',
   downloading: 'Descargando · {{percent}}',
   saved: 'Archivo guardado en tu celular',
+  options: 'Opciones de {{name}}',
   share: 'Compartir',
   openSettings: 'Abrir ajustes',
   tapToLoad: 'Toca para cargar',

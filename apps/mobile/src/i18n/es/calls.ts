@@ -27,6 +27,7 @@ export const calls = {
   },
   detail: {
     title: 'Llamada',
+    notFound: 'Esta llamada ya no está disponible',
     callBack: 'Llamar',
     write: 'WhatsApp',
     writeLabel: 'Escribir por WhatsApp',

@@ -22,8 +22,6 @@ export const chat = {
     bookAppointment: 'Agendar cita',
     assign: 'Asignar',
     markUnread: 'Marcar como no leído',
-    setStatus: { open: 'Reabrir chat', pending: 'Dejar pendiente', closed: 'Cerrar chat' },
-    statusChanged: { open: 'Chat reabierto', pending: 'Chat pendiente', closed: 'Chat cerrado' },
   },
   status: {
     pending: 'Este chat está pendiente',
@@ -60,7 +58,7 @@ export const chat = {
   message: {
     options: 'Opciones del mensaje',
     copy: 'Copiar',
-    copied: 'Mensaje copiado',
+    copied: 'Copiado',
     quote: 'Responder',
     deleted: 'Se eliminó este mensaje',
     edited: 'Editado',
@@ -76,7 +74,6 @@ export const chat = {
     callPhone: 'Llamar al {{phone}}',
     order: 'Pedido',
     orderTotal: 'Total',
-    file: 'Archivo adjunto',
     referrals: {
       ad: 'Llegó por un anuncio',
       post: 'Sobre una publicación',
@@ -110,7 +107,7 @@ export const chat = {
     provider_rejected: 'El canal rechazó el mensaje.',
     provider_unavailable: 'El canal no respondió.',
     outcome_unknown: 'No pudimos confirmar el envío. Si reintentas, podría llegar dos veces.',
-    obsolete: 'No se envió porque la cita cambió o el recordatorio ya no llegaba a tiempo.',
+    obsolete: 'La cita cambió o el recordatorio ya no llegaba a tiempo.',
   },
   refusals: {
     attachment_unavailable: 'El archivo todavía no está listo.',
@@ -142,7 +139,8 @@ export const chat = {
       confirm: 'Descartar',
     },
     removeQuote: 'Quitar el mensaje citado',
-    tooLong: 'Es muy largo para {{channel}}: te sobran {{excess}} caracteres.',
+    tooLong_one: 'Es muy largo para {{channel}}: te sobra 1 carácter.',
+    tooLong_other: 'Es muy largo para {{channel}}: te sobran {{count}} caracteres.',
     channelDown: '{{channel}} está desconectado: tus mensajes no saldrán.',
     reconnect: 'Reconectar',
   },

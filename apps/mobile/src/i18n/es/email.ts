@@ -43,12 +43,8 @@ export const email = {
     unstar: 'Quitar de destacados',
     markUnread: 'Marcar como no leído',
     more: 'Más opciones',
-    viewContact: 'Ver contacto',
-    assign: 'Asignar',
     enableAssistant: 'Activar la IA',
     disableAssistant: 'Apagar la IA',
-    close: 'Cerrar conversación',
-    reopen: 'Reabrir conversación',
   },
   notices: {
     email_bounced: 'No se pudo entregar a {{addresses}}.',
@@ -128,9 +124,7 @@ export const email = {
     receivingReady: 'Ya estás recibiendo correos aquí.',
     receivingPending: 'Falta un paso: reenvía tu correo a esta dirección para recibirlo aquí.',
     forwardingAddress: 'Tu dirección de reenvío',
-    copy: 'Copiar',
     copyAddress: 'Copiar la dirección de reenvío',
-    copied: 'Copiado',
     stepsTitle: 'Cómo activar el reenvío',
     steps: {
       gmail: {

@@ -73,7 +73,6 @@ export function createRecorder(): AudioRecorder {
         const { path, name, durationMs } = await finishRecording();
         return { ...(await describeFile(path, { name, mimeType: 'audio/mp4' })), durationMs };
       }),
-    cancel: () => enqueue(discardRecording),
   };
 }
 

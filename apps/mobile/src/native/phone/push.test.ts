@@ -58,6 +58,18 @@ it('delivers once a tap that is reported twice', async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+it('delivers a tap on a later notification about the same message', async () => {
+  const push = createService();
+  const listener = jest.fn();
+  push.onOpen(listener);
+  await pressInBackground(payload);
+
+  await push.show({ title: 'Ana', body: 'Te asignaron este chat.', payload });
+  await pressInBackground(payload);
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
 it('ignores a tap on a notification without a conversation', async () => {
   const listener = jest.fn();
   createService().onOpen(listener);

@@ -64,6 +64,8 @@ export function createPushService(storage: KeyValueStorage): PushService {
       return openedPayloads.subscribe(listener);
     },
     async show({ title, body, payload }) {
+      // An assignment can notify again with the ID of a message that was already opened.
+      if (payload.messageId === lastOpenedMessageId) lastOpenedMessageId = undefined;
       const channelId = await notifee.createChannel({
         id: 'messages',
         name: i18n.t('settings:device.messagesChannel'),

@@ -37,6 +37,5 @@ export function createKeyValueStorage(): KeyValueStorage {
     setItem: (key, value) => database.setItem(key, value),
     removeItem: key => database.removeItem(key),
     getAllKeys: () => database.getAllKeys(),
-    clear: () => database.clear(),
   };
 }

@@ -50,11 +50,10 @@ async function runTransfer(
 }
 
 export async function uploadFile(options: UploadOptions): Promise<UploadResponse> {
-  const { url, headers, file, fields = {} } = options;
+  const { url, headers, file } = options;
   // For a missing file, the library would send an empty part.
   const path = await getExistingPath(file);
   const parts = [
-    ...Object.entries(fields).map(([name, data]) => ({ name, data })),
     {
       name: 'file',
       // The library writes `filename` into the part's header without escaping it.

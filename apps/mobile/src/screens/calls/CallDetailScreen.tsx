@@ -1,9 +1,12 @@
 import ContactRound from 'lucide-react-native/icons/contact-round';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/api/errors';
 import { CallBackActions, CallSummary, Transcript, useCall } from '@/calls';
 import {
   IconButton,
+  NotFoundScreen,
   PanelSkeleton,
   QueryView,
   Screen,
@@ -17,6 +20,10 @@ export function CallDetailScreen({ route, navigation }: ScreenProps<'CallDetail'
   const { t } = useTranslation('calls');
   const query = useCall(route.params.callId);
   const { contactId, fromNumber } = query.data ?? {};
+  if (hasErrorCode(query.error, 'not_found')) {
+    return <NotFoundScreen icon={PhoneOff} title={t('detail.notFound')} />;
+  }
+
   const contactButton = contactId ? (
     <IconButton
       icon={ContactRound}

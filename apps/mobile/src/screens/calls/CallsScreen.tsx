@@ -16,7 +16,7 @@ import {
   StackHeader,
   useRefreshControl,
 } from '@/design';
-import { PagedListFooter } from '@/inbox/PagedListFooter';
+import { PagedListFooter } from '@/inbox';
 import { useHasRoute, type ScreenProps } from '@/navigation';
 
 const OUTCOMES = ['missed', 'appointment', 'transferred', 'resolved'] as const;

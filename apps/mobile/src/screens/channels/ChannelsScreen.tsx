@@ -1,6 +1,7 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useTranslation } from 'react-i18next';
-import { ChannelRow, isMessagingChannel, type MessagingChannel } from '@/channels';
+import { ChannelRow, isMessagingChannel } from '@/channels';
+import { useOpenChannel } from '@/conversations';
 import {
   ListPanel,
   ListRow,
@@ -18,14 +19,7 @@ import { useChannels } from '@/state';
 export function ChannelsScreen({ navigation }: ScreenProps<'Channels'>) {
   const { t } = useTranslation(['channels', 'templates']);
   const query = useChannels();
-
-  function openChannel({ kind }: MessagingChannel) {
-    if (kind === 'email') {
-      navigation.navigate('EmailChannel');
-    } else {
-      navigation.navigate('ChannelDetail', { kind });
-    }
-  }
+  const openChannel = useOpenChannel();
 
   return (
     <Screen header={<StackHeader title={t('title')} />}>
@@ -36,7 +30,11 @@ export function ChannelsScreen({ navigation }: ScreenProps<'Channels'>) {
               {t('intro')}
             </Text>
             {channels.filter(isMessagingChannel).map(channel => (
-              <ChannelRow key={channel.id} channel={channel} onPress={() => openChannel(channel)} />
+              <ChannelRow
+                key={channel.id}
+                channel={channel}
+                onPress={() => openChannel(channel.kind)}
+              />
             ))}
             {channels.some(({ kind, status }) => kind === 'whatsapp' && status === 'connected') && (
               <>

@@ -4,6 +4,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createAttachment, createChatMessage, MEGABYTE, pressButton, renderChat } from '@test/chat';
 import { usePlaybackStore } from '@/chat/voice/playback';
 
+// A toast disappears after a time.
+beforeEach(() => jest.useFakeTimers());
+
 describe('attachments', () => {
   async function pickFile(mimeType: string, sizeBytes: number) {
     const { native } = await renderChat();

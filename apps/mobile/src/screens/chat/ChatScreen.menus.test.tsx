@@ -5,6 +5,9 @@ import type { Conversation } from '@/api/generated';
 
 const UPDATE_ROUTE = `PATCH /conversations/${CONVERSATION_ID}`;
 
+// A toast's undo button disappears after a time.
+beforeEach(() => jest.useFakeTimers());
+
 describe('message menu', () => {
   const messages = [createChatMessage({ body: 'Calle 93 # 11-27' })];
 
@@ -15,6 +18,31 @@ describe('message menu', () => {
     await pressButton('Copiar');
 
     expect(native.device.clipboardText).toBe('Calle 93 # 11-27');
+  });
+
+  it('opens from a tap', async () => {
+    await renderChat({ messages });
+
+    fireEvent.press(screen.getByText('Calle 93 # 11-27'));
+
+    expect(screen.getByRole('button', { name: 'Copiar' })).toBeOnTheScreen();
+  });
+
+  it("shows the message without WhatsApp's markers", async () => {
+    await renderChat({ messages: [createChatMessage({ body: 'Para *hoy*' })] });
+
+    fireEvent.press(screen.getByText('hoy'));
+
+    expect(screen.getAllByText('Para hoy')).toHaveLength(2);
+  });
+
+  it("quotes the message without WhatsApp's markers", async () => {
+    await renderChat({ messages: [createChatMessage({ body: 'Para *hoy*' })] });
+    fireEvent.press(screen.getByText('hoy'));
+
+    await pressButton('Responder');
+
+    expect(screen.getAllByText('Para hoy')).toHaveLength(2);
   });
 
   it('opens from a screen reader action on the time', async () => {

@@ -9,8 +9,8 @@ import {
 import { createId, createMember, createSession } from '@test/factories';
 import { createErrorResponse, createPage, NETWORK_FAILURE, type FakeRequest } from '@test/fakeApi';
 import type { Message, MessageCreate } from '@/api/generated';
-import * as textSpans from '@/chat/messages/textSpans';
-import { storeConversation, storeMessage } from '@/conversations';
+import { messageKeys, storeConversation, storeMessage } from '@/conversations';
+import * as textSpans from '@/conversations/textSpans';
 import { showTyping } from '@/realtime/typing';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -21,6 +21,9 @@ const getTimeFromNow = (offsetMs: number) => new Date(Date.now() + offsetMs).toI
 const typeText = (text: string, label = 'Mensaje') =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 const pressLong = (text: string) => fireEvent(screen.getByText(text), 'longPress');
+
+// Toasts, typing marks and list rendering depend on timers.
+beforeEach(() => jest.useFakeTimers());
 
 describe('messages', () => {
   it.each<[string, Partial<Message>, string | RegExp]>([
@@ -74,7 +77,7 @@ describe('messages', () => {
       }),
     );
     const { queryClient, conversation } = await renderChat({ messages });
-    await act(() => new Promise<void>(resolve => setTimeout(resolve, 500)));
+    await act(() => jest.advanceTimersByTimeAsync(500));
     const renderText = jest.spyOn(textSpans, 'splitTextSpans');
 
     await act(async () => {
@@ -84,6 +87,22 @@ describe('messages', () => {
     await screen.findByText('Nuevo');
 
     expect(renderText.mock.calls.map(([text]) => text)).toEqual(['Nuevo']);
+  });
+
+  it('shows a queued message in a chat that was never loaded and is offline', async () => {
+    const { native, queryClient, conversation } = await renderChat();
+    act(() => native.device.setOnline(false));
+    typeText('Ya sale');
+    await pressButton('Enviar');
+
+    act(
+      () => void queryClient.resetQueries({ queryKey: messageKeys.getHistoryKey(conversation.id) }),
+    );
+
+    await waitFor(() =>
+      expect(screen.queryByText(conversation.lastMessage?.snippet ?? '')).toBeNull(),
+    );
+    expect(screen.getByText('Ya sale')).toBeOnTheScreen();
   });
 
   it('marks the chat as read', async () => {

@@ -1,5 +1,3 @@
-import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,32 +11,20 @@ import {
   MessageHistory,
   StatusBanners,
   TypingIndicator,
+  UnavailableScreen,
   useMarkReadWhileVisible,
 } from '@/chat';
 import { useConversation } from '@/conversations';
-import { EmptyState, QueryView, Screen, StackHeader, useTheme } from '@/design';
+import { QueryView, Screen, StackHeader, useTheme } from '@/design';
 import type { ScreenProps } from '@/navigation';
 import { OpenDealBar } from '@/pipeline';
 
-export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
-  const { t } = useTranslation('chat');
+export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const { conversationId, messageId } = route.params;
   const query = useConversation(conversationId);
 
   if (hasErrorCode(query.error, 'not_found')) {
-    return (
-      <Screen header={<StackHeader />}>
-        <EmptyState
-          icon={MessageCircleOff}
-          title={t('unavailable.title')}
-          message={t('unavailable.message')}
-          action={{
-            label: t('unavailable.back'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Inbox' }),
-          }}
-        />
-      </Screen>
-    );
+    return <UnavailableScreen />;
   }
   if (!query.data) {
     return (

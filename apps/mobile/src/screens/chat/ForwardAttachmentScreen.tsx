@@ -25,6 +25,7 @@ import {
   useToast,
 } from '@/design';
 import { getFirstName } from '@/format';
+import { PagedListFooter } from '@/inbox';
 import type { ScreenProps } from '@/navigation';
 import { useOutbox } from '@/outbox';
 
@@ -105,6 +106,7 @@ export function ForwardAttachmentScreen({ route, navigation }: ScreenProps<'Forw
             renderItem={renderTarget}
             keyExtractor={target => target.conversation.id}
             onEndReached={loadMore}
+            ListFooterComponent={<PagedListFooter query={query} onRetry={loadMore} />}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
           />

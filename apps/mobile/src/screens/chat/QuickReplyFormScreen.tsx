@@ -26,6 +26,7 @@ import {
   StackHeader,
   Text,
   useConfirm,
+  useCursorInsertion,
   useDiscardPrompt,
   useToast,
 } from '@/design';
@@ -57,6 +58,9 @@ export function QuickReplyFormScreen({ route, navigation }: ScreenProps<'QuickRe
   });
   const { control, formState } = form;
   const body = useWatch({ control, name: 'body' });
+  const { trackSelection, insertText } = useCursorInsertion(body, text =>
+    form.setValue('body', text, { shouldDirty: true }),
+  );
   const allowLeave = useDiscardPrompt(formState.isDirty);
 
   function leaveScreen() {
@@ -91,11 +95,6 @@ export function QuickReplyFormScreen({ route, navigation }: ScreenProps<'QuickRe
         onError: error => showToast({ message: getErrorMessage(error), tone: 'danger' }),
       });
     }
-  }
-
-  function appendPlaceholder(name: string) {
-    const separator = /\S$/.test(body) ? ' ' : '';
-    form.setValue('body', `${body}${separator}{{${name}}}`, { shouldDirty: true });
   }
 
   const deleteButton = quickReply && (
@@ -138,14 +137,20 @@ export function QuickReplyFormScreen({ route, navigation }: ScreenProps<'QuickRe
         onSubmitEditing={() => form.setFocus('body')}
       />
       <Column gap="xs">
-        <FormTextField control={control} name="body" label={t('quickReplies.body')} multiline />
+        <FormTextField
+          control={control}
+          name="body"
+          label={t('quickReplies.body')}
+          multiline
+          onSelectionChange={trackSelection}
+        />
         <ChipRow wrap>
           {PLACEHOLDER_NAMES.map(name => (
             <Chip
               key={name}
               icon={Plus}
               label={t(`quickReplies.placeholders.${name}`)}
-              onPress={() => appendPlaceholder(name)}
+              onPress={() => insertText(`{{${name}}}`)}
             />
           ))}
         </ChipRow>

@@ -2,7 +2,7 @@ import { createEmail, createEmailChannel, createEmailContent } from '@test/email
 import { createConversation, createId } from '@test/factories';
 import { createErrorResponse, createPage, type FakeHandler } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Message } from '@/api/generated';
 
@@ -84,6 +84,16 @@ describe('EmailScreen', () => {
     await screen.findByText(/No pudimos cargar el formato/);
 
     expect(screen.getByText(latest.body)).toBeTruthy();
+  });
+
+  it('says that a thread which the member can no longer see is unavailable', async () => {
+    const { api, queryClient } = renderScreen();
+    await screen.findByTestId('expanded-email');
+    api.setHandler(`GET /conversations/${conversationId}`, createErrorResponse(404, 'not_found'));
+
+    await act(() => queryClient.invalidateQueries());
+
+    expect(await screen.findByText('Este chat ya no está disponible')).toBeOnTheScreen();
   });
 
   it('offers to retry an email that bounced', async () => {

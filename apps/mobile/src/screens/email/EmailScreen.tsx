@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { StatusBanners } from '@/chat';
+import { hasErrorCode } from '@/api/errors';
+import { StatusBanners, UnavailableScreen } from '@/chat';
 import { useConversation, useMessages } from '@/conversations';
 import { Button, PanelSkeleton, QueryView, Screen, StackHeader } from '@/design';
 import {
@@ -23,6 +24,10 @@ export function EmailScreen({ route }: ScreenProps<'Email'>) {
   const { query, messages, loadOlder } = history;
   const emails = messages.filter(isEmail);
   const targetMessageId = useTargetMessage(history, messageId);
+
+  if (hasErrorCode(conversationQuery.error, 'not_found')) {
+    return <UnavailableScreen />;
+  }
 
   const heading = conversation && (
     <>

@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { FakeSocket, installFakeSocket } from '@test/fakeSocket';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Channel, Conversation } from '@/api/generated';
 import { createAssistantConfig } from '@test/assistantFactories';
-import { createChannel, createConversation, createSession } from '@test/factories';
+import { createChannel, createConversation, createMessage, createSession } from '@test/factories';
 import { createErrorResponse, createPage, type FakeHandler } from '@test/fakeApi';
 import { renderWithProviders } from '@test/render';
+import { RealtimeConnection } from '@/realtime';
 import { InboxScreen } from './InboxScreen';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -22,23 +24,34 @@ function renderInbox({
   handlers,
 }: InboxData) {
   const session = createSession(role);
-  return renderWithProviders(<InboxScreen />, {
-    session,
-    handlers: {
-      'GET /conversations': createPage(conversations),
-      'GET /conversations/counts': { all: 5, mine: 3, unassigned: 2, ai: 0, unread: 1 },
-      'GET /channels': createPage(channels),
-      'GET /members': createPage([session.member]),
-      'GET /assistant': createAssistantConfig({ enabled: false }),
-      ...handlers,
+  return renderWithProviders(
+    <>
+      <RealtimeConnection />
+      <InboxScreen />
+    </>,
+    {
+      session,
+      handlers: {
+        'GET /conversations': createPage(conversations),
+        'GET /conversations/counts': { all: 5, mine: 3, unassigned: 2, ai: 0, unread: 1 },
+        'GET /channels': createPage(channels),
+        'GET /members': createPage([session.member]),
+        'GET /assistant': createAssistantConfig({ enabled: false }),
+        ...handlers,
+      },
     },
-  });
+  );
 }
 
 async function chooseMenuAction(label: string) {
   fireEvent.press(await screen.findByLabelText('Opciones del chat'));
   fireEvent.press(await screen.findByText(label));
 }
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  installFakeSocket();
+});
 
 it('tells an agent without channels to ask an owner', async () => {
   renderInbox({ channels: [], role: 'agent' });
@@ -63,6 +76,19 @@ it('requests the conversations of the chosen filter', async () => {
     status: 'open',
     assignee: 'mine',
   });
+});
+
+it('shows a new message without requesting the list again', async () => {
+  const { api } = renderInbox({});
+  await screen.findByText('Estás al día');
+  const message = createMessage({ body: '¿Abren hoy?' });
+  const conversation = createConversation({}, message);
+
+  FakeSocket.getLatest().emitFrame({ type: 'message.new', sequence: 1, message, conversation });
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(screen.getByText('¿Abren hoy?')).toBeVisible();
+  expect(api.getRequests('GET /conversations')).toHaveLength(1);
 });
 
 it('titles a contact without a name by their number', async () => {

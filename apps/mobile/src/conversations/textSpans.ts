@@ -1,3 +1,8 @@
+import type { Conversation } from '@/api/generated';
+import { NBSP } from '@/format';
+
+type ChannelKind = Conversation['channelKind'];
+
 export interface TextSpan {
   text: string;
   style: 'plain' | 'link' | 'bold' | 'italic' | 'strikethrough';
@@ -6,6 +11,7 @@ export interface TextSpan {
 const LINK_PATTERN = /(\b(?:https?:\/\/|www\.)[^\s<>]*[^\s<>.,;:!?)\]"'»*~])/i;
 // A marker counts only at a word boundary, so "2*3*4" and "lista_de_precios" stay plain.
 const MARKUP_PATTERN = /(^|[\s(¿¡])([*_~])([^\s*_~](?:[^\n*_~]*[^\s*_~])?)\2(?=$|[\s.,;:!?)])/g;
+const AMOUNT_OR_TIME_PATTERN = /\$ \d|(?:\d |\b)[ap]\. m\./gi;
 const MARKUP_STYLES = { '*': 'bold', _: 'italic', '~': 'strikethrough' } as const;
 
 function splitMarkup(text: string): TextSpan[] {
@@ -33,11 +39,20 @@ export function splitTextSpans(text: string, hasMarkup: boolean): TextSpan[] {
     .filter(span => span.text !== '');
 }
 
-/** `text` without WhatsApp's `*_~` markers, for previews that show no styles. */
-export function removeMarkup(text: string): string {
-  return splitTextSpans(text, true)
+export function supportsMarkup(channelKind: ChannelKind): boolean {
+  return channelKind === 'whatsapp';
+}
+
+/** `text` without the channel's style markers, for previews that show no styles. */
+export function removeMarkup(text: string, channelKind: ChannelKind): string {
+  return splitTextSpans(text, supportsMarkup(channelKind))
     .map(span => span.text)
     .join('');
+}
+
+/** Joins `$ 85.000` and `8:00 p. m.` with non-breaking spaces, so that no line ends inside one. */
+export function joinAmountsAndTimes(text: string): string {
+  return text.replace(AMOUNT_OR_TIME_PATTERN, match => match.replaceAll(' ', NBSP));
 }
 
 export function getLinkUrl(linkText: string): string {
