@@ -68,3 +68,11 @@ def connect_google(fake_google, answer_consent, anonymous_api, poll_google):
 def account(api, connect_google):
     """The owner's Google account, connected and synchronized once."""
     return connect_google(api)
+
+
+@pytest.fixture
+def appointment(api, account, post_appointment):
+    """An appointment on 15 March at 10:00 that is already in Google."""
+    path = f"/appointments/{post_appointment(title='Degustación', remind=True)['id']}"
+    run_jobs()
+    return api.get(path).json | {"path": path}
