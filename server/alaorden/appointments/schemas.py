@@ -28,7 +28,7 @@ def build_duration_field(**options: Any) -> fields.Integer:
 
 class ReminderSchema(ResponseSchema):
     lead_min = fields.Integer()
-    due_at = fields.DateTime()
+    due_at = fields.AwareDateTime()
     state = Choice(ReminderState)
     problem = Choice(ReminderProblem, allow_none=True)
     failure_reason = Choice(FailureReason, allow_none=True)
@@ -44,8 +44,8 @@ class AppointmentSchema(ResponseSchema):
     type = Choice(AppointmentType)
     title = fields.String()
     notes = fields.String()
-    start = fields.DateTime()
-    end = fields.DateTime()
+    start = fields.AwareDateTime()
+    end = fields.AwareDateTime()
     duration_min = fields.Integer()
     status = Choice(AppointmentStatus)
     remind = fields.Boolean()
@@ -96,8 +96,8 @@ class AgendaQuerySchema(ApiSchema):
 class BusyTimeSchema(ResponseSchema):
     id = fields.UUID()
     member_id = fields.UUID()
-    start = fields.DateTime()
-    end = fields.DateTime()
+    start = fields.AwareDateTime()
+    end = fields.AwareDateTime()
 
 
 class HolidaySchema(ResponseSchema):
@@ -117,5 +117,5 @@ class ReminderPreviewQuerySchema(ApiSchema):
 
 
 class ReminderPreviewSchema(ResponseSchema):
-    due_times = fields.List(fields.DateTime())
+    due_times = fields.List(fields.AwareDateTime())
     problem = Choice(ReminderProblem, allow_none=True)

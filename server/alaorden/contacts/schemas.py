@@ -63,8 +63,8 @@ class ContactSchema(ResponseSchema):
     tags = fields.List(fields.String())
     notes = fields.String()
     opt_out = fields.Boolean()
-    opt_out_at = fields.DateTime(allow_none=True)
-    created_at = fields.DateTime()
+    opt_out_at = fields.AwareDateTime(allow_none=True)
+    created_at = fields.AwareDateTime()
 
 
 class ContactPageSchema(PageSchema):
@@ -76,7 +76,7 @@ class ContactChannelSchema(ResponseSchema):
     handle = fields.String(allow_none=True)
     subject = fields.String(allow_none=True)
     conversation_id = fields.UUID(allow_none=True)
-    last_message_at = fields.DateTime(allow_none=True)
+    last_message_at = fields.AwareDateTime(allow_none=True)
 
 
 class ContactDetailSchema(ContactSchema):

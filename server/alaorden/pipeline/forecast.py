@@ -93,11 +93,20 @@ def _record_weighted_amounts(
 
 
 def _fetch_stage_totals(filters: DealFilters) -> list[StageTotal]:
-    rows = db.session.execute(
-        select(Stage.id, Stage.kind, Stage.probability, func.count(), func.sum(Deal.amount_cop))
-        .join_from(Stage, Deal)
+    # Grouping first joins one row per stage instead of one per deal.
+    totals = (
+        select(
+            Deal.stage_id,
+            func.count().label("deal_count"),
+            func.sum(Deal.amount_cop).label("total_cop"),
+        )
         .where(*filters.build_conditions(Deal))
-        .group_by(Stage.id)
+        .group_by(Deal.stage_id)
+        .subquery()
+    )
+    rows = db.session.execute(
+        select(Stage.id, Stage.kind, Stage.probability, totals.c.deal_count, totals.c.total_cop)
+        .join(totals, totals.c.stage_id == Stage.id)
         .order_by(Stage.order)
     )
     return [

@@ -66,8 +66,8 @@ class DealSchema(ResponseSchema):
     expected_close = fields.Date(allow_none=True)
     owner_id = fields.UUID()
     notes = fields.String()
-    stage_entered_at = fields.DateTime()
-    created_at = fields.DateTime()
+    stage_entered_at = fields.AwareDateTime()
+    created_at = fields.AwareDateTime()
 
 
 class StageChangeSchema(ResponseSchema):
@@ -75,7 +75,7 @@ class StageChangeSchema(ResponseSchema):
     stage_name = fields.String()
     stage_kind = Choice(StageKind)
     member_id = fields.UUID(allow_none=True)
-    created_at = fields.DateTime()
+    created_at = fields.AwareDateTime()
 
 
 class DealDetailSchema(DealSchema):

@@ -8,7 +8,7 @@ class GoogleCalendarSchema(ResponseSchema):
     is_available = fields.Boolean()
     status = Choice(GoogleStatus)
     account_email = fields.String(allow_none=True)
-    last_synced_at = fields.DateTime(allow_none=True)
+    last_synced_at = fields.AwareDateTime(allow_none=True)
 
 
 class GoogleAuthorizationSchema(ResponseSchema):
