@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { ProductImportReport } from '@/api/generated';
 import { Banner, ListPanel, ListRow, SectionLabel, Text } from '@/design';
-import { formatNumber, formatPesos } from '@/format';
+import { formatPesos } from '@/format';
+import { ImportCounts } from '@/spreadsheets';
 
 /** What an import would do: its counts, its first rows and the rows that it skips. */
 export function ProductImportReportView({ report }: { report: ProductImportReport }) {
@@ -9,11 +10,13 @@ export function ProductImportReportView({ report }: { report: ProductImportRepor
   const { createdCount, updatedCount, errorCount, errors, preview, priceColumn } = report;
   return (
     <>
-      <ListPanel>
-        <ListRow title={t('import.created')} value={formatNumber(createdCount)} />
-        <ListRow title={t('import.updated')} value={formatNumber(updatedCount)} />
-        <ListRow title={t('import.skipped')} value={formatNumber(errorCount)} />
-      </ListPanel>
+      <ImportCounts
+        counts={[
+          { label: t('import.created'), count: createdCount, color: 'success' },
+          { label: t('import.updated'), count: updatedCount },
+          { label: t('import.skipped'), count: errorCount, color: 'warning' },
+        ]}
+      />
       {preview.length > 0 && (
         <>
           <SectionLabel>{t('import.preview')}</SectionLabel>

@@ -2,8 +2,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '@/api/errors';
-import { Button, Column, Icon, IconButton, Panel, Row, Text, useToast } from '@/design';
+import { Button, Column, Icon, IconButton, Panel, Row, Text } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useAppNavigation } from '@/navigation';
 import { useApproveSuggestion, useDismissSuggestion, useSuggestions } from './queries';
 
@@ -11,16 +11,12 @@ import { useApproveSuggestion, useDismissSuggestion, useSuggestions } from './qu
 export function SuggestionPanel({ totalCount }: { totalCount: number }) {
   const { t } = useTranslation('assistant');
   const navigation = useAppNavigation();
-  const showToast = useToast();
+  const showError = useErrorToast('assistant');
   const approveSuggestion = useApproveSuggestion();
   const dismissSuggestion = useDismissSuggestion();
   const suggestion = useSuggestions().data?.items[0];
   if (!suggestion) {
     return null;
-  }
-
-  function showError(error: unknown) {
-    showToast({ message: getErrorMessage(error, 'assistant'), tone: 'danger' });
   }
 
   return (

@@ -1,6 +1,4 @@
 export { ActivityPanel } from './ActivityPanel';
-export { EditorScreen } from './EditorScreen';
-export { FormChoiceField } from './FormChoiceField';
 export { ProductImportReportView } from './ProductImportReportView';
 export * from './queries';
 export * from './schemas';

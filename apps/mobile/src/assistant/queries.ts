@@ -8,8 +8,19 @@ export function useAssistantConfig() {
   return useQuery({ queryKey: ['assistant', 'config'], queryFn: assistantApi.getConfig });
 }
 
-export function useAssistantSummary() {
-  return useQuery({ queryKey: ['assistant', 'summary'], queryFn: assistantApi.getSummary });
+/** The settings and the counts as one result, so that one retry reloads both. */
+export function useAssistantOverview() {
+  const config = useAssistantConfig();
+  const summary = useQuery({
+    queryKey: ['assistant', 'summary'],
+    queryFn: assistantApi.getSummary,
+  });
+  return {
+    data: config.data && summary.data && { config: config.data, summary: summary.data },
+    isError: config.isError || summary.isError,
+    isFetching: config.isFetching || summary.isFetching,
+    refetch: () => Promise.all([config.refetch(), summary.refetch()]),
+  };
 }
 
 export function useSuggestions() {

@@ -1,24 +1,15 @@
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '@/api/errors';
 import type { Bot } from '@/api/generated';
-import {
-  Banner,
-  ChannelIcon,
-  ListPanel,
-  ListRow,
-  Row,
-  spacing,
-  Switch,
-  Text,
-  useToast,
-} from '@/design';
+import { getChannelName } from '@/conversations';
+import { Banner, ChannelIcon, ListPanel, ListRow, Row, spacing, Switch, Text } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useSetBotActive } from './queries';
 
 export function BotPanel({ bot, onEdit }: { bot: Bot; onEdit: () => void }) {
   const { t } = useTranslation('bots');
-  const showToast = useToast();
+  const showError = useErrorToast('bots');
   const { mutate, isPending, variables } = useSetBotActive(bot.id);
   const hasInvalidStep = bot.steps.some(step => !step.isValid);
   const trigger = t(`triggers.${bot.trigger}.summary`, { keywords: bot.keywords.join(', ') });
@@ -42,7 +33,7 @@ export function BotPanel({ bot, onEdit }: { bot: Bot; onEdit: () => void }) {
       <Row style={styles.footer}>
         <Row fill gap="xs">
           {bot.channelKinds.map(kind => (
-            <ChannelIcon key={kind} kind={kind} size={22} />
+            <ChannelIcon key={kind} kind={kind} size={22} label={getChannelName(kind)} />
           ))}
         </Row>
         <Text color="textMuted">{t(bot.active ? 'active' : 'inactive')}</Text>
@@ -52,8 +43,7 @@ export function BotPanel({ bot, onEdit }: { bot: Bot; onEdit: () => void }) {
           disabled={isPending || hasInvalidStep}
           onValueChange={active =>
             mutate(active, {
-              onError: error =>
-                showToast({ message: getErrorMessage(error, 'bots'), tone: 'danger' }),
+              onError: showError,
             })
           }
         />

@@ -1,19 +1,13 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { appointmentsApi } from '@/api/appointmentsApi';
-import { getErrorMessage } from '@/api/errors';
 import type { Appointment, AppointmentCreate } from '@/api/generated';
 import { googleCalendarApi } from '@/api/googleCalendarApi';
 import { useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { getChangedValues } from '@/forms/getChangedValues';
 import { useNative } from '@/native';
 import { appointmentKeys, googleCalendarKey } from './queries';
-
-function useErrorToast() {
-  const showToast = useToast();
-  return (error: Error) =>
-    showToast({ message: getErrorMessage(error, 'calendar'), tone: 'danger' });
-}
 
 /** Creates an appointment, or sends the fields that differ from `original`. */
 export function useSaveAppointment(original?: Appointment) {
@@ -38,7 +32,7 @@ export function useCancelAppointment() {
   return useMutation({
     mutationFn: (appointmentId: string) => appointmentsApi.cancel(appointmentId),
     onSuccess: () => void client.invalidateQueries({ queryKey: appointmentKeys.all }),
-    onError: useErrorToast(),
+    onError: useErrorToast('calendar'),
   });
 }
 
@@ -47,7 +41,7 @@ export function useConnectGoogle() {
   const { links } = useNative();
   return useMutation({
     mutationFn: async () => links.openUrl((await googleCalendarApi.startAuthorization()).url),
-    onError: useErrorToast(),
+    onError: useErrorToast('calendar'),
   });
 }
 
@@ -57,7 +51,7 @@ export function useSynchronizeGoogle() {
   return useMutation({
     mutationFn: googleCalendarApi.synchronize,
     onSuccess: () => showToast({ message: t('google.synchronizing') }),
-    onError: useErrorToast(),
+    onError: useErrorToast('calendar'),
   });
 }
 
@@ -66,6 +60,6 @@ export function useDisconnectGoogle() {
   return useMutation({
     mutationFn: googleCalendarApi.disconnect,
     onSuccess: () => client.invalidateQueries({ queryKey: googleCalendarKey }),
-    onError: useErrorToast(),
+    onError: useErrorToast('calendar'),
   });
 }

@@ -1,13 +1,16 @@
 import Users from 'lucide-react-native/icons/users';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AudienceFilter } from '@/api/campaignsApi';
 import {
+  Banner,
   Column,
   Divider,
   IconTile,
   InlineError,
   Panel,
+  radius,
   Row,
   Skeleton,
   SkeletonGroup,
@@ -21,13 +24,17 @@ import { useAudience } from './queries';
 export function AudiencePanel({ filter }: { filter: AudienceFilter }) {
   const { t } = useTranslation('campaigns');
   const { data: audience, isError, isPaused, refetch } = useAudience(filter);
-  if (isError || isPaused) {
+  if (isPaused) {
+    return <Banner tone="neutral" icon={WifiOff} message={t('audience.offline')} />;
+  }
+  if (isError) {
     return <InlineError message={t('audience.loadFailed')} onRetry={() => void refetch()} />;
   }
   if (!audience) {
     return (
-      <SkeletonGroup>
-        <Skeleton height={72} borderRadius={14} />
+      <SkeletonGroup style={styles.skeleton}>
+        {' '}
+        <Skeleton height={72} borderRadius={radius.panel} />
       </SkeletonGroup>
     );
   }
@@ -65,4 +72,5 @@ export function AudiencePanel({ filter }: { filter: AudienceFilter }) {
 
 const styles = StyleSheet.create({
   reason: { flex: 1 },
+  skeleton: { padding: 0 },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Campaign } from '@/api/generated';
+import { getChannelName } from '@/conversations';
 import {
   Badge,
   ChannelIcon,
@@ -36,7 +37,11 @@ export function CampaignHeading({ campaign, isLarge = false }: CampaignHeadingPr
         <Badge label={t(`statuses.${campaign.status}`)} tone={STATUS_TONES[campaign.status]} />
       </Row>
       <Row>
-        <ChannelIcon kind={campaign.channelKind} size={16} />
+        <ChannelIcon
+          kind={campaign.channelKind}
+          size={16}
+          label={getChannelName(campaign.channelKind)}
+        />
         <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.text}>
           {describeCampaign(campaign, timeZone)}
         </Text>

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { campaignsApi } from '@/api/campaignsApi';
 import type { Campaign, CampaignTrialRequest } from '@/api/generated';
-import { ContactPickerSheet, getFirstErrorMessage } from '@/contacts';
+import { ContactPickerSheet } from '@/contacts';
 import { Button, Sheet, TextField, useToast } from '@/design';
+import { getFirstErrorMessage, useErrorToast } from '@/forms';
 import { useAppNavigation } from '@/navigation';
 
 interface TrialSheetProps {
@@ -17,6 +18,7 @@ export function TrialSheet({ campaign: { id, channelKind }, onClose }: TrialShee
   const { t } = useTranslation('campaigns');
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const showError = useErrorToast('campaigns');
   const [address, setAddress] = useState('');
   const isEmail = channelKind === 'email';
   const takesAddress = isEmail || channelKind === 'whatsapp';
@@ -36,7 +38,7 @@ export function TrialSheet({ campaign: { id, channelKind }, onClose }: TrialShee
     },
     onError: error => {
       if (!takesAddress) {
-        showToast({ message: getFirstErrorMessage(error, 'campaigns'), tone: 'danger' });
+        showError(error);
       }
     },
   });

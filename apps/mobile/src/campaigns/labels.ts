@@ -1,6 +1,6 @@
 import type { Campaign } from '@/api/generated';
 import type { Tone } from '@/design';
-import { formatDateTime, formatDay, formatNumber } from '@/format';
+import { formatDateTime, formatDay } from '@/format';
 import { i18n } from '@/i18n';
 
 export const STATUS_TONES: Record<Campaign['status'], Tone> = {
@@ -23,7 +23,7 @@ export function getRecipientCount({ counts }: Campaign): number {
 
 /** `1.250 contactos` */
 export function formatContactCount(count: number): string {
-  return i18n.t('campaigns:contactCount', { count, formattedCount: formatNumber(count) });
+  return i18n.t('campaigns:contactCount', { count });
 }
 
 /** A date and time for the middle of a sentence: `mañana, 7:00 a. m.` or `el mar 12 ene, …` */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { CampaignAction } from '@/api/campaignsApi';
 import type { Campaign } from '@/api/generated';
-import { getFirstErrorMessage } from '@/contacts';
-import { useConfirm, useToast } from '@/design';
+import { useConfirm } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useAppNavigation } from '@/navigation';
 import { useCampaignAction, useDeleteCampaign } from './queries';
 
@@ -11,19 +11,15 @@ export function useCampaignCommands({ id: campaignId }: Campaign) {
   const { t } = useTranslation('campaigns');
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showError = useErrorToast('campaigns');
   const campaignAction = useCampaignAction();
   const deleteCampaign = useDeleteCampaign();
 
-  function onError(error: unknown) {
-    showToast({ message: getFirstErrorMessage(error, 'campaigns'), tone: 'danger' });
-  }
-
   function runAction(action: CampaignAction, onSuccess?: (campaign: Campaign) => void) {
-    campaignAction.mutate({ campaignId, action }, { onSuccess, onError });
+    campaignAction.mutate({ campaignId, action }, { onSuccess, onError: showError });
   }
 
-  async function confirmThen(command: 'cancel' | 'delete', run: () => void) {
+  async function confirmCommand(command: 'cancel' | 'delete', onConfirm: () => void) {
     const isConfirmed = await confirm({
       title: t(`${command}.title`),
       message: t(`${command}.message`),
@@ -32,7 +28,7 @@ export function useCampaignCommands({ id: campaignId }: Campaign) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      run();
+      onConfirm();
     }
   }
 
@@ -44,10 +40,13 @@ export function useCampaignCommands({ id: campaignId }: Campaign) {
     unschedule: () => runAction('unschedule'),
     duplicate: () =>
       runAction('duplicate', copy => navigation.replace('CampaignEditor', { campaignId: copy.id })),
-    cancel: () => void confirmThen('cancel', () => runAction('cancel')),
+    cancel: () => void confirmCommand('cancel', () => runAction('cancel')),
     delete: () =>
-      void confirmThen('delete', () =>
-        deleteCampaign.mutate(campaignId, { onSuccess: () => navigation.goBack(), onError }),
+      void confirmCommand('delete', () =>
+        deleteCampaign.mutate(campaignId, {
+          onSuccess: () => navigation.goBack(),
+          onError: showError,
+        }),
       ),
   };
 }

@@ -1,9 +1,9 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '@/api/errors';
 import type { Branch } from '@/api/generated';
-import { ListPanel, ListRow, moveItem, ReorderControl, Row, useToast } from '@/design';
+import { ListPanel, ListRow, moveItem, ReorderControl, Row } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useReorderBranches } from './queries';
 
 interface BranchListProps {
@@ -13,12 +13,12 @@ interface BranchListProps {
 
 export function BranchList({ branches, onEdit }: BranchListProps) {
   const { t } = useTranslation('company');
-  const showToast = useToast();
+  const showError = useErrorToast('company');
   const reorderBranches = useReorderBranches();
 
   function moveBranch(fromIndex: number, toIndex: number) {
     reorderBranches.mutate(moveItem(branches, fromIndex, toIndex), {
-      onError: error => showToast({ message: getErrorMessage(error, 'company'), tone: 'danger' }),
+      onError: showError,
     });
   }
 

@@ -37,17 +37,17 @@ export const businessSchema = z
     nit: nit ? `${nit}-${checkDigit}` : null,
   }));
 
-export function getBusinessFormValues(profile: CompanyProfile): z.input<typeof businessSchema> {
-  const [nit = '', checkDigit = ''] = profile.nit?.split('-') ?? [];
+export function getBusinessFormValues(profile?: CompanyProfile): z.input<typeof businessSchema> {
+  const [nit = '', checkDigit = ''] = profile?.nit?.split('-') ?? [];
   return {
-    name: profile.name,
-    description: profile.description,
-    city: profile.city,
+    name: profile?.name ?? '',
+    description: profile?.description ?? '',
+    city: profile?.city ?? '',
     nit,
     checkDigit,
-    phone: profile.phone ? formatPhone(profile.phone) : '',
-    email: profile.email ?? '',
-    website: profile.website ?? '',
+    phone: profile?.phone ? formatPhone(profile.phone) : '',
+    email: profile?.email ?? '',
+    website: profile?.website ?? '',
   };
 }
 

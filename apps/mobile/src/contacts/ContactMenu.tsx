@@ -4,9 +4,9 @@ import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/api/errors';
 import type { Contact } from '@/api/generated/types.gen';
 import { ActionSheet, IconButton, useConfirm, useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useAppNavigation } from '@/navigation';
 import { useSession } from '@/state';
 import { ContactPickerSheet } from './ContactPickerSheet';
@@ -19,6 +19,7 @@ export function ContactMenu({ contact }: { contact: Contact }) {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast('contacts');
   const isOwner = useSession().member.role === 'owner';
   const [openSheet, setOpenSheet] = useState<'menu' | 'merge'>();
   const deleteContact = useDeleteContact();
@@ -50,7 +51,7 @@ export function ContactMenu({ contact }: { contact: Contact }) {
       navigation.popToTop();
       showToast({ message: t('delete.done') });
     } catch (error) {
-      showToast({ message: getErrorMessage(error, 'contacts'), tone: 'danger' });
+      showError(error);
     }
   }
 

@@ -41,7 +41,7 @@ export function ContactPickerSheet({
 }
 
 function ContactSearchList({ excludedId, onSelect }: ContactSearchListProps) {
-  const { t } = useTranslation('contacts');
+  const { t } = useTranslation(['contacts', 'common']);
   const [searchText, setSearchText] = useState('');
   const { query, items, loadMore, isLoadingMore } = useContactSearch(searchText);
   const contacts = items.filter(contact => contact.id !== excludedId);
@@ -67,7 +67,7 @@ function ContactSearchList({ excludedId, onSelect }: ContactSearchListProps) {
             {query.hasNextPage && (
               <Button
                 variant="link"
-                label={t('picker.loadMore')}
+                label={t('common:showMore')}
                 isBusy={isLoadingMore}
                 onPress={loadMore}
               />

@@ -15,7 +15,8 @@ import {
   Text,
   Touchable,
 } from '@/design';
-import { getContactName, getContactSubtitle, getFirstErrorMessage } from './labels';
+import { getFirstErrorMessage } from '@/forms';
+import { getContactName, getContactSubtitle } from './labels';
 import { useContactTags, useSaveContact } from './queries';
 
 export function ContactProfile({ contact }: { contact: Contact }) {
@@ -68,7 +69,7 @@ function TagsEditor({ contact }: { contact: Contact }) {
       placeholder={t('form.tagsPlaceholder')}
       value={(isPending && variables.tags) || contact.tags}
       suggestions={tagNames}
-      error={error ? getFirstErrorMessage(error) : undefined}
+      error={error ? getFirstErrorMessage(error, 'contacts') : undefined}
       onChange={tags => mutate({ tags })}
     />
   );

@@ -1,5 +1,5 @@
 export { ContactPickerField } from './ContactPickerField';
 export { ContactPickerSheet } from './ContactPickerSheet';
 export { ContactRow } from './ContactRow';
-export { getContactName, getFirstErrorMessage } from './labels';
+export { getContactName } from './labels';
 export { useContact, useContactSearch, useContactTags } from './queries';

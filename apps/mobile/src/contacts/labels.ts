@@ -1,9 +1,8 @@
-import { ApiError, getErrorMessage, getFieldErrorMessage } from '@/api/errors';
 import type { Contact } from '@/api/generated/types.gen';
 import { zContactChannel } from '@/api/generated/zod.gen';
 import { getChannelName } from '@/conversations';
 import { formatPhone } from '@/format';
-import { i18n, type Namespace } from '@/i18n';
+import { i18n } from '@/i18n';
 
 interface ContactLabelFields {
   name: string;
@@ -31,10 +30,4 @@ export function getChannelSummary({ handles }: Contact): string {
     .filter(kind => kind in handles)
     .map(kind => (handles[kind]?.startsWith('@') ? handles[kind] : getChannelName(kind)))
     .join(' · ');
-}
-
-/** The text of an error shown outside a form: its first field error, else its code. */
-export function getFirstErrorMessage(error: unknown, namespace: Namespace = 'contacts'): string {
-  const [fieldCode] = error instanceof ApiError ? Object.values(error.fieldErrors) : [];
-  return fieldCode ? getFieldErrorMessage(fieldCode, namespace) : getErrorMessage(error, namespace);
 }

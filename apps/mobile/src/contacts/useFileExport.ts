@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/api/errors';
+import { ApiError } from '@/api/errors';
 import { downloadFile } from '@/api/transfers';
+import { useReportFileError } from '@/attachments';
 import { useToast } from '@/design';
-import { isNativeError, useNative } from '@/native';
+import { useErrorToast } from '@/forms';
+import { useNative } from '@/native';
 
 interface FileExport {
   path: string;
@@ -16,6 +18,8 @@ export function useFileExport() {
   const { t } = useTranslation('contacts');
   const { files, share } = useNative();
   const showToast = useToast();
+  const showError = useErrorToast('contacts');
+  const reportFileError = useReportFileError();
   return useMutation({
     mutationFn: async ({ path, ...options }: FileExport) => {
       const file = await downloadFile(files, path, options);
@@ -25,14 +29,11 @@ export function useFileExport() {
     onSuccess: file =>
       showToast({
         message: t('export.saved'),
-        action: { label: t('export.share'), onPress: () => void share.shareFile(file) },
+        action: {
+          label: t('export.share'),
+          onPress: () => void share.shareFile(file).catch(reportFileError),
+        },
       }),
-    onError: error => {
-      if (isNativeError(error, 'permission_denied')) {
-        showToast({ message: t('export.permissionDenied'), tone: 'danger' });
-      } else if (!isNativeError(error, 'cancelled')) {
-        showToast({ message: getErrorMessage(error, 'contacts'), tone: 'danger' });
-      }
-    },
+    onError: error => (error instanceof ApiError ? showError(error) : reportFileError(error)),
   });
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { renderHookWithProviders, renderWithProviders } from '@test/render';
 import {
@@ -11,8 +11,7 @@ import {
   useConfirm,
   useToast,
 } from '.';
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
+import { pressButton } from '@test/controls';
 
 describe('Button', () => {
   it('ignores a press while busy', async () => {

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { InlineError } from '@/design';
 
 interface FormErrorProps<Values extends FieldValues, Output> {
@@ -13,10 +15,15 @@ export function FormError<Values extends FieldValues, Output>({
   onRetry,
 }: FormErrorProps<Values, Output>) {
   const error = useFormState({ control }).errors.root;
+  const message = error?.message;
+  // The alert role alone is not announced by VoiceOver or TalkBack.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   return error ? (
-    <InlineError
-      message={error.message}
-      onRetry={error.type === 'retryable' ? onRetry : undefined}
-    />
+    <InlineError message={message} onRetry={error.type === 'retryable' ? onRetry : undefined} />
   ) : null;
 }

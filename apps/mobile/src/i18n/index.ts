@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { formatNumber } from '@/format/numbers';
 import { es } from './es';
 
 declare module 'i18next' {
@@ -25,3 +26,6 @@ void i18n.use(initReactI18next).init({
   // Text is never parsed as markup, and users' values must not be interpolated a second time.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
+
+// For `{{count, number}}`. The default, Intl's `es` locale, groups thousands only from 10.000.
+i18n.services.formatter?.add('number', formatNumber);

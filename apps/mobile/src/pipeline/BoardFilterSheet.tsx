@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, ChipRow, SectionLabel, Sheet } from '@/design';
 import { useMemberOptions } from '@/forms/useMemberOptions';
+import { useIsRestrictedAgent } from '@/team/visibility';
 import { CLOSE_PERIODS, type BoardFilters } from './boardFilters';
 
 interface BoardFilterSheetProps {
@@ -12,20 +13,25 @@ interface BoardFilterSheetProps {
 
 export function BoardFilterSheet({ isOpen, filters, onChange, onClose }: BoardFilterSheetProps) {
   const { t } = useTranslation('pipeline');
+  const isRestricted = useIsRestrictedAgent();
   const owners = [{ value: null, label: t('filters.everyone') }, ...useMemberOptions()];
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('filters.title')}>
-      <SectionLabel>{t('filters.owner')}</SectionLabel>
-      <ChipRow wrap>
-        {owners.map(({ value, label }) => (
-          <Chip
-            key={String(value)}
-            label={label}
-            isSelected={value === filters.ownerId}
-            onPress={() => onChange({ ...filters, ownerId: value })}
-          />
-        ))}
-      </ChipRow>
+      {!isRestricted && (
+        <>
+          <SectionLabel>{t('filters.owner')}</SectionLabel>
+          <ChipRow wrap>
+            {owners.map(({ value, label }) => (
+              <Chip
+                key={String(value)}
+                label={label}
+                isSelected={value === filters.ownerId}
+                onPress={() => onChange({ ...filters, ownerId: value })}
+              />
+            ))}
+          </ChipRow>
+        </>
+      )}
       <SectionLabel>{t('filters.close')}</SectionLabel>
       <ChipRow wrap>
         {CLOSE_PERIODS.map(closePeriod => (

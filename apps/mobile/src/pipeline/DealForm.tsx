@@ -18,6 +18,7 @@ import { applyApiError, FormError } from '@/forms';
 import { useMemberOptions } from '@/forms/useMemberOptions';
 import { useAppNavigation } from '@/navigation';
 import { useSession } from '@/state';
+import { useIsRestrictedAgent } from '@/team/visibility';
 import { useSaveDeal } from './mutations';
 import { dealFormSchema } from './schemas';
 import { getStageOptions } from './stageOptions';
@@ -34,6 +35,7 @@ export function DealForm({ header, stages, deal, contactId = '' }: DealFormProps
   const navigation = useAppNavigation();
   const showToast = useToast();
   const { member } = useSession();
+  const isRestricted = useIsRestrictedAgent();
   // The deal as it was when the form opened, which a teammate's live edit does not replace.
   const [original] = useState(deal);
   const saveDeal = useSaveDeal(original);
@@ -54,9 +56,10 @@ export function DealForm({ header, stages, deal, contactId = '' }: DealFormProps
 
   const submitForm = form.handleSubmit(async values => {
     try {
-      await saveDeal.mutateAsync(values);
+      const { ownerId } = await saveDeal.mutateAsync(values);
       allowLeave();
-      navigation.goBack();
+      // The detail screen below can no longer load a deal that went to a teammate.
+      navigation.pop(original && isRestricted && ownerId !== member.id ? 2 : 1);
       showToast({ message: t(original ? 'deal.saved' : 'deal.created'), tone: 'success' });
     } catch (error) {
       applyApiError(form, error, 'pipeline');

@@ -3,9 +3,9 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/api/errors';
 import type { Deal } from '@/api/generated';
 import { ActionSheet, IconButton, useConfirm, useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useAppNavigation } from '@/navigation';
 import { useDeleteDeal } from './mutations';
 
@@ -14,6 +14,7 @@ export function DealMenu({ deal }: { deal: Deal }) {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast('pipeline');
   const deletion = useDeleteDeal();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -32,7 +33,7 @@ export function DealMenu({ deal }: { deal: Deal }) {
       navigation.goBack();
       showToast({ message: t('deal.deleted') });
     } catch (error) {
-      showToast({ message: getErrorMessage(error, 'pipeline'), tone: 'danger' });
+      showError(error);
     }
   }
 

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, hasErrorCode } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { Stage } from '@/api/generated';
 import { Button, OptionSheet, Text, useConfirm, useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { getStageTotal } from './dealMove';
 import { useDeleteStage } from './mutations';
 import { useForecast } from './queries';
@@ -19,6 +20,7 @@ export function DeleteStageButton({ stage, stages, onDeleted }: DeleteStageButto
   const { t } = useTranslation('pipeline');
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast('pipeline');
   const deletion = useDeleteStage(stage.id);
   const { dealCount } = getStageTotal(useForecast().data, stage.id);
   const [isChoosingTarget, setIsChoosingTarget] = useState(false);
@@ -33,7 +35,7 @@ export function DeleteStageButton({ stage, stages, onDeleted }: DeleteStageButto
       if (hasErrorCode(error, 'stage_has_deals')) {
         setIsChoosingTarget(true);
       } else {
-        showToast({ message: getErrorMessage(error, 'pipeline'), tone: 'danger' });
+        showError(error);
       }
     }
   }

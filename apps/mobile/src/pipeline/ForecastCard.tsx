@@ -42,7 +42,9 @@ export function ForecastCard({ forecast }: { forecast: Forecast }) {
           </Text>
           {change ? (
             <Badge
-              label={t('forecast.change', { percent: formatPercent(Math.abs(change)) })}
+              label={t(change > 0 ? 'forecast.increase' : 'forecast.decrease', {
+                percent: formatPercent(Math.abs(change)),
+              })}
               tone={change > 0 ? 'success' : 'danger'}
               icon={change > 0 ? TrendingUp : TrendingDown}
             />

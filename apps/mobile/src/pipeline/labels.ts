@@ -1,6 +1,5 @@
 import type { Deal, Stage } from '@/api/generated';
 import type { Tone } from '@/design';
-import { formatNumber } from '@/format';
 import { i18n } from '@/i18n';
 
 /** Open stages get warmer as their probability rises. */
@@ -19,5 +18,5 @@ export function isOverdue(deal: Deal, stage: Stage, today: string): boolean {
 }
 
 export function formatDealCount(count: number): string {
-  return i18n.t('pipeline:dealCount', { count, formattedCount: formatNumber(count) });
+  return i18n.t('pipeline:dealCount', { count });
 }

@@ -1,9 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { dealsApi } from '@/api/dealsApi';
-import { getErrorMessage } from '@/api/errors';
 import type { Deal, DealCreate, Stage, StageCreate } from '@/api/generated';
 import { stagesApi } from '@/api/stagesApi';
-import { useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { getChangedValues } from '@/forms/getChangedValues';
 import { dealKeys, stagesKey } from './queries';
 
@@ -56,7 +55,7 @@ export function useDeleteStage(stageId: string) {
 
 export function useReorderStages() {
   const client = useQueryClient();
-  const showToast = useToast();
+  const showError = useErrorToast('pipeline');
   return useMutation({
     scope: { id: 'reorderStages' },
     mutationFn: (stages: Stage[]) => stagesApi.reorder(stages.map(stage => stage.id)),
@@ -69,7 +68,7 @@ export function useReorderStages() {
     onError: (error, _stages, previousStages) => {
       client.setQueryData(stagesKey, previousStages);
       void client.invalidateQueries({ queryKey: stagesKey });
-      showToast({ message: getErrorMessage(error, 'pipeline'), tone: 'danger' });
+      showError(error);
     },
   });
 }

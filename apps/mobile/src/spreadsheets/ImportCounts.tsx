@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Panel, Row, Text, type ColorName } from '@/design';
 import { formatNumber } from '@/format';
 
@@ -10,7 +11,9 @@ export function ImportCounts({ counts }: ImportCountsProps) {
     <Panel>
       {counts.map(({ label, count, color }) => (
         <Row key={label} accessible aria-label={`${label}: ${count}`} justify="space-between">
-          <Text variant="message">{label}</Text>
+          <Text variant="message" style={styles.label}>
+            {label}
+          </Text>
           <Text variant="rowTitle" weight="bold" color={count > 0 ? color : 'textMuted'}>
             {formatNumber(count)}
           </Text>
@@ -19,3 +22,5 @@ export function ImportCounts({ counts }: ImportCountsProps) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ label: { flex: 1 } });

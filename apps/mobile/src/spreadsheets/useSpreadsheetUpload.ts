@@ -3,9 +3,8 @@ import { useState } from 'react';
 import type { z } from 'zod';
 import { ApiError } from '@/api/errors';
 import { uploadFile } from '@/api/transfers';
+import { MAX_ATTACHMENT_BYTES } from '@/attachments';
 import { useNative } from '@/native';
-
-const MAX_FILE_BYTES = 25 * 1024 * 1024;
 
 /** Lets the user pick a spreadsheet and POSTs it to `path`. `progress` is null unless uploading. */
 export function useSpreadsheetUpload<Data>(
@@ -21,8 +20,8 @@ export function useSpreadsheetUpload<Data>(
       if (!file) {
         return;
       }
-      if (file.sizeBytes > MAX_FILE_BYTES) {
-        throw new ApiError('file_too_large', `file is larger than ${MAX_FILE_BYTES} bytes`);
+      if (file.sizeBytes > MAX_ATTACHMENT_BYTES) {
+        throw new ApiError('file_too_large', `file is larger than ${MAX_ATTACHMENT_BYTES} bytes`);
       }
       setProgress(0);
       onUploaded(await uploadFile(files, path, schema, { file, onProgress: setProgress }));

@@ -1,10 +1,10 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/api/errors';
 import type { Invitation } from '@/api/generated';
-import { Button, ListPanel, ListRow, Sheet, useConfirm, useToast } from '@/design';
+import { Button, ListPanel, ListRow, Sheet, useConfirm } from '@/design';
 import { formatDate, useTimeZone } from '@/format';
+import { useErrorToast } from '@/forms';
 import { InvitationCard } from './InvitationCard';
 import { useRevokeInvitation } from './queries';
 
@@ -12,7 +12,7 @@ export function InvitationList({ invitations }: { invitations: Invitation[] }) {
   const { t } = useTranslation('team');
   const timeZone = useTimeZone();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showError = useErrorToast('team');
   const revokeInvitation = useRevokeInvitation();
   const [selectedId, setSelectedId] = useState<string>();
   const selected = invitations.find(({ id }) => id === selectedId);
@@ -28,7 +28,7 @@ export function InvitationList({ invitations }: { invitations: Invitation[] }) {
     });
     if (isConfirmed) {
       revokeInvitation.mutate(id, {
-        onError: error => showToast({ message: getErrorMessage(error, 'team'), tone: 'danger' }),
+        onError: showError,
       });
     }
   }

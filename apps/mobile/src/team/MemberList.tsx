@@ -3,9 +3,9 @@ import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/api/errors';
 import type { Member } from '@/api/generated';
 import { ActionSheet, Avatar, ListPanel, ListRow, useConfirm, useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useSession } from '@/state';
 import { useChangeRole, useRemoveMember } from './queries';
 
@@ -14,14 +14,11 @@ export function MemberList({ members }: { members: Member[] }) {
   const ownId = useSession().member.id;
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast('team');
   const changeRole = useChangeRole();
   const removeMember = useRemoveMember();
   const [selected, setSelected] = useState<Member>();
   const ownerCount = members.filter(({ role }) => role === 'owner').length;
-
-  function showError(error: unknown) {
-    showToast({ message: getErrorMessage(error, 'team'), tone: 'danger' });
-  }
 
   async function confirmRoleChange({ id, displayName: name }: Member, role: Member['role']) {
     const isConfirmed = await confirm({

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addMinutes, isPast } from 'date-fns';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Appointment, Branch } from '@/api/generated';
@@ -9,12 +9,12 @@ import { FormContactField } from '@/contacts/FormContactField';
 import {
   Banner,
   Button,
+  FormChoiceField,
   FormDateField,
   FormScreen,
   FormSelectField,
   FormTextField,
   Row,
-  SegmentedControl,
   useDiscardPrompt,
   useToast,
 } from '@/design';
@@ -23,6 +23,7 @@ import { applyApiError, FormError } from '@/forms';
 import { useMemberOptions } from '@/forms/useMemberOptions';
 import { useAppNavigation } from '@/navigation';
 import { useSession } from '@/state';
+import { useIsRestrictedAgent } from '@/team/visibility';
 import { APPOINTMENT_TYPES } from '../labels';
 import { useSaveAppointment } from '../mutations';
 import { ReminderField } from './ReminderField';
@@ -49,6 +50,7 @@ export function AppointmentForm({ header, branches, appointment, preset }: Appoi
   const showToast = useToast();
   const timeZone = useTimeZone();
   const { member } = useSession();
+  const isRestricted = useIsRestrictedAgent();
   // The appointment as it was when the form opened, which a live update does not replace.
   const [original] = useState(appointment);
   const saveAppointment = useSaveAppointment(original);
@@ -74,8 +76,10 @@ export function AppointmentForm({ header, branches, appointment, preset }: Appoi
   const submitForm = form.handleSubmit(async values => {
     try {
       const { id } = await saveAppointment.mutateAsync(buildRequest(values, timeZone));
+      const isHidden = isRestricted && values.memberId !== member.id;
       allowLeave();
-      navigation.goBack();
+      // The detail screen below can no longer load an appointment that went to a teammate.
+      navigation.pop(original && isHidden ? 2 : 1);
       const viewAction = {
         label: t('form.view'),
         onPress: () => navigation.navigate('AppointmentDetail', { appointmentId: id }),
@@ -83,7 +87,7 @@ export function AppointmentForm({ header, branches, appointment, preset }: Appoi
       showToast({
         message: t(original ? 'form.saved' : 'form.created'),
         tone: 'success',
-        action: original ? undefined : viewAction,
+        action: original || isHidden ? undefined : viewAction,
       });
     } catch (error) {
       applyApiError(form, error, 'calendar');
@@ -106,16 +110,11 @@ export function AppointmentForm({ header, branches, appointment, preset }: Appoi
 
   return (
     <FormScreen header={header} footer={footer}>
-      <Controller
+      <FormChoiceField
         control={control}
         name="type"
-        render={({ field }) => (
-          <SegmentedControl
-            options={APPOINTMENT_TYPES.map(value => ({ value, label: t(`types.${value}`) }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('form.type')}
+        options={APPOINTMENT_TYPES.map(value => ({ value, label: t(`types.${value}`) }))}
       />
       <FormContactField control={control} name="contactId" />
       <FormTextField

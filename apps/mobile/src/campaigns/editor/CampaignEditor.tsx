@@ -61,7 +61,7 @@ export function CampaignEditor({ campaign, channels }: CampaignEditorProps) {
   const saveCampaign = useSaveCampaign(saved?.id);
   const campaignAction = useCampaignAction();
   const confirmLaunch = useConfirmLaunch();
-  const allowLeaving = useDiscardPrompt(formState.isDirty);
+  const allowLeave = useDiscardPrompt(formState.isDirty);
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
   const hasFieldErrors = Object.keys(formState.errors).some(name => name !== 'root');
 
@@ -82,7 +82,7 @@ export function CampaignEditor({ campaign, channels }: CampaignEditorProps) {
       }
       await campaignAction.mutateAsync({ campaignId: result.id, action: 'launch' });
     }
-    allowLeaving();
+    allowLeave();
     navigation.popTo('CampaignDetail', { campaignId: result.id });
   }
 
@@ -116,7 +116,7 @@ export function CampaignEditor({ campaign, channels }: CampaignEditorProps) {
   const footer = (
     <>
       <FormError control={control} />
-      {hasFieldErrors && <InlineError message={t('editor.checkFields')} />}
+      {hasFieldErrors && <InlineError message={t('common:checkFields')} />}
       <Row>
         <Button
           {...getButtonProps('save')}

@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native';
 import { attachmentsApi } from '@/api/attachmentsApi';
 import type { Attachment, Channel } from '@/api/generated';
 import { FileCard, getChannelProblem, usePickFiles } from '@/attachments';
-import { getFirstErrorMessage } from '@/contacts';
 import { getChannelName } from '@/conversations';
 import { Button, Field, IconButton, Panel } from '@/design';
+import { getFirstErrorMessage } from '@/forms';
 import { useNative, type LocalFile, type PickOptions } from '@/native';
 import type { CampaignForm } from './campaignForm';
 

@@ -16,7 +16,6 @@ import {
   TagsField,
   Text,
 } from '@/design';
-import { formatNumber } from '@/format';
 import { ColumnMappingList } from '@/spreadsheets';
 import { useContactTags } from '../queries';
 import { useSelectSheet, useStartImport } from './queries';
@@ -38,10 +37,7 @@ export function ImportMappingStep({ contactImport, onRestart }: ImportMappingSte
   const startImport = useStartImport(id);
   const hasAddress = mapping.includes('phone') || mapping.includes('email');
   const error = startImport.error ?? selectSheet.error;
-  const rowsText = t('import.rowCount', {
-    count: rowCount,
-    formattedCount: formatNumber(rowCount),
-  });
+  const rowsText = t('import.rowCount', { count: rowCount });
 
   const footer = (
     <>

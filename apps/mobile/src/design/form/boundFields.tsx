@@ -1,12 +1,14 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { formatNumber } from '@/format';
+import { SegmentedControl } from '../SegmentedControl';
 
 import type { OptionValue } from '../sheet/OptionSheet';
 import { Column, Row } from '../Stack';
 import { Switch } from '../Switch';
 import { Text } from '../Text';
 import { DateField, type DateFieldProps } from './DateField';
+import { Field, type FieldProps } from './Field';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { TagsField, type TagsFieldProps } from './TagsField';
 import { TextField, type TextFieldProps } from './TextField';
@@ -112,6 +114,25 @@ export function FormSwitchField<Values extends FieldValues, Output>({
 }: Bound<SwitchFieldProps, Values, Output>) {
   const { field } = useController({ control, name });
   return <SwitchField {...props} value={Boolean(field.value)} onChange={field.onChange} />;
+}
+
+interface ChoiceFieldProps extends FieldProps {
+  options: readonly { value: string; label: string }[];
+}
+
+/** A segmented control, for two or three short options. */
+export function FormChoiceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  options,
+  ...fieldProps
+}: Bound<ChoiceFieldProps, Values, Output>) {
+  const { field } = useController({ control, name });
+  return (
+    <Field {...fieldProps}>
+      <SegmentedControl<string> options={options} value={field.value} onChange={field.onChange} />
+    </Field>
+  );
 }
 
 export function FormSelectField<Values extends FieldValues, Output>({

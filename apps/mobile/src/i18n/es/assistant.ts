@@ -6,9 +6,7 @@ export const assistant = {
   switchedOn: 'El asistente ya responde tus chats.',
   switchedOff: 'Apagaste el asistente en todos los chats.',
   disabled: 'El asistente está apagado. Enséñale, pruébalo y enciéndelo arriba cuando esté listo.',
-  save: 'Guardar',
-  delete: 'Eliminar',
-  checkFields: 'Revisa los datos marcados en rojo.',
+
   activity: {
     title: 'Últimos 7 días',
     replies_one: 'respuesta',
@@ -28,7 +26,7 @@ export const assistant = {
     title: 'Sobre el negocio',
     count_zero: 'Domicilios, pagos, garantías…',
     count_one: '1 palabra',
-    count_other: '{{count}} palabras',
+    count_other: '{{count, number}} palabras',
     explanation:
       'Escribe lo que le contarías a alguien nuevo en tu equipo, un dato por frase. Tus clientes pueden recibir cualquiera de estas frases.',
     label: 'Lo que el asistente debe saber',
@@ -57,7 +55,7 @@ export const assistant = {
     title: 'Productos',
     count_zero: 'Precios y existencias',
     count_one: '1 producto',
-    count_other: '{{count}} productos',
+    count_other: '{{count, number}} productos',
     add: 'Agregar producto',
     search: 'Buscar productos',
     soldOut: 'Agotado',
@@ -92,9 +90,9 @@ export const assistant = {
     row: 'Fila {{rowNumber}}',
     firstErrors: 'Te mostramos las primeras {{shown}}.',
     confirm_one: 'Importar 1 producto',
-    confirm_other: 'Importar {{count}} productos',
+    confirm_other: 'Importar {{count, number}} productos',
     done_one: 'Importamos 1 producto.',
-    done_other: 'Importamos {{count}} productos.',
+    done_other: 'Importamos {{count, number}} productos.',
     rowErrors: {
       misaligned: 'Tiene más datos que columnas.',
       missing_name: 'Le falta el nombre.',

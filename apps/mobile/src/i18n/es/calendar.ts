@@ -26,6 +26,7 @@ export const calendar = {
   notCached: 'Conéctate para ver estas fechas.',
   form: {
     editTitle: 'Editar cita',
+    type: 'Tipo',
     title: 'Asunto (opcional)',
     titlePlaceholder: 'Degustación',
     day: 'Fecha',

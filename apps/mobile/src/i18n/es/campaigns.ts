@@ -2,8 +2,8 @@ export const campaigns = {
   title: 'Campañas',
   subtitle: 'Promociones para tus clientes',
   allContacts: 'Todos los contactos',
-  contactCount_one: '{{formattedCount}} contacto',
-  contactCount_other: '{{formattedCount}} contactos',
+  contactCount_one: '{{count, number}} contacto',
+  contactCount_other: '{{count, number}} contactos',
   onDate: 'el {{date}}',
   statuses: {
     draft: 'Borrador',
@@ -98,7 +98,7 @@ export const campaigns = {
     noLimit: 'Sin límite',
     spreadOverDays: 'Con este límite, el envío se reparte en {{dayCount}} días.',
     saveAsDraft: 'Guardar como borrador',
-    checkFields: 'Revisa los campos marcados.',
+
     noChannelTitle: 'Primero conecta un canal',
     noChannelMessage: 'Las campañas salen por tu WhatsApp, tu correo o tus redes.',
     connectChannel: 'Conectar un canal',
@@ -107,6 +107,7 @@ export const campaigns = {
     willReceive_one: 'la va a recibir',
     willReceive_other: 'la van a recibir',
     loadFailed: 'No pudimos contar los contactos.',
+    offline: 'Contaremos los contactos cuando vuelva la conexión.',
   },
   exclusions: {
     opted_out: 'Pidió no recibir campañas',
@@ -215,7 +216,7 @@ export const campaigns = {
   sales: {
     title: 'Ventas ganadas',
     dealCount_one: '{{count}} negocio',
-    dealCount_other: '{{count}} negocios',
+    dealCount_other: '{{count, number}} negocios',
     empty: 'Aún no hay ventas',
     rule: 'Cuentan los negocios que ganas en los 30 días siguientes a la respuesta del cliente.',
   },

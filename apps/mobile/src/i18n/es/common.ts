@@ -1,16 +1,10 @@
 export const common = {
   back: 'Volver',
   cancel: 'Cancelar',
-  close: 'Cerrar',
-  continue: 'Continuar',
+  checkFields: 'Revisa los datos señalados.',
   delete: 'Eliminar',
-  done: 'Listo',
-  edit: 'Editar',
-  retry: 'Reintentar',
   save: 'Guardar',
-  search: 'Buscar',
   showMore: 'Ver más',
-  undo: 'Deshacer',
   crash: {
     title: 'Algo salió mal',
     message: 'Tus chats y tus mensajes pendientes están a salvo. Vuelve a cargar para seguir.',

@@ -57,7 +57,6 @@ export const company = {
     delete: 'Eliminar sede',
     deleteTitle: '¿Eliminar {{name}}?',
     deleteMessage: 'También se borra su horario. Las citas que tenga se conservan, sin sede.',
-    deleteConfirm: 'Eliminar',
   },
   hours: {
     title: 'Horario',

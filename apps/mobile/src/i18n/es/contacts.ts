@@ -23,7 +23,6 @@ export const contacts = {
     selected: 'Contacto elegido',
     empty: 'No hay contactos para elegir',
     emptyHint: 'Agrégalos o impórtalos en la pestaña Contactos.',
-    loadMore: 'Ver más',
   },
   detail: {
     write: 'Escribir',
@@ -86,8 +85,6 @@ export const contacts = {
   export: {
     saved: 'Archivo guardado',
     share: 'Compartir',
-    permissionDenied:
-      'Para guardar el archivo, permite el acceso al almacenamiento en los ajustes del celular.',
   },
   spreadsheet: {
     column: 'Columna {{number}}',
@@ -104,9 +101,9 @@ export const contacts = {
     uploading: 'Subiendo el archivo',
     uploadingMessage: 'No cierres la app mientras termina.',
     reading: 'Leyendo el archivo',
-    rowCount_one: '{{formattedCount}} fila',
-    rowCount_many: '{{formattedCount}} filas',
-    rowCount_other: '{{formattedCount}} filas',
+    rowCount_one: '{{count, number}} fila',
+    rowCount_many: '{{count, number}} filas',
+    rowCount_other: '{{count, number}} filas',
     changeFile: 'Cambiar',
     sheet: 'Hoja',
     sheetHint: 'Se importa una hoja a la vez.',
@@ -167,7 +164,7 @@ export const contacts = {
     import_not_ready: 'Esta importación ya empezó.',
     mapping_needs_address: 'Marca cuál columna tiene el teléfono o el correo.',
     contact_restricted:
-      'Este contacto tiene chats asignados a otra persona. Pídeselo a quien administra el negocio.',
+      'Este contacto tiene chats, negocios o citas de otra persona. Pídeselo a quien administra el negocio.',
   },
   fieldErrors: {
     contact_empty: 'Escribe al menos un nombre, un teléfono o un correo.',

@@ -35,8 +35,8 @@ export const team = {
   },
   visibility: {
     title: 'Permisos',
-    label: 'Limitar los chats de los agentes',
-    hint: 'Cada agente ve solo sus chats y los que están sin asignar.',
+    label: 'Limitar lo que ven los agentes',
+    hint: 'Cada agente ve solo sus chats, negocios y citas, y los chats sin asignar.',
   },
   invite: {
     open: 'Invitar a alguien',

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { SuggestedFaq } from '@/api/generated';
 import { createAssistantConfig, createAssistantSummary } from '@test/assistantFactories';
-import { pressButton } from '@test/chat';
+import { pressButton } from '@test/controls';
 import { createId } from '@test/factories';
 import { createErrorResponse, createPage } from '@test/fakeApi';
 import { renderRoute } from '@test/render';

@@ -8,14 +8,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '@/api/errors';
 import type { AssistantConfig, AssistantSummary } from '@/api/generated';
 import {
   ActivityPanel,
   getSchedule,
   SuggestionPanel,
-  useAssistantConfig,
-  useAssistantSummary,
+  useAssistantOverview,
   useUpdateAssistantConfig,
 } from '@/assistant';
 import { useBots } from '@/bots';
@@ -34,20 +32,19 @@ import {
   Switch,
   useToast,
 } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useAppNavigation, type ScreenProps } from '@/navigation';
 
 export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>) {
   const { t } = useTranslation('assistant');
-  const configQuery = useAssistantConfig();
-  const summaryQuery = useAssistantSummary();
-  const skeleton = <PanelSkeleton heights={[96, 140, 300]} />;
+  const query = useAssistantOverview();
 
   return (
     <Screen
       header={
         <StackHeader
           title={t('title')}
-          actions={configQuery.data && <EnabledSwitch isEnabled={configQuery.data.enabled} />}
+          actions={query.data && <EnabledSwitch isEnabled={query.data.config.enabled} />}
         />
       }
       footer={
@@ -58,21 +55,15 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>) {
         />
       }
     >
-      <QueryView query={configQuery} skeleton={skeleton}>
-        {config => (
-          <QueryView query={summaryQuery} skeleton={skeleton}>
-            {summary => (
-              <ScrollContent
-                onRefresh={() => Promise.all([configQuery.refetch(), summaryQuery.refetch()])}
-              >
-                {!config.enabled && <Banner tone="warning" message={t('disabled')} />}
-                <ActivityPanel activity={summary.lastWeek} />
-                <SuggestionPanel totalCount={summary.suggestionCount} />
-                <SectionLabel>{t('training')}</SectionLabel>
-                <TrainingMenu config={config} summary={summary} />
-              </ScrollContent>
-            )}
-          </QueryView>
+      <QueryView query={query} skeleton={<PanelSkeleton heights={[96, 140, 300]} />}>
+        {({ config, summary }) => (
+          <ScrollContent onRefresh={query.refetch}>
+            {!config.enabled && <Banner tone="warning" message={t('disabled')} />}
+            <ActivityPanel activity={summary.lastWeek} />
+            <SuggestionPanel totalCount={summary.suggestionCount} />
+            <SectionLabel>{t('training')}</SectionLabel>
+            <TrainingMenu config={config} summary={summary} />
+          </ScrollContent>
         )}
       </QueryView>
     </Screen>
@@ -82,6 +73,7 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>) {
 function EnabledSwitch({ isEnabled }: { isEnabled: boolean }) {
   const { t } = useTranslation('assistant');
   const showToast = useToast();
+  const showError = useErrorToast();
   const { mutate, isPending, variables } = useUpdateAssistantConfig();
 
   function changeEnabled(enabled: boolean) {
@@ -89,7 +81,7 @@ function EnabledSwitch({ isEnabled }: { isEnabled: boolean }) {
       { enabled },
       {
         onSuccess: () => showToast({ message: t(enabled ? 'switchedOn' : 'switchedOff') }),
-        onError: error => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+        onError: showError,
       },
     );
   }

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '@test/chat';
+import { pressButton } from '@test/controls';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createId } from '@test/factories';
 import { createErrorResponse, createPage } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
@@ -21,7 +21,9 @@ it('creates a FAQ', async () => {
 
   await submitFaq();
 
-  expect(api.getRequests('POST /assistant/faqs')).toMatchObject([{ body: FAQ_INPUT }]);
+  await waitFor(() =>
+    expect(api.getRequests('POST /assistant/faqs')).toMatchObject([{ body: FAQ_INPUT }]),
+  );
 });
 
 it('shows an edited FAQ in the list after saving', async () => {

@@ -1,14 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  EditorScreen,
-  faqSchema,
-  useApproveSuggestion,
-  useDeleteFaq,
-  useSaveFaq,
-} from '@/assistant';
+import { faqSchema, useApproveSuggestion, useDeleteFaq, useSaveFaq } from '@/assistant';
 import { FormTextField } from '@/design';
+import { EditorScreen } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 
 /** Adds or edits a FAQ, or approves a suggested one with changes. */
@@ -25,6 +20,7 @@ export function FaqFormScreen({ route }: ScreenProps<'FaqForm'>) {
   return (
     <EditorScreen
       form={form}
+      namespace="assistant"
       title={t(route.params ? 'faqs.editTitle' : 'faqs.newTitle')}
       submitLabel={suggestion && t('suggestion.approve')}
       onSave={values =>

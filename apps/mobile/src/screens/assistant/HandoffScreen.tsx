@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EditorScreen, handoffSchema, useUpdateAssistantConfig } from '@/assistant';
+import { handoffSchema, useUpdateAssistantConfig } from '@/assistant';
 import { Banner, FormTagsField } from '@/design';
+import { EditorScreen } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 
 export function HandoffScreen({ route }: ScreenProps<'AssistantHandoff'>) {
@@ -17,6 +18,7 @@ export function HandoffScreen({ route }: ScreenProps<'AssistantHandoff'>) {
   return (
     <EditorScreen
       form={form}
+      namespace="assistant"
       title={t('handoff.title')}
       explanation={t('handoff.explanation')}
       onSave={values => updateConfig.mutateAsync(values)}

@@ -2,8 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EditorScreen, knowledgeSchema, useUpdateAssistantConfig } from '@/assistant';
+import { knowledgeSchema, useUpdateAssistantConfig } from '@/assistant';
 import { FormTextField } from '@/design';
+import { EditorScreen } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 
 export function KnowledgeScreen({ route }: ScreenProps<'AssistantKnowledge'>) {
@@ -15,6 +16,7 @@ export function KnowledgeScreen({ route }: ScreenProps<'AssistantKnowledge'>) {
   return (
     <EditorScreen
       form={form}
+      namespace="assistant"
       title={t('knowledge.title')}
       explanation={t('knowledge.explanation')}
       onSave={values => updateConfig.mutateAsync(values)}

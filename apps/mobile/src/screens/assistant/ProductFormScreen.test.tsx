@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '@test/chat';
+import { pressButton } from '@test/controls';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createId } from '@test/factories';
 import { createErrorResponse, type FakeHandler } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
@@ -22,12 +22,14 @@ async function submitProduct(priceText: string, response: FakeHandler = PRODUCT)
 it('creates a product with its price in pesos', async () => {
   const api = await submitProduct('45.000');
 
-  expect(api.getRequests(CREATE_ROUTE)).toMatchObject([{ body: PRODUCT_INPUT }]);
+  await waitFor(() =>
+    expect(api.getRequests(CREATE_ROUTE)).toMatchObject([{ body: PRODUCT_INPUT }]),
+  );
 });
 
 it('rejects a product without a price', async () => {
   const api = await submitProduct('');
-  await screen.findByText('Revisa los datos marcados en rojo.');
+  await screen.findByText('Revisa los datos señalados.');
 
   expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
 });

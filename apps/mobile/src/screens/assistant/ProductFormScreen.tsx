@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EditorScreen, productSchema, useDeleteProduct, useSaveProduct } from '@/assistant';
+import { productSchema, useDeleteProduct, useSaveProduct } from '@/assistant';
 import { FormMoneyField, FormSwitchField, FormTextField } from '@/design';
+import { EditorScreen } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
@@ -23,6 +24,7 @@ export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
   return (
     <EditorScreen
       form={form}
+      namespace="assistant"
       title={t(product ? 'products.editTitle' : 'products.newTitle')}
       onSave={values => saveProduct.mutateAsync(values)}
       deletion={

@@ -2,6 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { ApiError, getErrorCodeMessage, getErrorMessage } from '@/api/errors';
 import { ProductImportReportView, useImportProducts, usePreviewProductImport } from '@/assistant';
+import { usePickFiles } from '@/attachments';
 import {
   Button,
   EmptyState,
@@ -11,7 +12,7 @@ import {
   StackHeader,
   useToast,
 } from '@/design';
-import { useNative, type LocalFile } from '@/native';
+import { type LocalFile } from '@/native';
 import type { ScreenProps } from '@/navigation';
 
 /** The server reports an unreadable spreadsheet as the error of the `file` field. */
@@ -22,20 +23,16 @@ function getImportErrorMessage(error: unknown): string {
 
 export function ProductImportScreen({ navigation }: ScreenProps<'ProductImport'>) {
   const { t } = useTranslation('assistant');
-  const { files } = useNative();
+  const pickFiles = usePickFiles();
   const showToast = useToast();
   const preview = usePreviewProductImport();
   const importProducts = useImportProducts();
 
   async function pickFile() {
-    try {
-      const [file] = await files.pick({ kind: 'spreadsheet' });
-      if (file) {
-        importProducts.reset();
-        preview.mutate(file);
-      }
-    } catch (error) {
-      showToast({ message: getErrorMessage(error), tone: 'danger' });
+    const [file] = await pickFiles({ kind: 'spreadsheet' });
+    if (file) {
+      importProducts.reset();
+      preview.mutate(file);
     }
   }
 

@@ -2,16 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getStyleFormValues, SCHEDULES, styleSchema, useUpdateAssistantConfig } from '@/assistant';
 import {
-  EditorScreen,
   FormChoiceField,
-  getStyleFormValues,
-  SCHEDULES,
-  styleSchema,
-  useUpdateAssistantConfig,
-} from '@/assistant';
-import { FormDateField, FormSelectField, FormSwitchField, Row, SectionLabel } from '@/design';
+  FormDateField,
+  FormSelectField,
+  FormSwitchField,
+  Row,
+  SectionLabel,
+} from '@/design';
 import { formatMinutes } from '@/format';
+import { EditorScreen } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 
 const TONES = ['warm', 'formal'] as const;
@@ -33,6 +34,7 @@ export function StyleScreen({ route }: ScreenProps<'AssistantStyle'>) {
   return (
     <EditorScreen
       form={form}
+      namespace="assistant"
       title={t('style.title')}
       onSave={values => updateConfig.mutateAsync(values)}
     >

@@ -4,8 +4,9 @@ import X from 'lucide-react-native/icons/x';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EditorScreen, useUpdateAssistantConfig, vocabularySchema } from '@/assistant';
+import { useUpdateAssistantConfig, vocabularySchema } from '@/assistant';
 import { Button, FormTextField, IconButton, Row, spacing } from '@/design';
+import { EditorScreen } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 
 export function VocabularyScreen({ route }: ScreenProps<'AssistantVocabulary'>) {
@@ -18,6 +19,7 @@ export function VocabularyScreen({ route }: ScreenProps<'AssistantVocabulary'>) 
   return (
     <EditorScreen
       form={form}
+      namespace="assistant"
       title={t('vocabulary.title')}
       explanation={t('vocabulary.explanation')}
       onSave={values => updateConfig.mutateAsync(values)}

@@ -1,8 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { AssistantConfig } from '@/api/generated';
 import type { RouteName } from '@/navigation';
 import { createAssistantConfig } from '@test/assistantFactories';
-import { pressButton } from '@test/chat';
+import { pressButton } from '@test/controls';
 import { renderRoute } from '@test/render';
 import { assistantRoutes } from './routes';
 
@@ -22,7 +22,7 @@ describe('KnowledgeScreen', () => {
     fireEvent.changeText(screen.getByLabelText('Lo que el asistente debe saber'), 'Hay wifi.');
     await pressButton('Guardar');
 
-    expect(getPatchBodies()).toEqual([{ knowledge: 'Hay wifi.' }]);
+    await waitFor(() => expect(getPatchBodies()).toEqual([{ knowledge: 'Hay wifi.' }]));
   });
 });
 
@@ -35,7 +35,9 @@ describe('HandoffScreen', () => {
     await userEvent.type(screen.getByLabelText('Palabras clave'), 'factura');
     await pressButton('Guardar');
 
-    expect(getPatchBodies()).toEqual([{ handoffKeywords: ['asesor', 'factura'] }]);
+    await waitFor(() =>
+      expect(getPatchBodies()).toEqual([{ handoffKeywords: ['asesor', 'factura'] }]),
+    );
   });
 
   it('saves a keyword whose input is still focused', async () => {
@@ -44,7 +46,7 @@ describe('HandoffScreen', () => {
     await userEvent.type(screen.getByLabelText('Palabras clave'), 'factura', { skipBlur: true });
     await pressButton('Guardar');
 
-    expect(getPatchBodies()).toEqual([{ handoffKeywords: ['factura'] }]);
+    await waitFor(() => expect(getPatchBodies()).toEqual([{ handoffKeywords: ['factura'] }]));
   });
 
   it('keeps a keyword that is a prefix of the one being typed', async () => {
@@ -55,7 +57,9 @@ describe('HandoffScreen', () => {
     await userEvent.type(screen.getByLabelText('Palabras clave'), 'asesora', { skipBlur: true });
     await pressButton('Guardar');
 
-    expect(getPatchBodies()).toEqual([{ handoffKeywords: ['asesor', 'asesora'] }]);
+    await waitFor(() =>
+      expect(getPatchBodies()).toEqual([{ handoffKeywords: ['asesor', 'asesora'] }]),
+    );
   });
 
   it('removes a keyword', async () => {
@@ -66,7 +70,7 @@ describe('HandoffScreen', () => {
     await pressButton('Quitar asesor');
     await pressButton('Guardar');
 
-    expect(getPatchBodies()).toEqual([{ handoffKeywords: ['factura'] }]);
+    await waitFor(() => expect(getPatchBodies()).toEqual([{ handoffKeywords: ['factura'] }]));
   });
 });
 
@@ -79,7 +83,9 @@ describe('VocabularyScreen', () => {
     fireEvent.changeText(screen.getByLabelText('Significa'), 'torta');
     await pressButton('Guardar');
 
-    expect(getPatchBodies()).toEqual([{ synonyms: [{ word: 'ponqué', meaning: 'torta' }] }]);
+    await waitFor(() =>
+      expect(getPatchBodies()).toEqual([{ synonyms: [{ word: 'ponqué', meaning: 'torta' }] }]),
+    );
   });
 
   it('rejects a synonym without a meaning', async () => {
@@ -88,7 +94,7 @@ describe('VocabularyScreen', () => {
     await pressButton('Agregar palabra');
     fireEvent.changeText(screen.getByLabelText('Si dicen'), 'ponqué');
     await pressButton('Guardar');
-    await screen.findByText('Revisa los datos marcados en rojo.');
+    await screen.findByText('Revisa los datos señalados.');
 
     expect(getPatchBodies()).toEqual([]);
   });

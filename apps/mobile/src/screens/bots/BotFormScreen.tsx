@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EditorScreen, FormChoiceField } from '@/assistant';
 import {
   botSchema,
   ChannelChoices,
@@ -11,7 +10,15 @@ import {
   useDeleteBot,
   useSaveBot,
 } from '@/bots';
-import { FormSwitchField, FormTagsField, FormTextField, SectionLabel, Text } from '@/design';
+import {
+  FormChoiceField,
+  FormSwitchField,
+  FormTagsField,
+  FormTextField,
+  SectionLabel,
+  Text,
+} from '@/design';
+import { EditorScreen } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 
 const TRIGGERS = ['first_message', 'keyword'] as const;
@@ -30,6 +37,7 @@ export function BotFormScreen({ route }: ScreenProps<'BotForm'>) {
   return (
     <EditorScreen
       form={form}
+      namespace="bots"
       title={t(bot ? 'form.editTitle' : 'form.newTitle')}
       onSave={values => saveBot.mutateAsync(values)}
       deletion={

@@ -1,7 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Bot } from '@/api/generated';
 import { createBot, createBotStep } from '@test/assistantFactories';
-import { pressButton } from '@test/chat';
+import { pressButton } from '@test/controls';
 import { createMember } from '@test/factories';
 import { createPage } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
@@ -43,7 +43,9 @@ it('activates a valid bot from the list', async () => {
 
   await pressSwitch('Activar Bienvenida');
 
-  expect(api.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { active: true } }]);
+  await waitFor(() =>
+    expect(api.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { active: true } }]),
+  );
 });
 
 it('disables the switch of a bot with an invalid step', async () => {
@@ -60,9 +62,11 @@ it("keeps an assign step's agent when the bot is edited", async () => {
   fireEvent.changeText(screen.getByLabelText('Texto del mensaje'), 'Buenas');
   await pressButton('Guardar');
 
-  expect(api.getRequests(UPDATE_ROUTE)).toMatchObject([
-    { body: { steps: [{ text: 'Buenas' }, { type: 'assign', assigneeId: AGENT.id }] } },
-  ]);
+  await waitFor(() =>
+    expect(api.getRequests(UPDATE_ROUTE)).toMatchObject([
+      { body: { steps: [{ text: 'Buenas' }, { type: 'assign', assigneeId: AGENT.id }] } },
+    ]),
+  );
 });
 
 it("keeps an assign step's agent when the step is moved", async () => {
@@ -72,9 +76,11 @@ it("keeps an assign step's agent when the step is moved", async () => {
   await pressButton('Subir el paso 2');
   await pressButton('Guardar');
 
-  expect(api.getRequests(UPDATE_ROUTE)).toMatchObject([
-    { body: { steps: [{ type: 'assign', assigneeId: AGENT.id }, { type: 'message' }] } },
-  ]);
+  await waitFor(() =>
+    expect(api.getRequests(UPDATE_ROUTE)).toMatchObject([
+      { body: { steps: [{ type: 'assign', assigneeId: AGENT.id }, { type: 'message' }] } },
+    ]),
+  );
 });
 
 it('rejects activation in the form while an assign step has no agent', async () => {
@@ -97,7 +103,9 @@ it('activates a bot once its assign step has an agent', async () => {
   await pressSwitch('Activo');
   await pressButton('Guardar');
 
-  expect(api.getRequests(UPDATE_ROUTE)).toMatchObject([
-    { body: { active: true, steps: [{ type: 'message' }, { assigneeId: AGENT.id }] } },
-  ]);
+  await waitFor(() =>
+    expect(api.getRequests(UPDATE_ROUTE)).toMatchObject([
+      { body: { active: true, steps: [{ type: 'message' }, { assigneeId: AGENT.id }] } },
+    ]),
+  );
 });

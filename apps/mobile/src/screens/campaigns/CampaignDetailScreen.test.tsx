@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Campaign } from '@/api/generated';
 import { createChannel, createId } from '@test/factories';
-import { createPage } from '@test/fakeApi';
+import { createErrorResponse, createPage } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
 import { campaignsRoutes } from './routes';
 
@@ -63,9 +63,12 @@ it('says that the channel reports no delivery instead of showing zero', async ()
 });
 
 it('offers to resume after pausing', async () => {
-  renderDetail();
+  const { api } = renderDetail();
+  const pauseButton = await screen.findByRole('button', { name: 'Pausar envío' });
+  // A poll must not answer with the earlier status.
+  api.setHandler(`GET /campaigns/${campaign.id}`, () => new Promise(() => {}));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Pausar envío' }));
+  fireEvent.press(pauseButton);
 
   expect(await screen.findByRole('button', { name: 'Reanudar envío' })).toBeVisible();
 });
@@ -76,4 +79,13 @@ it('explains a hold for the legal hours', async () => {
   expect(
     await screen.findByText(/La ley no permite enviar a esta hora\. Sigue el mar/),
   ).toBeVisible();
+});
+
+it('says that a deleted campaign no longer exists', async () => {
+  renderRoute(campaignsRoutes, 'CampaignDetail', {
+    params: { campaignId: campaign.id },
+    handlers: { [`GET /campaigns/${campaign.id}`]: createErrorResponse(404, 'not_found') },
+  });
+
+  expect(await screen.findByText('Esta campaña ya no existe')).toBeVisible();
 });

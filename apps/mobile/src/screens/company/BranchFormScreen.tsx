@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,21 +9,14 @@ import {
   useDeleteBranch,
   useUpdateBranch,
 } from '@/company';
-import {
-  Button,
-  FormScreen,
-  FormTextField,
-  StackHeader,
-  useConfirm,
-  useDiscardPrompt,
-} from '@/design';
+import { FormTextField } from '@/design';
 import { formatPhone } from '@/format';
-import { applyApiError, FormError } from '@/forms';
+import { EditorScreen } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 
-export function BranchFormScreen({ navigation, route }: ScreenProps<'BranchForm'>) {
+export function BranchFormScreen({ route }: ScreenProps<'BranchForm'>) {
   const { t } = useTranslation('company');
-  const confirm = useConfirm();
+
   // The screen opens from a loaded list, and keeps the branch while it is being deleted.
   const { data: branches } = useBranches();
   const [branch] = useState(() => branches?.find(({ id }) => id === route.params?.branchId));
@@ -39,48 +31,25 @@ export function BranchFormScreen({ navigation, route }: ScreenProps<'BranchForm'
       phone: branch?.phone ? formatPhone(branch.phone) : '',
     },
   });
-  const allowLeave = useDiscardPrompt(form.formState.isDirty);
-
-  async function finishWith(request: Promise<unknown>) {
-    try {
-      await request;
-      allowLeave();
-      navigation.goBack();
-    } catch (error) {
-      applyApiError(form, error, 'company');
-    }
-  }
-
-  const submitForm = form.handleSubmit(values =>
-    finishWith(
-      branch
-        ? updateBranch.mutateAsync({ id: branch.id, ...values })
-        : createBranch.mutateAsync(values),
-    ),
-  );
-
-  async function confirmDeletion({ id, name }: { id: string; name: string }) {
-    const isConfirmed = await confirm({
-      title: t('branches.deleteTitle', { name }),
-      message: t('branches.deleteMessage'),
-      confirmLabel: t('branches.deleteConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await finishWith(deleteBranch.mutateAsync(id));
-    }
-  }
 
   return (
-    <FormScreen
-      header={<StackHeader title={t(branch ? 'branches.editTitle' : 'branches.newTitle')} />}
-      footer={
-        <Button
-          label={t('branches.save')}
-          isBusy={form.formState.isSubmitting}
-          requiresNetwork
-          onPress={submitForm}
-        />
+    <EditorScreen
+      form={form}
+      namespace="company"
+      title={t(branch ? 'branches.editTitle' : 'branches.newTitle')}
+      submitLabel={t('branches.save')}
+      onSave={values =>
+        branch
+          ? updateBranch.mutateAsync({ id: branch.id, ...values })
+          : createBranch.mutateAsync(values)
+      }
+      deletion={
+        branch && {
+          label: t('branches.delete'),
+          question: t('branches.deleteTitle', { name: branch.name }),
+          message: t('branches.deleteMessage'),
+          run: () => deleteBranch.mutateAsync(branch.id),
+        }
       }
     >
       <FormTextField
@@ -112,17 +81,6 @@ export function BranchFormScreen({ navigation, route }: ScreenProps<'BranchForm'
         inputMode="tel"
         autoComplete="tel"
       />
-      <FormError control={form.control} />
-      {branch && (
-        <Button
-          variant="dangerLink"
-          icon={Trash}
-          label={t('branches.delete')}
-          isBusy={deleteBranch.isPending}
-          requiresNetwork
-          onPress={() => confirmDeletion(branch)}
-        />
-      )}
-    </FormScreen>
+    </EditorScreen>
   );
 }

@@ -3,6 +3,7 @@ import { createId, createSession } from '@test/factories';
 import { createErrorResponse, createPage, NETWORK_FAILURE, type FakeHandler } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
 import type { Branch, CompanyProfile } from '@/api/generated';
+import { pressButton } from '@test/controls';
 import { companyRoutes } from './routes';
 
 const SAVE_PROFILE = 'PATCH /workspaces/current/profile';
@@ -49,10 +50,6 @@ function renderWizard(profileStep: number, handlers: Record<string, FakeHandler>
       ...handlers,
     },
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('sends empty optional fields as null', async () => {

@@ -54,7 +54,7 @@ function ContactForm({ contact }: { contact?: Contact }) {
   const [initialValues] = useState(() => getContactFormValues(contact));
   const form = useForm({ resolver: zodResolver(contactFormSchema), defaultValues: initialValues });
   const { control, formState } = form;
-  const allowLeaving = useDiscardPrompt(formState.isDirty);
+  const allowLeave = useDiscardPrompt(formState.isDirty);
 
   function confirmOptIn() {
     return confirm({
@@ -71,7 +71,7 @@ function ContactForm({ contact }: { contact?: Contact }) {
     }
     try {
       const saved = await saveContact.mutateAsync(request);
-      allowLeaving();
+      allowLeave();
       if (contact) {
         navigation.goBack();
       } else {
@@ -122,6 +122,7 @@ function ContactForm({ contact }: { contact?: Contact }) {
         autoComplete="off"
         autoFocus={!contact}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('phone')}
       />
       <FormTextField

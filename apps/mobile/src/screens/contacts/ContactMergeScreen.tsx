@@ -4,8 +4,9 @@ import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ContactDetail } from '@/api/generated/types.gen';
-import { getContactName, getFirstErrorMessage } from '@/contacts/labels';
+import { getContactName } from '@/contacts/labels';
 import { useContact, useMergeContacts } from '@/contacts/queries';
+import { getChannelName } from '@/conversations';
 import {
   Avatar,
   Banner,
@@ -27,6 +28,7 @@ import {
   useToast,
 } from '@/design';
 import { formatPhone } from '@/format';
+import { getFirstErrorMessage } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 
 export function ContactMergeScreen({ route, navigation }: ScreenProps<'ContactMerge'>) {
@@ -59,7 +61,9 @@ export function ContactMergeScreen({ route, navigation }: ScreenProps<'ContactMe
 
   const footer = contacts.length === 2 && (
     <>
-      {mergeContacts.isError && <InlineError message={getFirstErrorMessage(mergeContacts.error)} />}
+      {mergeContacts.isError && (
+        <InlineError message={getFirstErrorMessage(mergeContacts.error, 'contacts')} />
+      )}
       <Button
         requiresNetwork
         icon={Merge}
@@ -122,7 +126,7 @@ function MergeOption({ contact, isSelected, onSelect }: MergeOptionProps) {
             {details.length > 0 && <Text color="textMuted">{details.join('\n')}</Text>}
             <Row gap="xs">
               {channelKinds.map(kind => (
-                <ChannelIcon key={kind} kind={kind} size={20} />
+                <ChannelIcon key={kind} kind={kind} size={20} label={getChannelName(kind)} />
               ))}
             </Row>
           </Column>

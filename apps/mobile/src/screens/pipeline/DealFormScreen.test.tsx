@@ -1,3 +1,4 @@
+import { createId, createSession } from '@test/factories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPage, NETWORK_FAILURE, type FakeHandler } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
@@ -42,4 +43,22 @@ it('keeps the input and offers a retry when the server is unreachable', async ()
 
   expect(await screen.findByText('Reintentar')).toBeVisible();
   expect(screen.getByLabelText('Título')).toHaveDisplayValue('Torta de tres pisos');
+});
+
+it('leaves the detail screen too when a restricted agent gives the deal to a teammate', async () => {
+  const session = createSession('agent');
+  const { navigation } = renderRoute(pipelineRoutes, 'DealDetail', {
+    params: { dealId: deal.id },
+    session: { ...session, workspace: { ...session.workspace, restrictAgents: true } },
+    handlers: {
+      'GET /stages': createPage([stage]),
+      [`GET /deals/${deal.id}`]: { ...deal, ownerId: session.member.id },
+      [patchRoute]: { ...deal, ownerId: createId() },
+    },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Editar negocio' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Guardar' }));
+
+  await waitFor(() => expect(navigation.getRootState()?.routes).toHaveLength(1));
 });

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Field,
+  FormChoiceField,
   FormScreen,
   FormTextField,
-  SegmentedControl,
   StackHeader,
   useDiscardPrompt,
 } from '@/design';
@@ -24,7 +23,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
     resolver: zodResolver(invitationSchema),
     defaultValues: { name: '', role: 'agent' as const },
   });
-  const { field: roleField } = useController({ control: form.control, name: 'role' });
+  const role = useWatch({ control: form.control, name: 'role' });
   useDiscardPrompt(form.formState.isDirty && !invitation);
 
   const submitForm = form.handleSubmit(async values => {
@@ -76,13 +75,13 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
         placeholder={t('invite.namePlaceholder')}
         autoCapitalize="words"
       />
-      <Field label={t('invite.role')} hint={t(`roleDescriptions.${roleField.value}`)}>
-        <SegmentedControl
-          options={ROLES.map(value => ({ value, label: t(`roles.${value}`) }))}
-          value={roleField.value}
-          onChange={roleField.onChange}
-        />
-      </Field>
+      <FormChoiceField
+        control={form.control}
+        name="role"
+        label={t('invite.role')}
+        hint={t(`roleDescriptions.${role}`)}
+        options={ROLES.map(value => ({ value, label: t(`roles.${value}`) }))}
+      />
       <FormError control={form.control} onRetry={submitForm} />
     </FormScreen>
   );

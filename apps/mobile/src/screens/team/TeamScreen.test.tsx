@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@test/controls';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createId, createMember, createSession } from '@test/factories';
 import { createErrorResponse, createPage, NETWORK_FAILURE, type FakeHandler } from '@test/fakeApi';
 import { renderRoute } from '@test/render';
@@ -23,10 +24,6 @@ function renderTeam(handlers: Record<string, FakeHandler> = {}) {
       ...handlers,
     },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('removes a member after a confirmation that names the consequence', async () => {

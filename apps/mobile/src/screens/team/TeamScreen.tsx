@@ -1,7 +1,6 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/api/errors';
 import { useUpdateWorkspace } from '@/company';
 import {
   Banner,
@@ -15,8 +14,8 @@ import {
   SectionLabel,
   StackHeader,
   SwitchField,
-  useToast,
 } from '@/design';
+import { useErrorToast } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 import { useMembers, useSession } from '@/state';
 import { InvitationList, MemberList, useInvitations } from '@/team';
@@ -71,7 +70,7 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
 
 function AgentVisibilityPanel() {
   const { t } = useTranslation('team');
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { workspace } = useSession();
   const { mutate, isPending, variables } = useUpdateWorkspace();
 
@@ -82,12 +81,7 @@ function AgentVisibilityPanel() {
         hint={t('visibility.hint')}
         value={isPending ? Boolean(variables.restrictAgents) : workspace.restrictAgents}
         disabled={isPending}
-        onChange={restrictAgents =>
-          mutate(
-            { restrictAgents },
-            { onError: error => showToast({ message: getErrorMessage(error), tone: 'danger' }) },
-          )
-        }
+        onChange={restrictAgents => mutate({ restrictAgents }, { onError: showError })}
       />
     </Panel>
   );

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { CompanyProfile } from '@/api/generated';
 import {
   businessSchema,
   createFormSaver,
@@ -17,27 +16,24 @@ import type { SectionProps } from './types';
 
 export function BusinessSection({ renderFrame }: SectionProps) {
   const query = useCompanyProfile();
-  return query.data ? (
-    <BusinessForm profile={query.data} renderFrame={renderFrame} />
-  ) : (
-    renderFrame({ children: <SectionPlaceholder query={query} /> })
-  );
-}
-
-function BusinessForm({ profile, renderFrame }: SectionProps & { profile: CompanyProfile }) {
   const { t } = useTranslation('company');
   const updateProfile = useUpdateCompanyProfile();
   const form = useForm({
     resolver: zodResolver(businessSchema),
     // A cached profile can be stale: untouched fields follow the server.
-    values: getBusinessFormValues(profile),
+    values: getBusinessFormValues(query.data),
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
+  const { isDirty } = form.formState;
+
+  if (!query.data) {
+    return renderFrame({ children: <SectionPlaceholder query={query} /> });
+  }
 
   return renderFrame({
     save: createFormSaver(form, updateProfile.mutateAsync),
-    isDirty: form.formState.isDirty,
+    isDirty,
     error: <FormError control={control} />,
     children: (
       <>

@@ -12,11 +12,15 @@ import {
   useConfirm,
   useDiscardPrompt,
 } from '@/design';
-import { applyApiError, FormError } from '@/forms';
+import type { Namespace } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
+import { applyApiError } from './applyApiError';
+import { FormError } from './FormError';
 
 interface EditorScreenProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
+  /** Where the texts of the server's error codes are looked up first. */
+  namespace: Namespace;
   title: string;
   explanation?: string;
   submitLabel?: string;
@@ -29,26 +33,27 @@ interface EditorScreenProps<Values extends FieldValues, Output> {
 export function EditorScreen<Values extends FieldValues, Output>(
   props: EditorScreenProps<Values, Output>,
 ) {
-  const { form, title, explanation, submitLabel, onSave, deletion, children } = props;
-  const { t } = useTranslation('assistant');
+  const { form, namespace, title, explanation, submitLabel, onSave, deletion, children } = props;
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const allowLeave = useDiscardPrompt(isDirty);
   const hasFieldErrors = Object.keys(errors).some(name => name !== 'root');
 
-  async function finishWith(request: Promise<unknown>) {
+  async function closeAfterRequest(request: Promise<unknown>) {
     try {
       await request;
       allowLeave();
       navigation.goBack();
     } catch (error) {
-      applyApiError(form, error, 'assistant');
+      applyApiError(form, error, namespace);
     }
   }
 
+  const submitForm = form.handleSubmit(values => closeAfterRequest(onSave(values)));
   const deleteItem = useMutation({
-    mutationFn: (run: () => Promise<unknown>) => finishWith(run()),
+    mutationFn: (run: () => Promise<unknown>) => closeAfterRequest(run()),
   });
 
   async function confirmDeletion({ question, message, run }: NonNullable<typeof deletion>) {
@@ -67,7 +72,7 @@ export function EditorScreen<Values extends FieldValues, Output>(
         label={submitLabel ?? t('save')}
         isBusy={isSubmitting}
         requiresNetwork
-        onPress={form.handleSubmit(values => finishWith(onSave(values)))}
+        onPress={submitForm}
       />
     </>
   );
