@@ -4,7 +4,6 @@ from collections.abc import Iterable, Sequence
 
 from flask import request
 from sqlalchemy import text
-from sqlalchemy.exc import OperationalError
 
 from alaorden.api.errors import ApiError
 from alaorden.batching import iter_batches
@@ -29,12 +28,15 @@ def read_webhook_payload() -> JsonObject:
 
 
 def try_commit_together(channel: Channel, updates: Sequence[ChannelUpdate]) -> bool:
-    """Give up after a short wait for a lock, since batches that share chats could deadlock."""
+    """Return False after any error, which the caller meets again by applying each update alone.
+
+    A wait for a lock is short, since batches that share chats could deadlock.
+    """
     try:
         db.session.execute(SET_LOCK_TIMEOUT)
         apply_channel_updates(channel, updates)
         db.session.commit()
-    except OperationalError:
+    except Exception:
         db.session.rollback()
         return False
     return True

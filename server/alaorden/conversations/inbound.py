@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, or_, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import contains_eager
 
 from alaorden.attachments.intake import create_inbound_attachment
@@ -28,7 +29,7 @@ from alaorden.conversations.models import (
     Message,
 )
 from alaorden.conversations.profile_jobs import fetch_contact_profile
-from alaorden.database import db, insert_row, lock_key, lock_row
+from alaorden.database import db, lock_key, lock_row
 from alaorden.realtime.events import publish_event
 from alaorden.realtime.models import EventType
 
@@ -50,6 +51,12 @@ CHAT_BY_CUSTOMER = (
     .options(contains_eager(Conversation.identity).joinedload(ContactIdentity.contact))
     .with_for_update(of=Conversation, key_share=True)
     .execution_options(populate_existing=True)
+)
+INSERT_NEW_MESSAGE = (
+    insert(Message)
+    .on_conflict_do_nothing(index_elements=[Message.channel_id, Message.external_id])
+    .returning(Message)
+    .execution_options(dml_strategy="orm")
 )
 
 
@@ -134,32 +141,29 @@ def match_echo_to_send(conversation_id: UUID, echo: InboundMessage) -> bool:
     return True
 
 
-def insert_message(conversation: Conversation, inbound: InboundMessage) -> Message:
+def insert_message(conversation: Conversation, inbound: InboundMessage) -> Message | None:
+    """Return None if the channel already has a message with this `external_id`."""
     quoted = find_message(conversation.channel, inbound.reply_to_external_id)
     is_quote = quoted is not None and quoted.conversation_id == conversation.id
-    message = insert_row(
-        Message(
-            workspace_id=conversation.workspace_id,
-            conversation_id=conversation.id,
-            channel_id=conversation.channel_id,
-            created_at=choose_timestamp(conversation, inbound.sent_at),
-            direction=Direction.OUT if inbound.is_echo else Direction.IN,
-            author=Author.AGENT if inbound.is_echo else Author.CONTACT,
-            send_state=SendState.SENT if inbound.is_echo else None,
-            kind=inbound.kind,
-            body=inbound.body,
-            body_html=inbound.body_html,
-            details=inbound.details,
-            to_list=list(inbound.to_list),
-            cc_list=list(inbound.cc_list),
-            reply_to_id=quoted.id if quoted and is_quote else None,
-            external_id=inbound.external_id,
-            allows_automatic_reply=inbound.allows_automatic_reply and not inbound.is_echo,
-        )
-    )
-    for media in inbound.media:
-        create_inbound_attachment(message.workspace_id, message.id, media)
-    return message
+    values = {
+        "workspace_id": conversation.workspace_id,
+        "conversation_id": conversation.id,
+        "channel_id": conversation.channel_id,
+        "created_at": choose_timestamp(conversation, inbound.sent_at),
+        "direction": Direction.OUT if inbound.is_echo else Direction.IN,
+        "author": Author.AGENT if inbound.is_echo else Author.CONTACT,
+        "send_state": SendState.SENT if inbound.is_echo else None,
+        "kind": inbound.kind,
+        "body": inbound.body,
+        "body_html": inbound.body_html,
+        "details": inbound.details,
+        "to_list": list(inbound.to_list),
+        "cc_list": list(inbound.cc_list),
+        "reply_to_id": quoted.id if quoted and is_quote else None,
+        "external_id": inbound.external_id,
+        "allows_automatic_reply": inbound.allows_automatic_reply and not inbound.is_echo,
+    }
+    return db.session.scalar(INSERT_NEW_MESSAGE, values)
 
 
 def record_customer_message(conversation: Conversation, message: Message) -> None:
@@ -187,14 +191,18 @@ def record_echo(conversation: Conversation, message: Message) -> None:
 
 
 def store_inbound_message(channel: Channel, inbound: InboundMessage) -> Message | None:
-    """Return the new message, or None for a repeat. The conversation's lock serialises repeats."""
+    """Return the new message, or None for a repeat."""
     conversation = resolve_conversation(channel, inbound)
-    if find_message(channel, inbound.external_id) is not None:
+    if inbound.is_echo and (
+        find_message(channel, inbound.external_id) or match_echo_to_send(conversation.id, inbound)
+    ):
         return None
-    if inbound.is_echo and match_echo_to_send(conversation.id, inbound):
+    message = insert_message(conversation, inbound)
+    if message is None:
         return None
 
-    message = insert_message(conversation, inbound)
+    for media in inbound.media:
+        create_inbound_attachment(message.workspace_id, message.id, media)
     publish_event(message.workspace_id, EventType.MESSAGE_NEW, message.id)
     if inbound.is_echo:
         record_echo(conversation, message)

@@ -2,12 +2,14 @@
 
 import hmac
 from collections import defaultdict
+from dataclasses import replace
 from functools import cache
 
 from flask import Blueprint, Response, request
 from sqlalchemy import ARRAY, Text, any_, literal, select
 
 from alaorden.api.errors import ApiError
+from alaorden.channels.group_commit import try_commit_in_group
 from alaorden.channels.meta.signature import SIGNATURE_HEADER, is_valid_signature
 from alaorden.channels.meta.webhook_parser import AccountUpdates, parse_webhook
 from alaorden.channels.models import Channel
@@ -44,6 +46,11 @@ def receive_webhook() -> Response:
     is_from_operator = any(
         map(is_signed_with, (config.meta_app_secret, config.instagram_app_secret))
     )
+    if is_from_operator and len(batches) == 1 and not batches[0].is_business_account:
+        batch, updates = batches[0], list(batches[0].updates)
+        if try_commit_in_group(batch.kind, batch.account_id, updates):
+            return Response()
+        batches = [replace(batch, updates=updates)]
     deliveries = [
         (channel, batch)
         for channel, batch in match_channels(batches)
