@@ -10,10 +10,23 @@ from typing import Any, ClassVar, TypeVar
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, ForeignKey, MetaData, Text, func, make_url, select
+from sqlalchemy import (
+    URL,
+    ColumnElement,
+    DateTime,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Text,
+    any_,
+    bindparam,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.exc import InvalidRequestError
-from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Mapped, mapped_column
 from sqlalchemy.orm.exc import StaleDataError
 from uuid6 import uuid7
 
@@ -74,6 +87,11 @@ WorkspaceEntityT = TypeVar("WorkspaceEntityT", bound=WorkspaceEntity)
 
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def is_among(column: InstrumentedAttribute[Any], parameter_name: str) -> ColumnElement[bool]:
+    """Compare with a list parameter. Unlike with `IN`, the SQL is the same for any length."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(column.type)))
 
 
 def insert_row(row: ModelT) -> ModelT:

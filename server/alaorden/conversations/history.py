@@ -4,15 +4,15 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import RowMapping, func, select, text
+from sqlalchemy import RowMapping, bindparam, func, select, text
 from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.orm import aliased
 
 from alaorden.api.errors import NotFoundError
-from alaorden.api.paging import AnySelect, encode_cursor, paginate_rows
+from alaorden.api.paging import PageQuery, encode_cursor
 from alaorden.attachments.models import Attachment
 from alaorden.conversations.models import Conversation, Message
-from alaorden.database import db
+from alaorden.database import db, is_among
 
 SORT_KEY = (Message.created_at, Message.id)
 
@@ -59,6 +59,10 @@ MESSAGES = select(
     ATTACHMENTS.label("attachments"),
     REPLY_TO.label("reply_to"),
 )
+MESSAGES_BY_ID = MESSAGES.where(is_among(Message.id, "ids"))
+HISTORY = MESSAGES.where(Message.conversation_id == bindparam("conversation_id"))
+OLDER_MESSAGES = PageQuery(HISTORY, SORT_KEY, descending=True)
+NEWER_MESSAGES = PageQuery(HISTORY, SORT_KEY)
 
 
 @dataclass(frozen=True)
@@ -70,17 +74,13 @@ class HistoryPage:
     newer_cursor: str | None
 
 
-def select_history(conversation: Conversation) -> AnySelect:
-    return MESSAGES.where(Message.conversation_id == conversation.id)
-
-
 def fetch_older_messages(conversation: Conversation, cursor: str | None, limit: int) -> HistoryPage:
-    page = paginate_rows(select_history(conversation), SORT_KEY, cursor, limit, descending=True)
+    page = OLDER_MESSAGES.fetch_mappings(cursor, limit, conversation_id=conversation.id)
     return HistoryPage(page.items, page.next_cursor, None)
 
 
 def fetch_newer_messages(conversation: Conversation, cursor: str, limit: int) -> HistoryPage:
-    page = paginate_rows(select_history(conversation), SORT_KEY, cursor, limit)
+    page = NEWER_MESSAGES.fetch_mappings(cursor, limit, conversation_id=conversation.id)
     return HistoryPage(page.items[::-1], None, page.next_cursor)
 
 
@@ -98,5 +98,5 @@ def fetch_messages_around(conversation: Conversation, message_id: UUID, limit: i
 def fetch_messages_by_id(ids: Collection[UUID]) -> dict[UUID, RowMapping]:
     if not ids:
         return {}
-    rows = db.session.execute(MESSAGES.where(Message.id.in_(ids))).mappings()
+    rows = db.session.execute(MESSAGES_BY_ID, {"ids": list(ids)}).mappings()
     return {row["id"]: row for row in rows}

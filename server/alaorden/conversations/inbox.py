@@ -1,24 +1,26 @@
 """Reads conversations as Inbox rows, each list in one query."""
 
 from collections.abc import Collection, Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from functools import lru_cache
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, false, func, select, true
+from sqlalchemy import ColumnElement, RowMapping, Uuid, bindparam, false, func, select, true
 from sqlalchemy.orm import aliased
 
 from alaorden.accounts.models import Member
-from alaorden.api.paging import Page, paginate_rows
+from alaorden.accounts.visibility import can_see_assigned, is_restricted
+from alaorden.api.paging import Page, PageQuery
 from alaorden.attachments.models import Attachment
 from alaorden.channels.models import Channel
 from alaorden.channels.types import ChannelKind
 from alaorden.contacts.models import Contact
-from alaorden.contacts.search import build_search_conditions
+from alaorden.contacts.search import build_search_patterns
 from alaorden.conversations.models import Author, Conversation, ConversationStatus, Message
 from alaorden.conversations.visibility import build_visibility_filter
 from alaorden.conversations.windows import get_window_end
-from alaorden.database import db
+from alaorden.database import db, is_among
 
 SNIPPET_LENGTH = 140
 
@@ -75,6 +77,11 @@ SUMMARIES = (
     .outerjoin(Message, Message.id == Conversation.last_message_id)
     .outerjoin(FIRST_ATTACHMENT, true())
 )
+WORKSPACE_ID = bindparam("workspace_id", type_=Uuid)
+MEMBER_ID = bindparam("member_id", type_=Uuid)
+SUMMARIES_BY_ID = SUMMARIES.where(
+    is_among(Conversation.id, "ids"), Conversation.workspace_id == WORKSPACE_ID
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -88,19 +95,20 @@ class InboxFilter:
     q: str = ""
 
 
-def build_conditions(member: Member, inbox_filter: InboxFilter) -> Iterator[ColumnElement[bool]]:
-    yield build_visibility_filter(member)
+def build_conditions(inbox_filter: InboxFilter) -> Iterator[ColumnElement[bool]]:
+    """The conditions take the parameters of `bind_member`."""
+    yield Conversation.workspace_id == WORKSPACE_ID
     yield Conversation.last_message_id.is_not(None)
     if inbox_filter.status:
         yield Conversation.status == inbox_filter.status
     if inbox_filter.channel_kind:
         channel = aliased(Channel)
         channel_id = select(channel.id).filter_by(
-            workspace_id=member.workspace_id, kind=inbox_filter.channel_kind
+            workspace_id=WORKSPACE_ID, kind=inbox_filter.channel_kind
         )
         yield Conversation.channel_id == channel_id.scalar_subquery()
     if inbox_filter.assignee:
-        yield Conversation.assignee_id == (member.id if inbox_filter.assignee == "mine" else None)
+        yield Conversation.assignee_id == (MEMBER_ID if inbox_filter.assignee == "mine" else None)
     if inbox_filter.ai_enabled is not None:
         yield Conversation.ai_enabled == (true() if inbox_filter.ai_enabled else false())
     if inbox_filter.starred:
@@ -108,8 +116,18 @@ def build_conditions(member: Member, inbox_filter: InboxFilter) -> Iterator[Colu
     if inbox_filter.contact_id:
         yield Conversation.contact_id == inbox_filter.contact_id
     if inbox_filter.q:
-        yield Contact.workspace_id == member.workspace_id
-        yield from build_search_conditions(inbox_filter.q)
+        yield Contact.workspace_id == WORKSPACE_ID
+        yield from map(Contact.search_text.like, build_search_patterns(inbox_filter.q))
+
+
+def bind_member(member: Member) -> dict[str, UUID]:
+    return {"workspace_id": member.workspace_id, "member_id": member.id}
+
+
+@lru_cache(maxsize=64)
+def build_page_query(inbox_filter: InboxFilter) -> PageQuery:
+    sort_key = (Conversation.last_message_at, Conversation.id)
+    return PageQuery(SUMMARIES.where(*build_conditions(inbox_filter)), sort_key, descending=True)
 
 
 def build_summary(row: RowMapping) -> Summary:
@@ -125,9 +143,10 @@ def build_summary(row: RowMapping) -> Summary:
 def fetch_inbox_page(
     member: Member, inbox_filter: InboxFilter, cursor: str | None, limit: int
 ) -> Page[Summary]:
-    statement = SUMMARIES.where(*build_conditions(member, inbox_filter))
-    sort_key = (Conversation.last_message_at, Conversation.id)
-    page = paginate_rows(statement, sort_key, cursor, limit, descending=True)
+    query = build_page_query(inbox_filter)
+    if is_restricted(member):
+        query = replace(query, statement=query.statement.where(build_visibility_filter(member)))
+    page = query.fetch_mappings(cursor, limit, **bind_member(member))
     return Page([build_summary(row) for row in page.items], page.next_cursor)
 
 
@@ -135,13 +154,18 @@ def fetch_summaries_by_id(member: Member, ids: Collection[UUID]) -> dict[UUID, S
     """Return the conversations among `ids` that `member` may see."""
     if not ids:
         return {}
-    statement = SUMMARIES.where(Conversation.id.in_(ids), build_visibility_filter(member))
-    return {row["id"]: build_summary(row) for row in db.session.execute(statement).mappings()}
+    parameters = {"ids": list(ids), "workspace_id": member.workspace_id}
+    rows = db.session.execute(SUMMARIES_BY_ID, parameters).mappings()
+    return {
+        row["id"]: build_summary(row)
+        for row in rows
+        if can_see_assigned(member, row["assignee_id"])
+    }
 
 
 def get_summary(conversation: Conversation) -> Summary:
-    statement = SUMMARIES.where(Conversation.id == conversation.id)
-    return build_summary(db.session.execute(statement).mappings().one())
+    parameters = {"ids": [conversation.id], "workspace_id": conversation.workspace_id}
+    return build_summary(db.session.execute(SUMMARIES_BY_ID, parameters).mappings().one())
 
 
 def count_conversations(member: Member, status: ConversationStatus) -> RowMapping:
@@ -151,5 +175,5 @@ def count_conversations(member: Member, status: ConversationStatus) -> RowMappin
         func.count().filter(Conversation.assignee_id.is_(None)).label("unassigned"),
         func.count().filter(Conversation.ai_enabled).label("ai"),
         func.count().filter(Conversation.unread > 0).label("unread"),
-    ).where(*build_conditions(member, InboxFilter(status=status)))
-    return db.session.execute(statement).mappings().one()
+    ).where(build_visibility_filter(member), *build_conditions(InboxFilter(status=status)))
+    return db.session.execute(statement, bind_member(member)).mappings().one()

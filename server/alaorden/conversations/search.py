@@ -2,20 +2,21 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Text, bindparam, func, select
 
 from alaorden.accounts.models import Member
 from alaorden.accounts.visibility import is_restricted
 from alaorden.api.paging import Page
-from alaorden.api.search_paging import paginate_matching_ids
+from alaorden.api.search_paging import SearchQuery
 from alaorden.conversations.history import SORT_KEY
 from alaorden.conversations.inbox import fetch_summaries_by_id
 from alaorden.conversations.models import Conversation, Message
 from alaorden.conversations.visibility import build_visibility_filter
-from alaorden.database import db
+from alaorden.database import db, is_among
 from alaorden.text import fold_text
 
 MAX_QUERY_WORDS = 8
@@ -23,6 +24,20 @@ MIN_PREFIX_LENGTH = 3
 PLURAL_ENDING = re.compile(r"(?<=[a-z]{3}[lnrd])es$|(?<=[a-z]{3})s$")
 EXCERPT_LEAD_LENGTH = 30
 EXCERPT_LENGTH = 160
+
+MESSAGE_SEARCH = SearchQuery(
+    scope=Message.workspace_id == bindparam("workspace_id"),
+    match=Message.search_vector.bool_op("@@")(
+        func.to_tsquery("simple", bindparam("text_query", type_=Text))
+    ),
+    sort_key=SORT_KEY,
+    descending=True,
+)
+MATCHES_BY_ID = (
+    select(Message.id, Message.created_at, Message.conversation_id, Message.body)
+    .where(is_among(Message.id, "ids"))
+    .order_by(Message.created_at.desc(), Message.id.desc())
+)
 
 
 def parse_words(query: str) -> list[str]:
@@ -46,12 +61,13 @@ def build_excerpt(body: str, word: str) -> str:
 def find_matching_ids(
     member: Member, words: Sequence[str], cursor: str | None, limit: int
 ) -> Page[UUID]:
-    scope = Message.workspace_id == member.workspace_id
+    query = MESSAGE_SEARCH
     if is_restricted(member):
         visible_ids = select(Conversation.id).where(build_visibility_filter(member))
-        scope &= Message.conversation_id.in_(visible_ids)
-    match = Message.search_vector.bool_op("@@")(func.to_tsquery("simple", build_text_query(words)))
-    return paginate_matching_ids(scope, match, SORT_KEY, cursor, limit, descending=True)
+        query = replace(query, scope=query.scope & Message.conversation_id.in_(visible_ids))
+    return query.fetch_ids(
+        cursor, limit, workspace_id=member.workspace_id, text_query=build_text_query(words)
+    )
 
 
 def search_messages(
@@ -61,11 +77,7 @@ def search_messages(
     if not words:
         return Page([])
     matches = find_matching_ids(member, words, cursor, limit)
-    rows = db.session.execute(
-        select(Message.id, Message.created_at, Message.conversation_id, Message.body)
-        .where(Message.id.in_(matches.items))
-        .order_by(Message.created_at.desc(), Message.id.desc())
-    ).all()
+    rows = db.session.execute(MATCHES_BY_ID, {"ids": matches.items}).all()
     conversations = fetch_summaries_by_id(member, {row.conversation_id for row in rows})
     items = [
         {

@@ -2,13 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, bindparam, select
 
 from alaorden.accounts.models import Member
-from alaorden.accounts.visibility import build_assignee_filter
+from alaorden.accounts.visibility import build_assignee_filter, can_see_assigned
 from alaorden.api.errors import NotFoundError
 from alaorden.conversations.models import Conversation, Message
 from alaorden.database import db, get_in_workspace
+
+CONVERSATION_BY_ID = select(Conversation).filter_by(
+    id=bindparam("id"), workspace_id=bindparam("workspace_id")
+)
 
 
 def build_visibility_filter(member: Member) -> ColumnElement[bool]:
@@ -19,11 +23,11 @@ def build_visibility_filter(member: Member) -> ColumnElement[bool]:
 
 
 def find_visible_conversation(member: Member, conversation_id: UUID) -> Conversation | None:
-    return db.session.scalar(
-        select(Conversation).where(
-            Conversation.id == conversation_id, build_visibility_filter(member)
-        )
-    )
+    parameters = {"id": conversation_id, "workspace_id": member.workspace_id}
+    conversation = db.session.scalar(CONVERSATION_BY_ID, parameters)
+    if conversation is None or not can_see_assigned(member, conversation.assignee_id):
+        return None
+    return conversation
 
 
 def get_visible_conversation(member: Member, conversation_id: UUID) -> Conversation:
