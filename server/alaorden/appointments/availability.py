@@ -31,7 +31,7 @@ def find_free_slots(
     """Return the free start times in the intervals that open on `day`, in the workspace's zone."""
     open_intervals = _list_open_intervals(member, branch, day)
     slots = list(iterate_slots(open_intervals, timedelta(minutes=duration_min), SLOT_STEP))
-    return [slot.start for slot in _keep_free_slots(member, slots, ignored_appointment)]
+    return [slot.start for slot in _filter_free_slots(member, slots, ignored_appointment)]
 
 
 def is_slot_free(
@@ -52,7 +52,7 @@ def is_slot_free(
         ]
         if not any(interval.contains(slot) for interval in open_intervals):
             return False
-    return bool(_keep_free_slots(member, [slot], ignored_appointment))
+    return bool(_filter_free_slots(member, [slot], ignored_appointment))
 
 
 def book_free_slot(
@@ -95,7 +95,7 @@ def _list_open_intervals(member: Member, branch: Branch, day: date) -> list[Inte
     return get_opening_intervals(branch, day, member.workspace.timezone)
 
 
-def _keep_free_slots(
+def _filter_free_slots(
     member: Member, sorted_slots: list[Interval], ignored_appointment: Appointment | None
 ) -> list[Interval]:
     slots = [slot for slot in sorted_slots if slot.start >= get_now() + MINIMUM_NOTICE]

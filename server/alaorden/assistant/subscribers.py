@@ -35,6 +35,6 @@ def schedule_automatic_reply(message: Message) -> None:
 
 
 @outbound_message_created.subscribe
-def learn_from_agent(message: Message) -> None:
+def record_suggested_answer(message: Message) -> None:
     if message.author is Author.AGENT and message.kind is not MessageKind.TEMPLATE and message.body:
         record_agent_answer(message)

@@ -47,7 +47,7 @@ class StoredBotRunner:
         steps = (step for bot in bots for step in bot.steps if step.type is StepType.ASSIGN)
         return next((step.assignee_id for step in steps if step.is_valid), None)
 
-    def stop(self, conversation: Conversation) -> None:
+    def stop_run(self, conversation: Conversation) -> None:
         if run := db.session.get(BotRun, conversation.id):
             run.question_key = None
 

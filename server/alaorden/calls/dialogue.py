@@ -73,19 +73,23 @@ class CallDialogue:
 
     def offer_help(self) -> Turn:
         call = self._get_call()
-        return _say(call, self._build_prompt(call))
+        return _record_turn(call, self._build_prompt(call))
 
     def switch_to_keypad(self) -> Turn:
         self.understands_speech = False
         call = self._get_call()
-        return _say(call, f"{prompts.SPEECH_UNAVAILABLE} {self._build_prompt(call)}")
+        return _record_turn(call, f"{prompts.SPEECH_UNAVAILABLE} {self._build_prompt(call)}")
 
     def handle_speech(self, text: str) -> Turn:
         self._silence_count = 0
         call = self._get_call()
         _append_line(call, Speaker.CALLER, text)
         reply = self._ask_assistant(call, text)
-        return _request_transfer(call, reply) if reply.handoff_reason else _say(call, reply.text)
+        return (
+            _request_transfer(call, reply)
+            if reply.handoff_reason
+            else _record_turn(call, reply.text)
+        )
 
     def handle_key(self, key: str) -> Turn:
         self._silence_count = 0
@@ -95,20 +99,22 @@ class CallDialogue:
             return _request_transfer(call)
         option = self._build_menu(call).find_option(key)
         if option is None:
-            return _say(call, f"{prompts.UNKNOWN_KEY} {self._build_menu(call).describe_options()}")
+            return _record_turn(
+                call, f"{prompts.UNKNOWN_KEY} {self._build_menu(call).describe_options()}"
+            )
         _append_line(call, Speaker.CALLER, f"Tecla {key}: {option.label}")
         reply = self._ask_assistant(call, option.utterance)
         if reply.handoff_reason:
             return _request_transfer(call, reply)
         menu = self._build_menu(call)
-        return _say(call, f"{menu.question or reply.text} {menu.describe_options()}")
+        return _record_turn(call, f"{menu.question or reply.text} {menu.describe_options()}")
 
     def handle_silence(self) -> Turn:
         self._silence_count += 1
         call = self._get_call()
         if self._silence_count >= MAX_SILENCE_COUNT:
-            return _say(call, prompts.GOODBYE, ends_call=True)
-        return _say(call, f"{prompts.SILENCE} {self._build_prompt(call)}")
+            return _record_turn(call, prompts.GOODBYE, ends_call=True)
+        return _record_turn(call, f"{prompts.SILENCE} {self._build_prompt(call)}")
 
     def end_call(self, has_failed: bool) -> None:
         """After a failure of ours, the dialplan transfers the caller."""
@@ -163,10 +169,10 @@ def _request_transfer(call: CallLog, reply: Reply | None = None) -> Turn:
         text = prompts.CALL_BACK if call.from_number else prompts.CALL_LATER
     if reply and (reply.sources or reply.handoff_reason is HandoffReason.URGENT):
         text = f"{reply.text} {text}"
-    return _say(call, text, ends_call=True)
+    return _record_turn(call, text, ends_call=True)
 
 
-def _say(call: CallLog, text: str, *, ends_call: bool = False) -> Turn:
+def _record_turn(call: CallLog, text: str, *, ends_call: bool = False) -> Turn:
     _append_line(call, Speaker.ASSISTANT, text)
     return Turn(text, ends_call)
 

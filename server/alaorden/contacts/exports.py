@@ -37,7 +37,7 @@ OPT_OUT_SOURCE_LABELS = {
     OptOutSource.STAFF: "Registrada por el equipo",
     OptOutSource.IMPORT: "Importada de un archivo",
     OptOutSource.REPLY: "Pedida en un mensaje",
-    OptOutSource.PROVIDER: "Pedida en WhatsApp",
+    OptOutSource.PROVIDER: "Pedida en WhatsApp o Telegram",
     OptOutSource.UNSUBSCRIBE_LINK: "Pedida con el enlace de un correo",
     None: "",
 }

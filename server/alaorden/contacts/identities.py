@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import false, select
+from sqlalchemy import select
 
 from alaorden.channels.types import ChannelKind
 from alaorden.channels.updates import Customer
@@ -18,17 +18,16 @@ from alaorden.realtime.events import publish_change
 def find_identity(
     workspace_id: UUID, kind: ChannelKind, customer: Customer
 ) -> ContactIdentity | None:
-    """Match the provider's ID or the phone alias. One with a user ID outranks a bare phone."""
-    has_external_id = ContactIdentity.external_id == customer.external_id
-    has_phone = ContactIdentity.phone == customer.phone if customer.phone else false()
-    is_bare_phone = ContactIdentity.external_id.is_not_distinct_from(ContactIdentity.phone)
-    return db.session.scalar(
-        select(ContactIdentity)
-        .filter_by(workspace_id=workspace_id, kind=kind)
-        .where(has_external_id | has_phone)
-        .order_by(is_bare_phone, ~has_external_id)
-        .limit(1)
-    )
+    """Match the provider's user ID first, then the phone."""
+    identities = select(ContactIdentity).filter_by(workspace_id=workspace_id, kind=kind)
+    identity = None
+    if customer.external_id != customer.phone:
+        identity = db.session.scalar(identities.filter_by(external_id=customer.external_id))
+    if identity or not customer.phone:
+        return identity
+    # After a merge two identities can share a phone. The customer writes from the user ID's.
+    is_bare_phone = ContactIdentity.external_id == ContactIdentity.phone
+    return db.session.scalar(identities.filter_by(phone=customer.phone).order_by(is_bare_phone))
 
 
 def find_address_owner(workspace_id: UUID, customer: Customer) -> Contact | None:

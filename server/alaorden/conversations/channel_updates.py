@@ -11,7 +11,7 @@ from alaorden.channels import updates
 from alaorden.channels.connection import mark_channel_error
 from alaorden.channels.models import Channel
 from alaorden.clock import get_now
-from alaorden.contacts.hooks import opt_out_reported
+from alaorden.contacts.hooks import duplicate_found, opt_out_reported
 from alaorden.contacts.identities import find_identity, resolve_identity, update_identity
 from alaorden.conversations.delivery import publish_message_state
 from alaorden.conversations.inbound import find_message, store_inbound_message
@@ -58,9 +58,13 @@ def apply_identity_change(channel: Channel, change: updates.IdentityUpdate) -> N
     previous_customer = updates.Customer(external_id=change.previous_external_id)
     identity = find_identity(channel.workspace_id, channel.kind, previous_customer)
     current = find_identity(channel.workspace_id, channel.kind, change.customer)
-    if identity is not None and current in (None, identity):
+    if identity is None:
+        return
+    if current is None or current is identity:
         identity.external_id = change.customer.external_id
         update_identity(identity, change.customer)
+    elif current.contact_id != identity.contact_id:
+        duplicate_found.emit(current.contact, identity.contact)
 
 
 def apply_update(channel: Channel, update: updates.ChannelUpdate) -> None:

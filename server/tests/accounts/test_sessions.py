@@ -23,7 +23,7 @@ def log_in(api, email="camila@example.com", password=PASSWORD):
     return api.post("/auth/login", {"email": email, "password": password})
 
 
-def refresh(api, tokens):
+def post_refresh(api, tokens):
     return api.post("/auth/refresh", {"refreshToken": tokens["refreshToken"]})
 
 
@@ -93,18 +93,18 @@ def test_refresh_token_is_not_an_access_token(anonymous_api, tokens):
 
 
 def test_refresh_can_be_repeated_when_its_response_was_lost(anonymous_api, tokens):
-    refresh(anonymous_api, tokens)
+    post_refresh(anonymous_api, tokens)
 
-    new_tokens = refresh(anonymous_api, tokens).json
+    new_tokens = post_refresh(anonymous_api, tokens).json
 
     assert get_account(anonymous_api, new_tokens["accessToken"]).status_code == 200
 
 
 def test_reusing_a_retired_refresh_token_revokes_the_session(anonymous_api, tokens):
-    new_tokens = refresh(anonymous_api, tokens).json
+    new_tokens = post_refresh(anonymous_api, tokens).json
     get_account(anonymous_api, new_tokens["accessToken"])
 
-    refresh(anonymous_api, tokens)
+    post_refresh(anonymous_api, tokens)
 
     assert get_account(anonymous_api, new_tokens["accessToken"]).status_code == 401
 
@@ -112,4 +112,4 @@ def test_reusing_a_retired_refresh_token_revokes_the_session(anonymous_api, toke
 def test_logout_revokes_the_refresh_token(anonymous_api, tokens):
     anonymous_api.post("/auth/logout", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
 
-    assert refresh(anonymous_api, tokens).status_code == 401
+    assert post_refresh(anonymous_api, tokens).status_code == 401

@@ -122,4 +122,4 @@ def test_keyword_stops_a_running_bot_with_ai_off(chat, running_bot):
 
     chat("asesor")
 
-    running_bot.stop.assert_called_once()
+    running_bot.stop_run.assert_called_once()

@@ -41,7 +41,7 @@ def wait_for_prompt(caller):
     return list_lines(caller)[-1]
 
 
-def converse(caller, *inputs):
+def run_dialogue(caller, *inputs):
     """Press each one-character input and say each other one. Return the last reply."""
     wait_for_prompt(caller)
     for text in inputs:
@@ -74,7 +74,7 @@ def test_answered_question_is_resolved_and_spoken_in_pesos(
 ):
     caller = place_call()
 
-    converse(caller, "a cómo el pandebono")
+    run_dialogue(caller, "a cómo el pandebono")
 
     wait_until(lambda: "dos mil ochocientos pesos" in " ".join(spoken_sentences))
     assert hang_up(caller).outcome is CallOutcome.RESOLVED
@@ -83,7 +83,7 @@ def test_answered_question_is_resolved_and_spoken_in_pesos(
 def test_spoken_booking_creates_an_appointment(recognizer, place_call):
     caller = place_call()
 
-    converse(caller, "quiero una cita pasado mañana", "la primera", "sí")
+    run_dialogue(caller, "quiero una cita pasado mañana", "la primera", "sí")
 
     call = hang_up(caller)
     assert call.outcome is CallOutcome.APPOINTMENT
@@ -94,7 +94,7 @@ def test_spoken_booking_creates_an_appointment(recognizer, place_call):
 def test_request_low_confidence_and_key_zero_transfer_the_call(recognizer, place_call, text):
     caller = place_call()
 
-    converse(caller, text)
+    run_dialogue(caller, text)
 
     assert wait_for_end(caller).outcome is CallOutcome.TRANSFERRED
     assert caller.transfer_number == "+573105550001"
@@ -104,7 +104,7 @@ def test_unanswered_transfer_is_missed(place_call):
     caller = place_call()
     caller.dial_status = "NOANSWER"
 
-    converse(caller, "0")
+    run_dialogue(caller, "0")
 
     assert wait_for_end(caller).outcome is CallOutcome.MISSED
 
@@ -113,7 +113,7 @@ def test_request_for_a_person_without_a_transfer_number_promises_a_call_back(own
     update_settings(owner, {"transfer_number": ""})
     caller = place_call()
 
-    assert converse(caller, "0") == prompts.CALL_BACK
+    assert run_dialogue(caller, "0") == prompts.CALL_BACK
     assert wait_for_end(caller).outcome is CallOutcome.MISSED
 
 
@@ -130,7 +130,7 @@ def test_silent_caller_is_asked_once_more_and_the_call_is_missed(place_call, mon
 
 def test_call_dropped_during_a_booking_is_missed_and_keeps_its_transcript(recognizer, place_call):
     caller = place_call()
-    converse(caller, "quiero una cita")
+    run_dialogue(caller, "quiero una cita")
 
     call = hang_up(caller)
 
@@ -145,7 +145,7 @@ def test_voice_stops_when_the_caller_starts_to_speak(recognizer, place_call, mon
     wait_for_prompt(caller)
     ten_minutes = b"\2" * BYTES_PER_SECOND * 600
     monkeypatch.setattr(session, "synthesize_sentence", lambda *arguments: ten_minutes)
-    converse(caller, "a cómo el pandebono")
+    run_dialogue(caller, "a cómo el pandebono")
     wait_until(lambda: b"\2" in caller.audio)
 
     caller.say_text("espere", is_complete=False)
@@ -157,15 +157,15 @@ def test_voice_stops_when_the_caller_starts_to_speak(recognizer, place_call, mon
     ("key", "expected"), [("1", "8:00 a. m."), ("2", "Calle 60"), ("9", "no existe")]
 )
 def test_keypad_answers_without_a_recogniser(place_call, key, expected):
-    assert expected in converse(place_call(), key)
+    assert expected in run_dialogue(place_call(), key)
 
 
 def test_keypad_books_an_appointment_on_a_later_day(place_call):
     caller = place_call()
-    offer = converse(caller, "3")
+    offer = run_dialogue(caller, "3")
     other_day_key = offer.partition("Otro día, tecla ")[2][0]
 
-    converse(caller, other_day_key, "2", "1")
+    run_dialogue(caller, other_day_key, "2", "1")
 
     assert hang_up(caller).outcome is CallOutcome.APPOINTMENT
 
@@ -174,8 +174,8 @@ def test_keypad_asks_for_the_branch_when_there_are_several(business, place_call)
     create_branch(business.id, "Usaquén", address="Carrera 7 # 119-14", hours=[])
     caller = place_call()
 
-    assert "Usaquén, tecla 2." in converse(caller, "3")
-    assert "hay estas horas" in converse(caller, "1")
+    assert "Usaquén, tecla 2." in run_dialogue(caller, "3")
+    assert "hay estas horas" in run_dialogue(caller, "1")
 
 
 def test_hidden_number_is_not_offered_an_appointment(place_call):

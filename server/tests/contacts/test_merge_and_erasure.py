@@ -103,14 +103,21 @@ def test_restricted_agent_cannot_erase_a_teammates_conversation(agent_api, owner
     assert response.json["code"] == "contact_restricted"
 
 
-def test_data_export_has_only_this_contacts_messages_and_files(api, whatsapp):
-    message = factories.receive_message(whatsapp, "Ya pagué", media=(RECEIPT,))
+def export_contact(api, contact_id):
+    return zipfile.ZipFile(io.BytesIO(api.get(f"/contacts/{contact_id}/export").data))
+
+
+def test_data_export_has_only_this_contacts_messages(api, whatsapp):
+    message = factories.receive_message(whatsapp, "Ya pagué")
     factories.receive_message(whatsapp, "Soy otra persona", customer=factories.build_customer())
-    response = api.get(f"/contacts/{message.conversation.contact_id}/export")
-    archive = zipfile.ZipFile(io.BytesIO(response.data))
-    messages = archive.read("mensajes.csv").decode()
+    messages = export_contact(api, message.conversation.contact_id).read("mensajes.csv").decode()
     assert "Ya pagué" in messages
     assert "otra persona" not in messages
+
+
+def test_data_export_has_the_contacts_files(api, whatsapp):
+    message = factories.receive_message(whatsapp, media=(RECEIPT,))
+    archive = export_contact(api, message.conversation.contact_id)
     assert archive.read(f"archivos/{message.attachments[0].id}-pago.pdf") == RECEIPT.content
 
 

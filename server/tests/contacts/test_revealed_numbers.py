@@ -3,10 +3,11 @@ from dataclasses import replace
 import pytest
 
 from alaorden.channels.types import ChannelKind
-from alaorden.channels.updates import Customer
+from alaorden.channels.updates import Customer, IdentityUpdate
 from alaorden.contacts.identities import resolve_contact_identity
 from alaorden.contacts.limits import MAX_NOTES_LENGTH
 from alaorden.contacts.models import Contact
+from alaorden.conversations.channel_updates import apply_channel_updates
 from tests.support.database import count_rows, fetch_all
 from tests.support.factories import ANA, create_contact, receive_message
 from tests.support.jobs import run_jobs
@@ -62,3 +63,12 @@ def test_later_messages_go_to_the_chat_in_which_the_customer_writes(
     reveal_number(whatsapp)
     identity = resolve_contact_identity(conversation.contact, ChannelKind.WHATSAPP)
     assert identity is hidden_chat.identity
+
+
+def test_changed_user_id_merges_with_the_contact_who_has_it(whatsapp, hidden_chat):
+    customer = Customer(external_id="CO.1000000002")
+    contact = receive_message(whatsapp, customer=customer).conversation.contact
+    change = IdentityUpdate(previous_external_id=HIDDEN_ANA.external_id, customer=customer)
+    apply_channel_updates(whatsapp, [change])
+    run_jobs()
+    assert fetch_all(Contact) == [contact]

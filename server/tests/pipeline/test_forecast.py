@@ -32,7 +32,7 @@ def get_recent_trend(api, day_count, **query):
     return [point["forecastCOP"] for point in get_forecast(api, **query)["trend"][-day_count:]]
 
 
-def travel_days(day_count):
+def shift_clock_by_days(day_count):
     return time_machine.travel(get_now() + timedelta(days=day_count))
 
 
@@ -98,9 +98,9 @@ def test_deal_closing_on_the_first_of_april_is_not_counted_in_march(api, post_de
 
 def test_trend_shows_each_days_forecast(api, post_deal, stage_ids):
     deal = post_deal(1_000_000, "Nuevo")
-    with travel_days(2):
+    with shift_clock_by_days(2):
         api.patch(f"/deals/{deal['id']}", {"stageId": stage_ids["Ganado"]})
-    with travel_days(3):
+    with shift_clock_by_days(3):
         api.delete(f"/deals/{deal['id']}")
 
         assert get_recent_trend(api, 5) == [0, 100_000, 100_000, 1_000_000, 0]
@@ -108,7 +108,7 @@ def test_trend_shows_each_days_forecast(api, post_deal, stage_ids):
 
 def test_new_probability_does_not_rewrite_the_trend(api, post_deal, stage_ids):
     post_deal(1_000_000, "Cotizado")
-    with travel_days(1):
+    with shift_clock_by_days(1):
         api.patch(f"/stages/{stage_ids['Cotizado']}", {"probability": 80})
 
         assert get_recent_trend(api, 2) == [500_000, 800_000]
@@ -116,7 +116,7 @@ def test_new_probability_does_not_rewrite_the_trend(api, post_deal, stage_ids):
 
 def test_filtered_trend_follows_a_change_of_owner(api, agent, post_deal):
     deal = post_deal(1_000_000)
-    with travel_days(1):
+    with shift_clock_by_days(1):
         api.patch(f"/deals/{deal['id']}", {"ownerId": agent.id})
 
         assert get_recent_trend(api, 2, ownerId=agent.id) == [0, 500_000]
@@ -125,7 +125,7 @@ def test_filtered_trend_follows_a_change_of_owner(api, agent, post_deal):
 
 def test_erasing_a_contact_does_not_rewrite_the_trend(api, contact, post_deal):
     post_deal(1_000_000)
-    with travel_days(1):
+    with shift_clock_by_days(1):
         contact_erasing.emit(contact)
 
         assert get_recent_trend(api, 2) == [500_000, 0]

@@ -46,14 +46,14 @@ class CalendarClient:
 
     def save_event(self, event_id: str, fields: dict[str, Any]) -> None:
         """Insert the event, or patch it if `event_id` exists, so that a retry adds no copy."""
-        response = self._request("POST", "", json={"id": event_id, **fields})
+        response = self._send_with_refresh("POST", "", json={"id": event_id, **fields})
         if response.status_code == httpx.codes.CONFLICT:
-            response = self._request("PATCH", f"/{event_id}", json=fields)
+            response = self._send_with_refresh("PATCH", f"/{event_id}", json=fields)
         _raise_for_error(response)
 
     def patch_event(self, event_id: str, fields: dict[str, Any]) -> bool:
         """Change only `fields`. Return False if the event no longer exists."""
-        response = self._request("PATCH", f"/{event_id}", json=fields)
+        response = self._send_with_refresh("PATCH", f"/{event_id}", json=fields)
         if _is_missing(response):
             return False
         _raise_for_error(response)
@@ -61,7 +61,7 @@ class CalendarClient:
 
     def delete_event(self, event_id: str) -> None:
         """Delete the event. One that is already deleted is not an error."""
-        response = self._request("DELETE", f"/{event_id}")
+        response = self._send_with_refresh("DELETE", f"/{event_id}")
         if not _is_missing(response):
             _raise_for_error(response)
 
@@ -69,7 +69,7 @@ class CalendarClient:
         query = {"singleEvents": "true", "showDeleted": "true", "maxResults": PAGE_SIZE, **filters}
         events: list[GoogleEvent] = []
         while True:
-            response = self._request("GET", "", params=query)
+            response = self._send_with_refresh("GET", "", params=query)
             if response.status_code == httpx.codes.GONE:
                 raise SyncTokenExpiredError("events.list returned HTTP 410")
             _raise_for_error(response)
@@ -80,18 +80,18 @@ class CalendarClient:
                 return EventListing(events, page["nextSyncToken"], page["summary"], is_complete)
             query["pageToken"] = page["nextPageToken"]
 
-    def _request(self, method: str, path: str, **options: Any) -> httpx.Response:
+    def _send_with_refresh(self, method: str, path: str, **options: Any) -> httpx.Response:
         if datetime.now(UTC) < self.tokens.expires_at:
-            response = self._send(method, path, **options)
+            response = self._send_with_token(method, path, **options)
             if response.status_code != httpx.codes.UNAUTHORIZED:
                 return response
         self.tokens = refresh_tokens(self._config, self.tokens.refresh_token)
-        response = self._send(method, path, **options)
+        response = self._send_with_token(method, path, **options)
         if response.status_code == httpx.codes.UNAUTHORIZED:
             raise AccessRevokedError("a new access token was rejected with HTTP 401")
         return response
 
-    def _send(self, method: str, path: str, **options: Any) -> httpx.Response:
+    def _send_with_token(self, method: str, path: str, **options: Any) -> httpx.Response:
         url = f"{self._config.google_calendar_url}/calendars/primary/events{path}"
         headers = {"Authorization": f"Bearer {self.tokens.access_token}"}
         return send_request(self._config, method, url, headers=headers, **options)

@@ -24,7 +24,7 @@ class BotRunner(Protocol):
     def find_assignee_id(self, conversation: Conversation) -> UUID | None:
         """Return the active member who receives a handoff, or None for the owner."""
 
-    def stop(self, conversation: Conversation) -> None:
+    def stop_run(self, conversation: Conversation) -> None:
         """End the running bot, if any, because the conversation was handed off."""
 
 
@@ -41,7 +41,7 @@ class _NoBots:
     def find_assignee_id(self, conversation: Conversation) -> UUID | None:
         return None
 
-    def stop(self, conversation: Conversation) -> None:
+    def stop_run(self, conversation: Conversation) -> None:
         return None
 
 

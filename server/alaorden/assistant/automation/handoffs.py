@@ -33,7 +33,7 @@ def hand_off(
     The agent's answer to `question` becomes a suggested FAQ.
     """
     assignee = find_handoff_assignee(conversation, workspace)
-    get_bot_runner().stop(conversation)
+    get_bot_runner().stop_run(conversation)
     update_conversation(conversation, assignee_id=assignee.id, ai_enabled=False)
     if customer_text:
         send_automatic_text(conversation, customer_text)

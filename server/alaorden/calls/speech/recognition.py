@@ -34,7 +34,7 @@ class Recognizer:
     def __init__(self, connection: ClientConnection) -> None:
         self._connection = connection
 
-    async def recognize(self, message: bytes | str) -> Recognition:
+    async def recognize_chunk(self, message: bytes | str) -> Recognition:
         """Send PCM or `END_OF_AUDIO`. The server answers every message with one result."""
         async with asyncio.timeout(RESPONSE_TIMEOUT_SECONDS):
             await self._connection.send(message)
@@ -60,6 +60,6 @@ async def transcribe_pcm(url: str, pcm: bytes) -> str:
         pcm[start : start + BYTES_PER_SECOND] for start in range(0, len(pcm), BYTES_PER_SECOND)
     ]
     async with open_recognizer(url) as recognizer:
-        results = [await recognizer.recognize(chunk) for chunk in chunks]
-        results.append(await recognizer.recognize(END_OF_AUDIO))
+        results = [await recognizer.recognize_chunk(chunk) for chunk in chunks]
+        results.append(await recognizer.recognize_chunk(END_OF_AUDIO))
     return " ".join(result.text for result in results if result.is_final and result.text)

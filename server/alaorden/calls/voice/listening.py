@@ -54,7 +54,7 @@ class Listener:
         try:
             async with open_recognizer(vosk_url) as recognizer:
                 while True:
-                    result = await recognizer.recognize(await self._collect_chunk())
+                    result = await recognizer.recognize_chunk(await self._collect_chunk())
                     if result.text and result != previous_result:
                         self.events.put_nowait(result)
                     previous_result = None if result.is_final else result

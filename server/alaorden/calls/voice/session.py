@@ -60,17 +60,17 @@ class CallSession:
             call_tasks = [
                 group.create_task(self._listener.read_until_hangup()),
                 group.create_task(self._player.stream_frames()),
-                group.create_task(self._converse(opening)),
+                group.create_task(self._run_dialogue(opening)),
             ]
             recognition = group.create_task(self._listener.recognize_speech(self._config.vosk_url))
             await asyncio.wait(call_tasks, return_when=asyncio.FIRST_COMPLETED)
             for task in [*call_tasks, recognition]:
                 task.cancel()
 
-    async def _converse(self, opening: Opening) -> None:
+    async def _run_dialogue(self, opening: Opening) -> None:
         self._player.enqueue_audio(opening.recording)
         await asyncio.gather(
-            self._speak(opening.voice, opening.text),
+            self._speak_text(opening.voice, opening.text),
             self._run_step(self._dialogue.preload_business),
         )
         self._listener.accepts_speech = True
@@ -79,9 +79,9 @@ class CallSession:
         while not turn.ends_call:
             event = await self._speak_until_interrupted(opening.voice, turn.text)
             turn = await self._take_turn(event)
-        await self._speak(opening.voice, turn.text)
+        await self._speak_text(opening.voice, turn.text)
 
-    async def _speak(self, voice: str, text: str) -> None:
+    async def _speak_text(self, voice: str, text: str) -> None:
         """The first sentence plays while the others are synthesised."""
         for sentence in split_spoken_sentences(text):
             pcm = await asyncio.to_thread(synthesize_sentence, self._config, voice, sentence)
@@ -90,7 +90,7 @@ class CallSession:
 
     async def _speak_until_interrupted(self, voice: str, text: str) -> CallerEvent | None:
         async with asyncio.TaskGroup() as group:
-            speaking = group.create_task(self._speak(voice, text))
+            speaking = group.create_task(self._speak_text(voice, text))
             interruption = group.create_task(self._listener.events.get())
             await asyncio.wait([speaking, interruption], return_when=asyncio.FIRST_COMPLETED)
             speaking.cancel()

@@ -55,13 +55,20 @@ def test_answer_to_a_new_email_joins_its_thread(api, channel, smtp_server):
     assert str(answer.conversation_id) == conversation_id
 
 
-def test_reply_references_and_quotes_its_parent(api, parent, smtp_server):
+def test_reply_joins_its_parents_thread(api, parent, smtp_server):
     post_reply(api, parent)
 
     (email,) = deliver_emails(smtp_server)
 
     assert email.message["In-Reply-To"] == f"<{parent.external_id}>"
     assert email.subject == "Re: Cotización"
+
+
+def test_reply_quotes_its_parent(api, parent, smtp_server):
+    post_reply(api, parent)
+
+    (email,) = deliver_emails(smtp_server)
+
     assert email.body.endswith("escribió:\n> ¿Cuánto valen 80 refrigerios?")
 
 
@@ -77,13 +84,20 @@ def test_email_only_to_our_own_address_is_refused(api, channel):
     assert post_email(api, to=[OWN_ADDRESS]).json["fieldErrors"] == {"to": "own_address"}
 
 
-def test_forward_carries_the_original_text_and_attachments(api, parent, smtp_server):
-    post_forward(api, parent, body="", attachmentIds=[parent.attachments[0].id])
+def test_forward_carries_the_original_sender_and_text(api, parent, smtp_server):
+    post_forward(api, parent, body="")
 
     (email,) = deliver_emails(smtp_server)
 
     assert f"De: Paola León <{CUSTOMER_ADDRESS}>" in email.body
     assert email.body.endswith("¿Cuánto valen 80 refrigerios?")
+
+
+def test_forward_carries_the_chosen_attachments(api, parent, smtp_server):
+    post_forward(api, parent, body="", attachmentIds=[parent.attachments[0].id])
+
+    (email,) = deliver_emails(smtp_server)
+
     assert email.file_names == ["Orden.pdf"]
 
 
@@ -150,7 +164,7 @@ def test_restricted_agent_cannot_forward_a_teammates_email(agent_api, owner, par
     assert post_forward(agent_api, parent).status_code == 404
 
 
-def test_assistant_message_becomes_a_marked_reply_to_the_reply_to_address(channel, smtp_server):
+def test_assistant_message_becomes_a_reply_to_the_reply_to_address(channel, smtp_server):
     inbound_email = build_customer_email()
     inbound_email["Reply-To"] = "compras@example.com"
     inbound = receive_raw_email(channel, inbound_email.as_bytes())
@@ -160,6 +174,13 @@ def test_assistant_message_becomes_a_marked_reply_to_the_reply_to_address(channe
 
     assert email.recipients == ("compras@example.com",)
     assert email.message["In-Reply-To"] == inbound_email["Message-ID"]
+
+
+def test_assistant_message_is_marked_as_automatic(parent, smtp_server):
+    factories.queue_message(parent.conversation, author=Author.AI)
+
+    (email,) = deliver_emails(smtp_server)
+
     assert email.message["Auto-Submitted"] == "auto-replied"
 
 

@@ -66,7 +66,7 @@ def parse_time_reference(words: list[Word], today: date) -> TimeReference:
     _read_times(reader)
     # "Mañana" means tomorrow only where it was not read as the morning.
     for pattern, offset in _load_relative_days():
-        if reader.consume(pattern):
+        if reader.consume_matches(pattern):
             reader.reference.days.append(today + timedelta(days=offset))
     reader.reference.days = sorted(set(reader.reference.days))
     return reader.reference
@@ -80,10 +80,10 @@ class _Reader:
         self.text = " ".join(word.text for word in words)
         self.reference = TimeReference()
 
-    def consume(self, pattern: re.Pattern[str]) -> list[re.Match[str]]:
-        return [match for match in pattern.finditer(self.text) if self.claim(match)]
+    def consume_matches(self, pattern: re.Pattern[str]) -> list[re.Match[str]]:
+        return [match for match in pattern.finditer(self.text) if self.claim_match(match)]
 
-    def claim(self, match: re.Match[str]) -> bool:
+    def claim_match(self, match: re.Match[str]) -> bool:
         first_index = self.text.count(" ", 0, match.start())
         indexes = set(range(first_index, first_index + match[0].count(" ") + 1))
         if indexes & self.reference.word_indexes:
@@ -102,19 +102,19 @@ def _load_relative_days() -> list[tuple[re.Pattern[str], int]]:
 def _read_days(reader: _Reader) -> None:
     reference, today = reader.reference, reader.today
     for pattern in (_CALENDAR_DATE, _NUMERIC_DATE, _DAY_OF_MONTH):
-        for match in reader.consume(pattern):
+        for match in reader.consume_matches(pattern):
             if day := _find_next_date(match, today):
                 reference.days.append(day)
             else:
                 reference.has_invalid_date = True
-    for match in reader.consume(_NAMED_WEEKDAY):
+    for match in reader.consume_matches(_NAMED_WEEKDAY):
         reference.days.append(_find_next_weekday(match, today))
         reference.is_recurring |= f"los {match['weekday']}" in reader.text
-    if reader.consume(re.compile(r"\bfin(?:es)? de semana\b")):
+    if reader.consume_matches(re.compile(r"\bfin(?:es)? de semana\b")):
         saturday = today + timedelta(days=5 - today.weekday())
         reference.days += [day for day in (saturday, saturday + timedelta(days=1)) if day >= today]
     if "hoy en" not in reader.text and "mañana en" not in reader.text:
-        for match in reader.consume(_DAYS_AHEAD):
+        for match in reader.consume_matches(_DAYS_AHEAD):
             count = int(match["count"])
             reference.days.append(today + timedelta(days=_IDIOMATIC_DAY_COUNTS.get(count, count)))
 
@@ -149,10 +149,10 @@ def _read_times(reader: _Reader) -> None:
     for match in _CLOCK_TIME.finditer(reader.text):
         is_time = match["prefix"] or match["minute"] or match["suffix"] or match["fraction"]
         if is_time and not reference.times and (times := _list_times(match)):
-            reference.times = times if reader.claim(match) else []
-    if reader.consume(_NOON):
+            reference.times = times if reader.claim_match(match) else []
+    if reader.consume_matches(_NOON):
         reference.times = reference.times or [time(12)]
-    for match in reader.consume(_DAY_PART):
+    for match in reader.consume_matches(_DAY_PART):
         reference.days += [reader.today] if match[0].startswith("esta") else []
         reference.hour_range = start, end = _DAY_PARTS[match["part"]]
         in_range = [value for value in reference.times if start <= value.hour < end]

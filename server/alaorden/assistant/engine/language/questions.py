@@ -61,7 +61,7 @@ def group_questions(clauses: list[Clause], today: date) -> list[Question]:
     for clause in clauses:
         if not clause.words:
             continue
-        if merged and _continues(merged[-1], clause):
+        if merged and _continues_clause(merged[-1], clause):
             merged[-1] = join_clauses([merged[-1], clause], today)
         else:
             merged.append(clause)
@@ -83,7 +83,7 @@ def is_request(clause: Clause) -> bool:
     return clause.has_question_mark or bool(clause.cues & REQUEST_CUES)
 
 
-def _continues(previous: Clause, clause: Clause) -> bool:
+def _continues_clause(previous: Clause, clause: Clause) -> bool:
     """Return whether `clause` is a noun phrase that completes or extends `previous`."""
     if (
         clause.cues & (REQUEST_CUES | {"explanation", "scenario", "clause_start"})

@@ -47,7 +47,7 @@ def start_booking(turn: Turn, message: Clause, subject: str | None) -> Answer:
         return dialogue.start_change("move", message)
     if "own_appointment" in message.cues:
         return dialogue.describe_appointments()
-    return dialogue.advance(BookingDraft(operation="book", subject=subject), message)
+    return dialogue.advance_draft(BookingDraft(operation="book", subject=subject), message)
 
 
 def continue_booking(turn: Turn, message: Clause) -> Answer | None:
@@ -62,7 +62,7 @@ def continue_booking(turn: Turn, message: Clause) -> Answer | None:
         return Answer(turn.render("booking_discarded"))
     is_plain_yes = repeats_cancellation and not message.has_question_mark
     if draft.proposed_start and (is_confirmation(message) or is_plain_yes):
-        return dialogue.confirm(draft, draft.proposed_start)
+        return dialogue.confirm_draft(draft, draft.proposed_start)
     draft.proposed_start = None
     if message.cues & {"price", "address", "duration", "opening_or_closing", "cancel_appointment"}:
         return None
@@ -70,7 +70,7 @@ def continue_booking(turn: Turn, message: Clause) -> Answer | None:
         return None
     if draft.operation != "book" and draft.appointment_id is None:
         return dialogue.start_change(draft.operation, message)
-    return dialogue.advance(draft, message)
+    return dialogue.advance_draft(draft, message)
 
 
 def list_other_terms(turn: Turn, clause: Clause) -> list[Term]:
@@ -106,7 +106,9 @@ class _BookingDialogue:
         appointments = self._scheduler.list_upcoming_appointments()
         if not appointments:
             return NO_ANSWER
-        return self._answer("own_appointments", appointments=self._join_appointments(appointments))
+        return self._render_answer(
+            "own_appointments", appointments=self._join_appointments(appointments)
+        )
 
     def start_change(self, operation: Literal["move", "cancel"], message: Clause) -> Answer:
         appointments = self._scheduler.list_upcoming_appointments()
@@ -116,19 +118,21 @@ class _BookingDialogue:
         named = _select_appointments(appointments, message)
         if len(appointments) > 1 and len(named) != 1:
             options = self._join_appointments(appointments)
-            return self._answer("choose_appointment", appointments=options)
+            return self._render_answer("choose_appointment", appointments=options)
         appointment = (named or appointments)[0]
         draft.appointment_id, draft.branch_id = appointment.id, appointment.branch_id
         if operation == "cancel":
             draft.proposed_start = appointment.start
-            return self._answer("confirm_cancellation", when=self._format(appointment.start))
+            return self._render_answer(
+                "confirm_cancellation", when=self._format_start(appointment.start)
+            )
         new_days = [day for day in message.time_reference.days if day != appointment.start.date()]
         times = message.time_reference.times
         draft.times = [] if appointment.start.time() in times and not new_days else times
         draft.day = new_days[0] if new_days else appointment.start.date() if draft.times else None
         return self._offer_slots(draft, message.time_reference.hour_range)
 
-    def advance(self, draft: BookingDraft, message: Clause) -> Answer:
+    def advance_draft(self, draft: BookingDraft, message: Clause) -> Answer:
         turn, reference = self._turn, message.time_reference
         if reference.has_invalid_date or draft.operation == "cancel":
             return NO_ANSWER
@@ -148,10 +152,10 @@ class _BookingDialogue:
             draft.branch_id = named[0].id
         if draft.operation == "book" and branches and draft.branch_id is None:
             names = join_items([branch.name for branch in branches], "o")
-            return self._answer("choose_branch", branches=names)
+            return self._render_answer("choose_branch", branches=names)
         return self._offer_slots(draft, reference.hour_range)
 
-    def confirm(self, draft: BookingDraft, start: datetime) -> Answer:
+    def confirm_draft(self, draft: BookingDraft, start: datetime) -> Answer:
         own_ids = {item.id for item in self._scheduler.list_upcoming_appointments()}
         if draft.operation != "book" and draft.appointment_id not in own_ids:
             return NO_ANSWER
@@ -165,7 +169,7 @@ class _BookingDialogue:
         else:
             action = CancelAppointment(draft.appointment_id)
         self._turn.state.booking = None
-        text = self._turn.render(f"{draft.operation}_done", when=self._describe(draft, start))
+        text = self._turn.render(f"{draft.operation}_done", when=self._describe_slot(draft, start))
         return Answer(text, _SOURCES, (action,))
 
     def _offer_slots(self, draft: BookingDraft, hour_range: tuple[int, int] | None) -> Answer:
@@ -187,11 +191,11 @@ class _BookingDialogue:
         if exact and is_requested_day:
             draft.proposed_start = exact[0]
             subject = f" para {draft.subject}" if draft.subject else ""
-            when = self._describe(draft, exact[0])
-            return self._answer(f"confirm_{draft.operation}", when=when, subject=subject)
+            when = self._describe_slot(draft, exact[0])
+            return self._render_answer(f"confirm_{draft.operation}", when=when, subject=subject)
         is_unavailable = bool(draft.times) or not is_requested_day
         draft.offered_starts, draft.times = _select_slots(slots, draft), []
-        return self._answer(
+        return self._render_answer(
             "offer_other_slots" if is_unavailable else "offer_slots",
             day=format_day(day, today),
             times=join_items([format_time(slot.time()) for slot in draft.offered_starts], "o"),
@@ -200,19 +204,19 @@ class _BookingDialogue:
     def _list_slots(self, draft: BookingDraft, day: date) -> list[datetime]:
         return self._scheduler.list_free_slots(day, draft.branch_id, draft.appointment_id)
 
-    def _format(self, start: datetime) -> str:
+    def _format_start(self, start: datetime) -> str:
         day = format_day(start.date(), self._turn.today)
         return f"{day} a {format_time_with_article(start.time())}"
 
-    def _describe(self, draft: BookingDraft, start: datetime) -> str:
+    def _describe_slot(self, draft: BookingDraft, start: datetime) -> str:
         branches = self._turn.index.business.branches
         names = [item.name for item in branches if item.id == draft.branch_id and len(branches) > 1]
-        return " en ".join([self._format(start), *names])
+        return " en ".join([self._format_start(start), *names])
 
     def _join_appointments(self, appointments: list[UpcomingAppointment]) -> str:
-        return join_items([self._format(appointment.start) for appointment in appointments])
+        return join_items([self._format_start(appointment.start) for appointment in appointments])
 
-    def _answer(self, template_name: str, **values: str) -> Answer:
+    def _render_answer(self, template_name: str, **values: str) -> Answer:
         return Answer(self._turn.render(template_name, **values), _SOURCES)
 
 
