@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from alaorden.accounts.models import Member
 from alaorden.channels.models import Channel
@@ -14,6 +14,15 @@ from alaorden.database import db
 from alaorden.realtime.models import Event, EventCounter, EventType
 
 MAX_REPLAYED_EVENTS = 2000
+EVENTS_AFTER_SEQUENCE = (
+    select(Event)
+    .where(
+        Event.workspace_id == bindparam("workspace_id"),
+        Event.sequence > bindparam("after_sequence"),
+    )
+    .order_by(Event.sequence)
+    .limit(bindparam("limit"))
+)
 
 Frame = dict[str, Any]
 
@@ -34,12 +43,8 @@ def can_resume(workspace_id: UUID, client_sequence: int, last_sequence: int) -> 
 
 
 def fetch_events(workspace_id: UUID, after_sequence: int, limit: int) -> Sequence[Event]:
-    return db.session.scalars(
-        select(Event)
-        .where(Event.workspace_id == workspace_id, Event.sequence > after_sequence)
-        .order_by(Event.sequence)
-        .limit(limit)
-    ).all()
+    parameters = {"workspace_id": workspace_id, "after_sequence": after_sequence, "limit": limit}
+    return db.session.scalars(EVENTS_AFTER_SEQUENCE, parameters).all()
 
 
 def select_entity_ids(events: Sequence[Event], *types: EventType) -> set[UUID]:
