@@ -5,7 +5,10 @@ import json
 import logging
 import threading
 from collections.abc import Callable
+from contextlib import closing
 from dataclasses import dataclass
+from http.client import HTTPConnection, HTTPException, HTTPSConnection
+from urllib.parse import urlsplit
 
 import httpx
 from flask import current_app
@@ -13,7 +16,9 @@ from flask import current_app
 from dev.providers.accounts import Account, JsonObject
 
 logger = logging.getLogger(__name__)
-http_client = httpx.Client(timeout=10)
+
+TIMEOUT_SECONDS = 10
+http_client = httpx.Client(timeout=TIMEOUT_SECONDS)
 
 
 @dataclass(frozen=True)
@@ -41,12 +46,16 @@ def post_webhook(webhook: Webhook | None) -> int | None:
     """Return the status of the response, or None if nothing answered."""
     if webhook is None:
         return None
-    try:
-        response = http_client.post(webhook.url, content=webhook.body, headers=webhook.headers)
-    except httpx.TransportError as error:
-        logger.warning("Webhook to %s failed: %r", webhook.url, error)
-        return None
-    return response.status_code
+    # httpx would take a share of the processors that the benchmarks measure.
+    url = urlsplit(webhook.url)
+    connection_class = HTTPSConnection if url.scheme == "https" else HTTPConnection
+    with closing(connection_class(url.netloc, timeout=TIMEOUT_SECONDS)) as connection:
+        try:
+            connection.request("POST", url.path, webhook.body, webhook.headers)
+            return connection.getresponse().status
+        except (OSError, HTTPException) as error:
+            logger.warning("Webhook to %s failed: %r", webhook.url, error)
+            return None
 
 
 def run_later(delay_seconds: float, action: Callable[[], object]) -> None:

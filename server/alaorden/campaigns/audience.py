@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, exists, func, insert, literal, or_, select
+from sqlalchemy import ColumnElement, and_, any_, case, exists, func, insert, literal, or_, select
 
 from alaorden.campaigns.models import (
     CONTACTED_STATES,
@@ -63,17 +63,25 @@ def build_address_filter(kind: ChannelKind) -> ColumnElement[bool]:
 def build_recent_contact_filter(channel: Channel, moment: datetime) -> ColumnElement[bool]:
     """Ley 2300: at most one campaign a day, and one channel a week."""
     day = moment.astimezone(COLOMBIA_TIMEZONE).date()
-    return exists().where(
-        CampaignRecipient.contact_id == Contact.id,
+    other_channel_ids = select(Channel.id).where(
+        Channel.workspace_id == channel.workspace_id, Channel.id != channel.id
+    )
+    recent_sends = exists().where(
         CampaignRecipient.state.in_(CONTACTED_STATES),
         or_(
-            CampaignRecipient.queued_at >= datetime.combine(day, time.min, COLOMBIA_TIMEZONE),
             and_(
-                CampaignRecipient.channel_id != channel.id,
+                CampaignRecipient.channel_id == channel.id,
+                CampaignRecipient.queued_at >= datetime.combine(day, time.min, COLOMBIA_TIMEZONE),
+            ),
+            and_(
+                CampaignRecipient.channel_id
+                == any_(func.array(other_channel_ids.scalar_subquery())),
                 CampaignRecipient.queued_at > moment - OTHER_CHANNEL_INTERVAL,
             ),
         ),
     )
+    # The first test runs once and, without recent sends, saves the second for each contact.
+    return and_(recent_sends, recent_sends.where(CampaignRecipient.contact_id == Contact.id))
 
 
 def build_exclusion_column(channel: Channel, moment: datetime) -> ColumnElement[str | None]:

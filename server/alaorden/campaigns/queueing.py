@@ -77,6 +77,7 @@ def queue_recipients(campaign: Campaign, send_times: Sequence[datetime]) -> None
         recipient.message_id = message.id
         if file_messages:  # Separate jobs keep the text behind the file, also through retries.
             recipient.file_message_id = file_messages[0].id
+            db.session.flush()  # `enqueue_send` can fail a message, which updates its recipient.
             enqueue_send(file_messages[0], send_at)
             enqueue_send(message, send_at)
         else:

@@ -75,12 +75,12 @@ class CampaignSchema(ResponseSchema):
     attachment_id = fields.UUID(allow_none=True)
     attachment = fields.Nested(AttachmentSchema, allow_none=True)
     daily_limit = fields.Integer(allow_none=True)
-    scheduled_at = fields.DateTime(allow_none=True)
+    scheduled_at = fields.AwareDateTime(allow_none=True)
     status = Choice(CampaignStatus)
     hold_reason = Choice(HoldReason, allow_none=True)
-    sends_at = fields.DateTime(allow_none=True)
-    started_at = fields.DateTime(allow_none=True)
-    finished_at = fields.DateTime(allow_none=True)
+    sends_at = fields.AwareDateTime(allow_none=True)
+    started_at = fields.AwareDateTime(allow_none=True)
+    finished_at = fields.AwareDateTime(allow_none=True)
     counts = fields.Nested(CampaignCountsSchema)
 
 
@@ -104,7 +104,7 @@ class CampaignAudienceSchema(ResponseSchema):
 
     recipient_count = fields.Integer()
     exclusions = fields.List(fields.Nested(CampaignExclusionSchema))
-    sends_at = fields.DateTime()
+    sends_at = fields.AwareDateTime()
     is_delayed = fields.Boolean()
     default_daily_limit = fields.Integer(allow_none=True)
 
@@ -125,8 +125,8 @@ class CampaignRecipientSchema(ResponseSchema):
     state = Choice(RecipientState)
     failure_reason = Choice(FailureReason, allow_none=True)
     exclusion_reason = Choice(ExclusionReason, allow_none=True)
-    queued_at = fields.DateTime(allow_none=True)
-    replied_at = fields.DateTime(allow_none=True)
+    queued_at = fields.AwareDateTime(allow_none=True)
+    replied_at = fields.AwareDateTime(allow_none=True)
 
 
 class CampaignRecipientPageSchema(PageSchema):

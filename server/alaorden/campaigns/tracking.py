@@ -44,10 +44,8 @@ CAMPAIGN_STATUS_OF_MESSAGE = (
         )
     )
 )
-UPDATE_RECIPIENT_OF_MESSAGE = (
-    update(CampaignRecipient)
-    .where(CampaignRecipient.message_id == bindparam("tracked_message_id"))
-    .execution_options(dml_strategy="core_only")
+UPDATE_RECIPIENT_OF_MESSAGE = update(CampaignRecipient).where(
+    CampaignRecipient.message_id == bindparam("tracked_message_id")
 )
 
 
@@ -66,7 +64,8 @@ def copy_send_state(message: Message) -> None:
         "exclusion_reason": ExclusionReason.OPTED_OUT if is_opted_out else None,
         "failure_reason": None if is_opted_out else message.failure_reason,
     }
-    db.session.execute(UPDATE_RECIPIENT_OF_MESSAGE, parameters)
+    # Bypasses the session's autoflush, so that a batch's messages are written together.
+    db.session.connection().execute(UPDATE_RECIPIENT_OF_MESSAGE, parameters)
 
 
 def record_reply(message: Message) -> None:

@@ -44,8 +44,10 @@ def withdraw_recipient(recipient: CampaignRecipient) -> None:
 
 def withdraw_queued_messages(campaign: Campaign) -> None:
     """Make pending again each recipient for whom no provider request has started."""
-    queued = select(CampaignRecipient).filter_by(
-        campaign_id=campaign.id, state=RecipientState.QUEUED
+    queued = (
+        select(CampaignRecipient)
+        .filter_by(campaign_id=campaign.id, state=RecipientState.QUEUED)
+        .order_by(CampaignRecipient.message_id)  # The order in which a batch locks its messages.
     )
     for recipient in db.session.scalars(queued).all():
         withdraw_recipient(recipient)

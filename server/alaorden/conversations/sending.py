@@ -1,11 +1,12 @@
 """The steps of one send: commit that it starts, make the provider request, record the outcome."""
 
 import logging
+from collections.abc import Iterable
 from contextlib import ExitStack
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from alaorden.attachments.outbound import open_outbound_file
@@ -29,20 +30,29 @@ from alaorden.database import db, lock_row
 
 logger = logging.getLogger(__name__)
 
-LOCK_MESSAGE = (
+Outcome = str | ProviderError
+
+LOCK_MESSAGES = (
     select(Message)
-    .where(Message.id == bindparam("message_id"))
+    .where(Message.id == any_(bindparam("message_ids", type_=ARRAY(Uuid))))
+    .order_by(Message.id)
     .options(joinedload(Message.conversation, innerjoin=True))
     .with_for_update(of=Message, key_share=True)
     .execution_options(populate_existing=True)
 )
-LOCK_MESSAGE_WITH_REQUEST_DATA = LOCK_MESSAGE.options(
-    joinedload(Message.attachments),
-    joinedload(Message.conversation, innerjoin=True).options(
-        joinedload(Conversation.channel, innerjoin=True),
-        joinedload(Conversation.contact, innerjoin=True),
-        joinedload(Conversation.identity, innerjoin=True),
-    ),
+LOCK_MESSAGE_WITH_REQUEST_DATA = (
+    select(Message)
+    .where(Message.id == bindparam("message_id"))
+    .options(
+        joinedload(Message.attachments),
+        joinedload(Message.conversation, innerjoin=True).options(
+            joinedload(Conversation.channel, innerjoin=True),
+            joinedload(Conversation.contact, innerjoin=True),
+            joinedload(Conversation.identity, innerjoin=True),
+        ),
+    )
+    .with_for_update(of=Message, key_share=True)
+    .execution_options(populate_existing=True)
 )
 
 
@@ -53,7 +63,7 @@ class SendRequest:
     message: OutboundMessage
     open_files: ExitStack
 
-    def perform(self) -> str | ProviderError:
+    def perform(self) -> Outcome:
         """Return the provider's message ID or its error. This step uses no database."""
         with self.open_files:
             try:
@@ -62,8 +72,8 @@ class SendRequest:
                 return error
 
 
-def lock_message(message_id: UUID) -> Message | None:
-    return db.session.scalar(LOCK_MESSAGE, {"message_id": message_id})
+def lock_messages(message_ids: Iterable[UUID]) -> list[Message]:
+    return list(db.session.scalars(LOCK_MESSAGES, {"message_ids": list(message_ids)}))
 
 
 def lock_message_for_request(message_id: UUID) -> Message | None:
@@ -144,22 +154,16 @@ def start_send(message_id: UUID) -> SendRequest | None:
     return None
 
 
-def record_account_error(request: SendRequest, error: AccountError) -> ProviderError:
+def record_account_error(account: ChannelAccount, error: AccountError) -> ProviderError:
     """Set the channel to `error`, unless its account was replaced: that send can be retried."""
-    channel = db.session.get(Channel, request.account.channel_id)
-    if channel is None or lock_row(channel).to_account() != request.account:
+    channel = db.session.get(Channel, account.channel_id)
+    if channel is None or lock_row(channel).to_account() != account:
         return RetryableError("The channel's account changed during the request")
     mark_channel_error(channel, error.code)
     return error
 
 
-def finish_send(request: SendRequest, outcome: str | ProviderError) -> None:
-    """Commit the `outcome` of `request`, then raise `RetryableError` if it is to be repeated."""
-    if isinstance(outcome, AccountError):
-        outcome = record_account_error(request, outcome)
-    message = lock_message(request.message.message_id)
-    if message is None:
-        return
+def record_outcome(message: Message, outcome: Outcome) -> None:
     match outcome:
         case str():
             message.external_id = outcome
@@ -170,6 +174,19 @@ def finish_send(request: SendRequest, outcome: str | ProviderError) -> None:
             message.send_started_at = None
         case _:
             fail_message(message, FailureReason.OUTCOME_UNKNOWN)
-    db.session.commit()
-    if isinstance(outcome, RetryableError):
-        raise outcome
+
+
+def finish_sends(results: Iterable[tuple[SendRequest, Outcome]]) -> dict[UUID, RetryableError]:
+    """Record the outcomes, and return the errors of the messages to retry, by message ID."""
+    outcomes: dict[UUID, Outcome] = {}
+    for request, outcome in results:
+        if isinstance(outcome, AccountError):
+            outcome = record_account_error(request.account, outcome)
+        outcomes[request.message.message_id] = outcome
+    for message in lock_messages(outcomes):
+        record_outcome(message, outcomes[message.id])
+    return {
+        message_id: outcome
+        for message_id, outcome in outcomes.items()
+        if isinstance(outcome, RetryableError)
+    }

@@ -8,10 +8,11 @@ from alaorden.conversations.delivery import fail_message, is_bulk
 from alaorden.conversations.models import Message
 from alaorden.conversations.sending import (
     find_failure_reason,
-    finish_send,
-    lock_message,
+    finish_sends,
+    lock_messages,
     start_send,
 )
+from alaorden.database import db
 from alaorden.jobs.queue import QueueName, define_job
 
 MAX_SEND_ATTEMPTS = 12
@@ -34,11 +35,13 @@ def enqueue_send(message: Message, run_at: datetime | None = None) -> None:
 
 
 def fail_unsent_message(message_id: UUID) -> None:
-    if message := lock_message(message_id):
+    for message in lock_messages([message_id]):
         fail_message(message, FailureReason.PROVIDER_UNAVAILABLE)
 
 
 @define_job(max_attempts=MAX_SEND_ATTEMPTS, on_failure=fail_unsent_message)
 def send_message(message_id: UUID) -> None:
-    if request := start_send(message_id):
-        finish_send(request, request.perform())
+    request = start_send(message_id)
+    if request and (errors := finish_sends([(request, request.perform())])):
+        db.session.commit()
+        raise errors[message_id]

@@ -10,6 +10,7 @@ from alaorden.accounts.models import Role
 from alaorden.channels.authorization.jobs import expire_authorizations
 from alaorden.channels.connection import get_channel
 from alaorden.channels.types import ChannelErrorCode, ChannelKind, ChannelStatus
+from alaorden.channels.whatsapp.throughput import THROUGHPUT_SETTING
 from alaorden.clock import get_now
 from alaorden.database import db
 from dev.providers.client import create_fake_account
@@ -212,6 +213,15 @@ def test_number_in_the_business_app_is_synchronised_instead(start_flow, provider
     flow = start_flow(ChannelKind.WHATSAPP, keepsBusinessApp=True)
     flow.sign_up(providers_url, number, event="FINISH_WHATSAPP_BUSINESS_APP_ONBOARDING")
     assert number.get_state()["operations"] == ["smb_app_state_sync", "history"]
+
+
+def test_number_in_the_business_app_gets_its_lower_throughput(
+    start_flow, providers_url, number, whatsapp
+):
+    flow = start_flow(ChannelKind.WHATSAPP, keepsBusinessApp=True)
+    flow.sign_up(providers_url, number, event="FINISH_WHATSAPP_BUSINESS_APP_ONBOARDING")
+    db.session.expire_all()
+    assert whatsapp.settings[THROUGHPUT_SETTING] == "20"
 
 
 def test_signup_cannot_claim_an_account_that_its_code_does_not_own(

@@ -206,6 +206,14 @@ def test_header_photo_is_sent_with_the_template(api, agent_api, account, expired
     assert account.list_sent_messages()[0]["file"]["name"] == "torta.jpg"
 
 
+def test_header_photo_is_uploaded_once_for_several_sends(api, account, expired_chat, photo):
+    template = create_approved_template(api, account, headerAttachmentId=photo.id)
+    for name in ["Ana", "Yeison"]:
+        send_template(api, template, expired_chat, {"name": name})
+    first, second = account.list_sent_messages()
+    assert first["file"]["id"] == second["file"]["id"]
+
+
 def test_file_is_refused_for_a_template_without_a_media_header(api, account, expired_chat, photo):
     template = create_approved_template(api, account)
     response = send_template(api, template, expired_chat, {"name": "Ana"}, attachmentId=photo.id)

@@ -44,10 +44,13 @@ class CampaignClient:
         run_tick(enqueue_due_campaigns)
         run_next_job()
 
+    def run_pending_work(self):
+        run_tick(enqueue_due_campaigns)
+        run_jobs()
+
     def run_worker(self, seconds=3):
         for _ in range(seconds):
-            run_tick(enqueue_due_campaigns)
-            run_jobs()
+            self.run_pending_work()
             self.clock.shift(timedelta(seconds=1))
 
     def send(self):
