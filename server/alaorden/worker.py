@@ -1,6 +1,7 @@
 """The worker process: runs queued jobs, periodic ticks and long-running services."""
 
 import asyncio
+import gc
 import logging
 import signal
 from concurrent.futures import ThreadPoolExecutor
@@ -119,6 +120,7 @@ async def consume_until_signal(app: Flask, config: Config) -> None:
 
 def run_worker(app: Flask, config: Config) -> None:
     """Run until SIGINT or SIGTERM, then let the running jobs finish."""
+    gc.freeze()  # Full collections then skip the loaded modules, and no longer pause every job.
     scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for tick, seconds in tick_intervals.items():
         scheduler.add_job(

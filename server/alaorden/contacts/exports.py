@@ -2,7 +2,8 @@
 
 import json
 from collections.abc import Iterator, Sequence
-from itertools import chain
+from itertools import chain, starmap
+from operator import attrgetter
 from typing import IO
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZipFile
@@ -42,22 +43,24 @@ OPT_OUT_SOURCE_LABELS = {
     None: "",
 }
 
+get_exported_fields = attrgetter("name", "phone", "email", "tags", "notes", "opt_out")
 
-def format_contact(contact: Contact) -> list[str]:
-    return [
-        contact.name,
-        contact.phone or "",
-        contact.email or "",
-        ", ".join(contact.tags),
-        contact.notes,
-        "Sí" if contact.opt_out else "No",
-    ]
+
+def format_contact(
+    name: str, phone: str | None, email: str | None, tags: list[str], notes: str, opt_out: bool
+) -> list[str]:
+    return [name, phone or "", email or "", ", ".join(tags), notes, "Sí" if opt_out else "No"]
 
 
 def write_contact_list(target: IO[bytes], workspace_id: UUID, tag: str | None) -> None:
-    statement = select_contacts(workspace_id, tag=tag).order_by(*SORT_KEY)
-    contacts = db.session.scalars(statement.execution_options(yield_per=BATCH_SIZE))
-    target.writelines(iter_csv_chunks(chain([CONTACT_HEADER], map(format_contact, contacts))))
+    """Select plain rows, which take a third of the time of entities."""
+    rows = db.session.execute(
+        select_contacts(workspace_id, tag)
+        .with_only_columns(*get_exported_fields(Contact))
+        .order_by(*SORT_KEY)
+        .execution_options(yield_per=BATCH_SIZE)
+    )
+    target.writelines(iter_csv_chunks(chain([CONTACT_HEADER], starmap(format_contact, rows))))
 
 
 def get_archive_path(attachment: Attachment) -> str:
@@ -91,7 +94,7 @@ def iter_message_rows(contact: Contact, archive: ContactArchive) -> Iterator[Seq
 def add_profile(contact: Contact, archive: ContactArchive) -> None:
     header = [*CONTACT_HEADER, "Fecha de baja", "Origen de la baja", "Fecha de creación"]
     row = [
-        *format_contact(contact),
+        *format_contact(*get_exported_fields(contact)),
         archive.format_time(contact.opt_out_at),
         OPT_OUT_SOURCE_LABELS[contact.opt_out_source],
         archive.format_time(contact.created_at),

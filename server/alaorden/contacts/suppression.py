@@ -4,7 +4,17 @@ import hmac
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, LargeBinary, any_, delete, literal, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    LargeBinary,
+    any_,
+    delete,
+    exists,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from alaorden.channels.types import ChannelKind
@@ -41,6 +51,12 @@ def release_addresses(contact: Contact) -> None:
     hashes = [_hash_address(contact.workspace_id, item) for item in _fetch_addresses(contact)]
     db.session.execute(
         delete(SuppressedAddress).where(_build_hash_filter(contact.workspace_id, hashes))
+    )
+
+
+def has_suppressed_addresses(workspace_id: UUID) -> bool:
+    return bool(
+        db.session.scalar(select(exists().where(SuppressedAddress.workspace_id == workspace_id)))
     )
 
 

@@ -6,7 +6,7 @@ from socket import SHUT_WR
 from threading import Thread
 from typing import Any
 
-from flask import Flask
+from flask import Flask, request
 from flask_sock import Sock
 from marshmallow import ValidationError
 from simple_websocket import ConnectionClosed, Server
@@ -65,6 +65,11 @@ def close_socket(socket: Server, code: int, reason: str) -> None:
         socket.sock.shutdown(SHUT_WR)
 
 
+def decline_compression() -> None:
+    """simple-websocket accepts permessage-deflate, whose state takes 100 KB per socket."""
+    request.environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+
+
 def document_frames(api: Api) -> None:
     for name, schemas in (
         ("ClientFrame", CLIENT_FRAME_SCHEMAS),
@@ -81,6 +86,7 @@ def register_socket(app: Flask, api: Api) -> None:
         "max_message_size": MAX_FRAME_BYTES,
         "cors_allowed_origins": "*",
     }
+    app.before_request(decline_compression)
     document_frames(api)
 
     @Sock(app).route("/ws")

@@ -227,3 +227,9 @@ def test_other_sheet_can_be_imported(api):
     run_jobs()
 
     assert [contact.phone for contact in fetch_all(Contact)] == ["+573005550102"]
+
+
+def test_quotes_and_backslashes_are_stored_unchanged(api):
+    import_file(api, HEADER + '"Ana ""la flaca"" \\n";3005550101;;{VIP} a\\b "x",NULL')
+    (contact,) = fetch_all(Contact)
+    assert (contact.name, contact.tags) == ('Ana "la flaca" \\n', ['{VIP} a\\b "x"', "NULL"])

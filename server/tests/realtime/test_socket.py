@@ -189,3 +189,9 @@ def test_malformed_frame_closes_the_socket(connect, api):
     socket.send_frame(type="ack", sequence="many")
 
     assert receive_close_code(socket) == 4400
+
+
+def test_compression_is_declined_because_of_its_memory(api, connect):
+    socket = connect(api)
+
+    assert "Sec-WebSocket-Extensions" not in socket.connection.response.headers

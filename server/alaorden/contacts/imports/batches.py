@@ -24,7 +24,7 @@ from alaorden.contacts.imports.rows import (
 )
 from alaorden.contacts.models import OptOutSource
 from alaorden.contacts.notes import append_notes
-from alaorden.contacts.suppression import restore_opt_outs
+from alaorden.contacts.suppression import has_suppressed_addresses, restore_opt_outs
 from alaorden.contacts.tags import TagVocabulary
 from alaorden.database import db
 from alaorden.spreadsheets.rows import Row
@@ -67,8 +67,9 @@ class BatchImporter:
 
         insert_records(self.workspace_id, self.new_contacts)
         update_records(self.changed_contacts.values())
-        contact_ids = {address: item.id for address, item in self.contacts_by_address.items()}
-        restore_opt_outs(self.workspace_id, contact_ids)
+        if has_suppressed_addresses(self.workspace_id):
+            contact_ids = {address: item.id for address, item in self.contacts_by_address.items()}
+            restore_opt_outs(self.workspace_id, contact_ids)
         if self.skipped_rows:
             db.session.execute(insert(SkippedRow), self.skipped_rows)
 

@@ -8,6 +8,7 @@ _SCIENTIFIC_NUMBER = re.compile(r"([1-9])(?:[.,]([0-9]+))?[eE]\+?([0-9]{1,2})")
 # Excel keeps six significant digits of a long number in a CSV and pads them with zeros.
 _ZERO_PADDED_NUMBER = re.compile(r"[0-9]{6}0{6,}")
 _FORMATTED_NUMBER = re.compile(r"([0-9]{10,}|[0-9]{1,3}(?:[.,'][0-9]{3}){3,})(?:[.,]00?)?")
+_THOUSANDS_SEPARATOR = re.compile("[.,']")
 _LIST_SEPARATOR = re.compile(r":::|[,;/|\n]| [-oy] ")
 
 
@@ -17,7 +18,7 @@ class TruncatedPhoneError(InvalidPhoneError):
 
 def split_phone_cell(cell: str) -> list[str]:
     """Return the numbers listed in `cell`, as they were typed."""
-    if is_phone_cell(cell):
+    if cell.isdigit() or is_phone_cell(cell):
         return [cell]
     return [part.strip() for part in _LIST_SEPARATOR.split(cell) if part.strip()]
 
@@ -29,7 +30,7 @@ def parse_phone_cell(cell: str) -> str:
         if len(cell) != int(number[3]) + 1:
             raise TruncatedPhoneError("phone in scientific notation lacks its last digits")
     elif number := _FORMATTED_NUMBER.fullmatch(cell):
-        cell = re.sub("[.,']", "", number[1])
+        cell = _THOUSANDS_SEPARATOR.sub("", number[1])
     if _ZERO_PADDED_NUMBER.fullmatch(cell):
         raise TruncatedPhoneError("phone was rounded to six significant digits")
     return normalize_phone(cell.removeprefix("'"))

@@ -1,15 +1,17 @@
-"""Contacts as plain records, which an import handles in half the time of ORM entities."""
+"""Contacts as plain records, sent to PostgreSQL as one JSON array per batch.
 
-from collections.abc import Collection, Sequence
-from dataclasses import asdict, dataclass, field, fields
+This takes a fraction of the time of ORM entities, or of a parameter per value.
+"""
+
+from collections.abc import Collection
+from dataclasses import dataclass, field, fields
 from datetime import datetime
-from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import select, update
+import orjson
+from sqlalchemy import text
 
 from alaorden.clock import get_now
-from alaorden.contacts.models import Contact
 from alaorden.database import db, generate_id
 
 
@@ -26,27 +28,45 @@ class ContactRecord:
     opt_out_source: str | None = None
 
 
-COLUMN_NAMES = [record_field.name for record_field in fields(ContactRecord)]
-get_column_values = attrgetter(*COLUMN_NAMES)
+COLUMNS = ", ".join(record_field.name for record_field in fields(ContactRecord))
+RECORDS = "json_populate_recordset(NULL::contacts, CAST(:records AS json))"
+
+LOCK_RECORDS = text(f"""
+    SELECT {COLUMNS} FROM contacts
+    WHERE id = ANY (CAST(:contact_ids AS uuid[])) FOR NO KEY UPDATE
+""")
+INSERT_RECORDS = text(f"""
+    INSERT INTO contacts (workspace_id, created_at, {COLUMNS})
+    SELECT :workspace_id, :created_at, {COLUMNS} FROM {RECORDS}
+""")
+UPDATE_RECORDS = text(f"""
+    UPDATE contacts SET
+        name = record.name, phone = record.phone, email = record.email, tags = record.tags,
+        notes = record.notes, opt_out = record.opt_out, opt_out_at = record.opt_out_at,
+        opt_out_source = record.opt_out_source
+    FROM {RECORDS} AS record WHERE contacts.id = record.id
+""")
 
 
 def lock_records(contact_ids: Collection[UUID]) -> dict[UUID, ContactRecord]:
-    rows = db.session.execute(
-        select(*get_column_values(Contact))
-        .where(Contact.id.in_(contact_ids))
-        .with_for_update(key_share=True)
+    rows = db.session.execute(LOCK_RECORDS, {"contact_ids": list(contact_ids)})
+    return {row[0]: ContactRecord(*row) for row in rows.all()}
+
+
+def insert_records(workspace_id: UUID, records: Collection[ContactRecord]) -> None:
+    db.session.execute(
+        INSERT_RECORDS,
+        {
+            "workspace_id": workspace_id,
+            "created_at": get_now(),
+            "records": _encode_records(records),
+        },
     )
-    return {row[0]: ContactRecord(*row) for row in rows}
-
-
-def insert_records(workspace_id: UUID, records: Sequence[ContactRecord]) -> None:
-    statement = f"COPY contacts (workspace_id, created_at, {', '.join(COLUMN_NAMES)}) FROM STDIN"
-    now = get_now()
-    with db.session.connection().connection.cursor().copy(statement) as copy:
-        for record in records:
-            copy.write_row((workspace_id, now, *get_column_values(record)))
 
 
 def update_records(records: Collection[ContactRecord]) -> None:
-    if records:
-        db.session.execute(update(Contact), [asdict(record) for record in records])
+    db.session.execute(UPDATE_RECORDS, {"records": _encode_records(records)})
+
+
+def _encode_records(records: Collection[ContactRecord]) -> str:
+    return orjson.dumps(list(records)).decode()
