@@ -63,8 +63,10 @@ def build_address_filter(kind: ChannelKind) -> ColumnElement[bool]:
 def build_recent_contact_filter(channel: Channel, moment: datetime) -> ColumnElement[bool]:
     """Ley 2300: at most one campaign a day, and one channel a week."""
     day = moment.astimezone(COLOMBIA_TIMEZONE).date()
-    other_channel_ids = select(Channel.id).where(
-        Channel.workspace_id == channel.workspace_id, Channel.id != channel.id
+    other_channel_ids = func.array(
+        select(Channel.id)
+        .where(Channel.workspace_id == channel.workspace_id, Channel.id != channel.id)
+        .scalar_subquery()
     )
     recent_sends = exists().where(
         CampaignRecipient.state.in_(CONTACTED_STATES),
@@ -74,8 +76,7 @@ def build_recent_contact_filter(channel: Channel, moment: datetime) -> ColumnEle
                 CampaignRecipient.queued_at >= datetime.combine(day, time.min, COLOMBIA_TIMEZONE),
             ),
             and_(
-                CampaignRecipient.channel_id
-                == any_(func.array(other_channel_ids.scalar_subquery())),
+                CampaignRecipient.channel_id == any_(other_channel_ids),
                 CampaignRecipient.queued_at > moment - OTHER_CHANNEL_INTERVAL,
             ),
         ),

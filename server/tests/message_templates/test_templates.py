@@ -209,7 +209,7 @@ def test_header_photo_is_sent_with_the_template(api, agent_api, account, expired
 def test_header_photo_is_uploaded_once_for_several_sends(api, account, expired_chat, photo):
     template = create_approved_template(api, account, headerAttachmentId=photo.id)
     for name in ["Ana", "Yeison"]:
-        send_template(api, template, expired_chat, {"name": name})
+        send_template(api, template, expired_chat, {"name": name}, clientId=name)
     first, second = account.list_sent_messages()
     assert first["file"]["id"] == second["file"]["id"]
 
