@@ -57,7 +57,7 @@ export function FileSummary({ file, status }: FileSummaryProps) {
     <Row gap="md">
       <IconTile icon={icon} />
       <Column fill gap="none">
-        <Text weight="bold" numberOfLines={1} ellipsizeMode="middle">
+        <Text weight="bold" numberOfLines={2}>
           {file.fileName}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -11,7 +11,7 @@ export interface TextSpan {
 const LINK_PATTERN = /(\b(?:https?:\/\/|www\.)[^\s<>]*[^\s<>.,;:!?)\]"'»*~])/i;
 // A marker counts only at a word boundary, so "2*3*4" and "lista_de_precios" stay plain.
 const MARKUP_PATTERN = /(^|[\s(¿¡])([*_~])([^\s*_~](?:[^\n*_~]*[^\s*_~])?)\2(?=$|[\s.,;:!?)])/g;
-const AMOUNT_OR_TIME_PATTERN = /\$ \d|(?:\d |\b)[ap]\. m\./gi;
+const AMOUNT_OR_TIME_PATTERN = /\$ \d|\d %|(?:\d |\b)[ap]\. m\./gi;
 const MARKUP_STYLES = { '*': 'bold', _: 'italic', '~': 'strikethrough' } as const;
 
 function splitMarkup(text: string): TextSpan[] {
@@ -50,7 +50,7 @@ export function removeMarkup(text: string, channelKind: ChannelKind): string {
     .join('');
 }
 
-/** Joins `$ 85.000` and `8:00 p. m.` with non-breaking spaces, so that no line ends inside one. */
+/** Joins `$ 85.000`, `20 %` and `8:00 p. m.` with non-breaking spaces, so that no line ends inside one. */
 export function joinAmountsAndTimes(text: string): string {
   return text.replace(AMOUNT_OR_TIME_PATTERN, match => match.replaceAll(' ', NBSP));
 }

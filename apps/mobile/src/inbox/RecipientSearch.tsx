@@ -112,5 +112,5 @@ export function RecipientSearch() {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
+  top: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -72,7 +72,7 @@ export function useRowSnippet(conversation: Conversation): RowSnippet {
   if (draftText && unread === 0) {
     return { status: { label: t('row.draft'), color: 'warning' }, text: draftText };
   }
-  if (lastMessage?.sendState === 'failed') {
+  if (lastMessage?.sendState === 'failed' && !lastMessage.isDeleted) {
     return { ...failed, text: describeMessage(lastMessage, channelKind) };
   }
   const mediaKind = channelKind !== 'email' && !lastMessage?.isDeleted && lastMessage?.mediaKind;

@@ -1,6 +1,6 @@
 import { Text as NativeText } from 'react-native';
 
-import { splitTextSpans, spanStyles } from '@/conversations';
+import { joinAmountsAndTimes, spanStyles, splitTextSpans } from '@/conversations';
 import { fonts, Text, useTheme, type TextProps } from '@/design';
 import { getVariableLabel } from './labels';
 import { splitBody, type BodyPart } from './variables';
@@ -28,7 +28,7 @@ export function TemplateText({ body, values = {}, ...textProps }: TemplateTextPr
 
   return (
     <Text {...textProps}>
-      {splitTextSpans(body, true).map((span, index) => (
+      {splitTextSpans(joinAmountsAndTimes(body), true).map((span, index) => (
         <NativeText key={index} style={spanStyles[span.style]}>
           {splitBody(span.text).map(renderPart)}
         </NativeText>

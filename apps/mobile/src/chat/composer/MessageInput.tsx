@@ -69,12 +69,15 @@ export function MessageInput({
           style={[StyleSheet.absoluteFill, styles.text]}
         />
       </View>
-      <IconButton
-        icon={Zap}
-        color="textMuted"
-        label={t('quickReplies.title')}
-        onPress={onToggleQuickReplies}
-      />
+      {/* Once there is text, it gets the whole width and "/" opens the replies. */}
+      {text === '' && (
+        <IconButton
+          icon={Zap}
+          color="textMuted"
+          label={t('quickReplies.title')}
+          onPress={onToggleQuickReplies}
+        />
+      )}
     </Row>
   );
 }
@@ -84,6 +87,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   text: {
     paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
     paddingTop: VERTICAL_PADDING,
     paddingBottom: VERTICAL_PADDING,
     lineHeight: typography.message.lineHeight,

@@ -151,7 +151,9 @@ export function MessageBubble({ message }: MessageProps) {
           <Text aria-label={t('message.reaction', { emoji: reaction })}>{reaction}</Text>
         </View>
       ) : null}
-      {message.sendState === 'failed' && <DeliveryFailure key={message.id} message={message} />}
+      {message.sendState === 'failed' && !deletedAt && (
+        <DeliveryFailure key={message.id} message={message} />
+      )}
     </SwipeToQuote>
   );
 }

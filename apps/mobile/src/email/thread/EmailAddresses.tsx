@@ -51,6 +51,6 @@ export function EmailAddresses({ message }: EmailAddressesProps) {
 
 const styles = StyleSheet.create({
   box: { padding: spacing.md, borderRadius: radius.control },
-  label: { width: '24%' },
-  value: { flex: 1 },
+  label: { width: '24%', flexShrink: 0 },
+  value: { flex: 1, minWidth: 0 },
 });

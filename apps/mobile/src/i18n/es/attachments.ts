@@ -54,6 +54,8 @@ export const attachments = {
     unsupported_file_type: 'Este canal no recibe este tipo de archivo.',
   },
   errors: {
+    storage_quota_exceeded:
+      'Tu negocio llenó su espacio para archivos. Pídele más a quien administra tu servidor de Alaorden.',
     too_large: 'El archivo pesa más de 25 MB.',
   },
 } as const;

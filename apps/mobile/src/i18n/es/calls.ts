@@ -44,7 +44,8 @@ export const calls = {
     keypadMode:
       'Las llamadas funcionan con un menú de teclas: horario, dirección, cita o persona. Para que entienda la voz, quien administra tu servidor debe activar el reconocimiento.',
     phoneNumber: 'Número del negocio',
-    phoneNumberHint: 'La línea que llega a Alaorden. Déjalo vacío para no contestar llamadas.',
+    phoneNumberHint:
+      'La línea que te asignaron para Alaorden. Déjalo vacío para no contestar llamadas.',
     transferNumber: 'Pasar llamadas a',
     transferNumberHint: 'Sin este número, el asistente avisa que les devolverán la llamada.',
     voice: 'Voz',
@@ -72,6 +73,8 @@ export const calls = {
     voice_unavailable: 'Esa voz no está disponible en este momento.',
   },
   fieldErrors: {
+    number_not_assigned:
+      'Ese número no está asignado a tu negocio. Pídeselo a quien administra tu servidor de Alaorden.',
     not_colombian: 'Escribe un celular o un fijo de Colombia.',
     same_as_business: 'Debe ser distinto al número del negocio.',
     greeting_too_long: 'El saludo dura más de 30 segundos. Grábalo más corto.',

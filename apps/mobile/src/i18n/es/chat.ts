@@ -141,7 +141,7 @@ export const chat = {
     removeQuote: 'Quitar el mensaje citado',
     tooLong_one: 'Es muy largo para {{channel}}: te sobra 1 carácter.',
     tooLong_other: 'Es muy largo para {{channel}}: te sobran {{count}} caracteres.',
-    channelDown: '{{channel}} está desconectado: tus mensajes no saldrán.',
+    channelDown: '{{channel}} está desconectado: por ahora no salen mensajes.',
     reconnect: 'Reconectar',
   },
   files: {

@@ -151,6 +151,16 @@ describe('sending', () => {
     expect(api.getRequests(`POST /messages/${message.id}/retry`)).toHaveLength(1);
   });
 
+  it('offers no retry for a failed message that was deleted', async () => {
+    const deletedAt = '2027-02-18T15:01:00+00:00';
+    await renderChat({
+      messages: [createChatMessage({ ...OUTBOUND, sendState: 'failed', deletedAt })],
+    });
+
+    await screen.findByText('Se eliminó este mensaje');
+    expect(screen.queryByRole('button', { name: 'Reintentar' })).toBeNull();
+  });
+
   it('sends a quote with the reply', async () => {
     const question = createChatMessage({ body: '¿Hay envío?' });
     const { api } = await renderChat({ messages: [question] });
