@@ -8,7 +8,8 @@ import {
   openMoreEntry,
   test,
 } from './support';
-import { pressButton } from './support/controls';
+import { getButton, pressButton } from './support/controls';
+import { pickFile } from './support/pickFile';
 
 const CUSTOMER = { customerId: '573005550171', customerName: 'Laura Gómez' };
 
@@ -85,10 +86,12 @@ test('editing a bot keeps the agent of its assign step', async ({ page, owner })
 test('the test chat quotes an imported price and its source', async ({ page, owner }) => {
   await openApp(page, owner);
   await openLink(page, 'assistant/products/import');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Elegir archivo');
   const buffer = Buffer.from('Nombre;Precio\nTorta de zanahoria;$ 45.000\n');
-  await (await fileChooser).setFiles({ name: 'precios.csv', mimeType: 'text/csv', buffer });
+  await pickFile(page, getButton(page, 'Elegir archivo'), {
+    name: 'precios.csv',
+    mimeType: 'text/csv',
+    buffer,
+  });
   await pressButton(page, 'Importar 1 producto');
   await expect(page.getByText('Importamos 1 producto.')).toBeVisible();
   await openLink(page, 'assistant/test');

@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
 import type { Campaign, CampaignPage } from '@/api/generated';
 import { expect, openApp, openLink, openMoreEntry, test } from './support';
+import { getButton } from './support/controls';
 import { pickFile } from './support/pickFile';
 
 const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
 const MENU = { name: 'Menú.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4') };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('Campaign edit', async ({ page, owner, connectChannel }) => {
   const { channel } = await connectChannel('telegram');

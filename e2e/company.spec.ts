@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { BranchPage, CompanyProfile } from '@/api/generated';
 import { expect, openApp, openMoreEntry, signUp, test } from './support';
-import { pressButton } from './support/controls';
+import { pickDateTime, pressButton } from './support/controls';
 
 async function addBranch(page: Page, name: string) {
   await pressButton(page, /^Agregar (otra )?sede$/);
@@ -52,8 +52,7 @@ test('an owner completes the four steps of the profile', async ({ page }) => {
   await addBranch(page, 'Usaquén');
   await pressButton(page, 'Continuar');
   await pressButton(page, /^Apertura del lunes/);
-  await page.getByTestId('date-time-input').fill('07:00');
-  await page.getByTestId('date-time-confirm').click();
+  await pickDateTime(page, '07:00');
   await pressButton(page, 'Seguir con Usaquén');
   await pressButton(page, 'Agregar pausa de almuerzo');
   await pressButton(page, 'Continuar');

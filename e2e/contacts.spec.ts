@@ -1,14 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import type { Contact, ContactPage } from '@/api/generated';
 import { expect, openApp, openLink, openTab, test } from './support';
+import { getButton } from './support/controls';
 import { pickFile } from './support/pickFile';
 
 const ANGELA = { name: 'Ángela Muñoz', phone: '310 555 0142' };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('a saved contact is found without its accents', async ({ page, owner }) => {
   await owner.post('/contacts', { name: 'Diego Torres' });

@@ -3,14 +3,13 @@ import {
   createAgent,
   createOwner,
   expect,
-  failRequests,
   logInToDemo,
   openApp,
   openLink,
-  stallRequests,
   test,
 } from '../support';
-import { captureWhenVisible, pressButton } from '../support/controls';
+import { captureWhenVisible, getButton, pressButton } from '../support/controls';
+import { pickFile } from '../support/pickFile';
 
 test('assistant training', async ({ page }) => {
   await openApp(page, await logInToDemo());
@@ -62,13 +61,18 @@ test('assistant of a new workspace', async ({ page }) => {
   await openApp(page, owner);
   await openLink(page, 'assistant');
   await captureWhenVisible(page, /está apagado/, 'assistant-empty');
+  await openLink(page, 'assistant/faqs');
+  await captureWhenVisible(page, '¿Qué te preguntan siempre?', 'faqs-empty');
   await openLink(page, 'assistant/products');
   await captureWhenVisible(page, 'Enséñale qué vendes', 'products-empty');
   await openLink(page, 'assistant/products/import');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Elegir archivo');
+  await captureWhenVisible(page, 'Trae tu lista de precios', 'product-import-start');
   const buffer = Buffer.from('Nombre;Precio\nPandebono;2800\nTorta;$ 45.000\nRoscón;consultar\n');
-  await (await fileChooser).setFiles({ name: 'precios.csv', mimeType: 'text/csv', buffer });
+  await pickFile(page, getButton(page, 'Elegir archivo'), {
+    name: 'precios.csv',
+    mimeType: 'text/csv',
+    buffer,
+  });
   await captureWhenVisible(page, 'Primeras filas', 'product-import-preview');
   await openLink(page, 'bots');
   await captureWhenVisible(page, 'Automatiza lo repetitivo', 'bots-empty');
@@ -78,18 +82,4 @@ test('assistant of a new workspace', async ({ page }) => {
   await owner.post('/bots', { name: 'Bienvenida', trigger: 'first_message', channelKinds, steps });
   await owner.delete(`/members/${assigneeId}`);
   await captureWhenVisible(page, /no tiene agente/, 'bots-invalid');
-});
-
-test('assistant-loading', async ({ page }) => {
-  await stallRequests(page, '/assistant');
-  await openApp(page, await logInToDemo());
-  await openLink(page, 'assistant');
-  await captureScreen(page, 'assistant-loading');
-});
-
-test('assistant-failed', async ({ page }) => {
-  await failRequests(page, '/assistant');
-  await openApp(page, await logInToDemo());
-  await openLink(page, 'assistant');
-  await captureWhenVisible(page, 'Reintentar', 'assistant-failed');
 });

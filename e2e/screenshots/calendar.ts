@@ -1,17 +1,7 @@
 import type { AppointmentPage } from '@/api/generated';
-import {
-  captureScreen,
-  expect,
-  failRequests,
-  logInToDemo,
-  openApp,
-  openLink,
-  openTab,
-  setOffline,
-  stallRequests,
-  test,
-} from '../support';
+import { captureScreen, expect, logInToDemo, openApp, openLink, openTab, test } from '../support';
 import { connectGoogleCalendar } from '../support/calendar';
+import { pickDateTime } from '../support/controls';
 
 test('agenda', async ({ page }) => {
   await openApp(page, await logInToDemo());
@@ -24,14 +14,12 @@ test('agenda', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Día' }).click();
   await page.getByRole('button', { name: 'Ir a una fecha' }).click();
-  await page.getByTestId('date-time-input').fill('2035-07-20');
-  await page.getByTestId('date-time-confirm').click();
+  await pickDateTime(page, '2035-07-20');
   await expect(page.getByText('Festivo')).toBeVisible();
   await captureScreen(page, 'calendar-empty');
 
-  await page.getByRole('button', { name: 'Ir a hoy' }).click();
-  await setOffline(page);
-  await captureScreen(page, 'calendar-offline');
+  await page.getByRole('tab', { name: 'Semana' }).click();
+  await captureScreen(page, 'calendar-week-empty');
 });
 
 test('appointment', async ({ page }) => {
@@ -46,11 +34,9 @@ test('appointment', async ({ page }) => {
   await captureScreen(page, 'appointment-form-default');
 
   await page.getByRole('button', { name: /^Fecha:/ }).click();
-  await page.getByTestId('date-time-input').fill(items[2]?.start.slice(0, 10) ?? '');
-  await page.getByTestId('date-time-confirm').click();
+  await pickDateTime(page, items[2]?.start.slice(0, 10) ?? '');
   await page.getByRole('button', { name: /^Hora:/ }).click();
-  await page.getByTestId('date-time-input').fill('10:30');
-  await page.getByTestId('date-time-confirm').click();
+  await pickDateTime(page, '10:30');
   await expect(page.getByText('ya tiene')).toBeVisible();
   await captureScreen(page, 'appointment-form-overlap');
 });
@@ -63,19 +49,4 @@ test('Google Calendar', async ({ page, owner }) => {
 
   await connectGoogleCalendar(page, 'carolina@example.com');
   await captureScreen(page, 'google-calendar-connected');
-});
-
-test('loading agenda', async ({ page }) => {
-  await stallRequests(page, '/appointments');
-  await openApp(page, await logInToDemo());
-  await openTab(page, 'Agenda');
-  await captureScreen(page, 'calendar-loading');
-});
-
-test('failed agenda', async ({ page }) => {
-  await failRequests(page, '/appointments');
-  await openApp(page, await logInToDemo());
-  await openTab(page, 'Agenda');
-  await expect(page.getByRole('button', { name: 'Reintentar' })).toBeVisible();
-  await captureScreen(page, 'calendar-error');
 });

@@ -1,16 +1,13 @@
 import {
   captureScreen,
   createOwner,
-  failRequests,
   logInToDemo,
   openApp,
   openLink,
-  setOffline,
   signUp,
-  stallRequests,
   test,
 } from '../support';
-import { captureWhenVisible, pressButton } from '../support/controls';
+import { captureWhenVisible, pickDateTime, pressButton } from '../support/controls';
 
 test('wizard', async ({ page }) => {
   const owner = await signUp();
@@ -35,11 +32,9 @@ test('wizard', async ({ page }) => {
   await captureWhenVisible(page, 'Abierto 24 horas', 'wizard-day-menu');
   await page.getByRole('dialog').getByText('Agregar pausa de almuerzo').click();
   await pressButton(page, /^Cierre del martes/);
-  await page.getByTestId('date-time-input').fill('10:30');
-  await page.getByTestId('date-time-confirm').click();
+  await pickDateTime(page, '10:30');
   await pressButton(page, /^Cierre del viernes/);
-  await page.getByTestId('date-time-input').fill('02:00');
-  await page.getByTestId('date-time-confirm').click();
+  await pickDateTime(page, '02:00');
   await captureWhenVisible(page, 'Cierra al día siguiente', 'wizard-split-hours');
   await pressButton(page, 'Seguir con Usaquén');
   await pressButton(page, 'Continuar');
@@ -59,8 +54,8 @@ test('company', async ({ page }) => {
   await captureWhenVisible(page, '¿Eliminar Chapinero?', 'branch-deletion');
   await pressButton(page, 'Cancelar');
   await pressButton(page, 'Volver');
-  await setOffline(page);
-  await captureScreen(page, 'company-offline');
+  await pressButton(page, /^Lun a/);
+  await captureWhenVisible(page, 'Cerrar los festivos', 'company-hours-form');
 });
 
 test('team', async ({ page }) => {
@@ -111,19 +106,3 @@ test('join and password reset', async ({ page }) => {
   await pressButton(page, 'Enviar código');
   await captureWhenVisible(page, 'Revisa tu correo', 'reset-password-form');
 });
-
-for (const [screen, apiPath] of Object.entries({ company: '/workspaces', team: '/members' })) {
-  test(`${screen}-loading`, async ({ page }) => {
-    await stallRequests(page, apiPath);
-    await openApp(page, await logInToDemo());
-    await openLink(page, screen);
-    await captureScreen(page, `${screen}-loading`);
-  });
-
-  test(`${screen}-failed`, async ({ page }) => {
-    await failRequests(page, apiPath);
-    await openApp(page, await logInToDemo());
-    await openLink(page, screen);
-    await captureWhenVisible(page, 'Reintentar', `${screen}-failed`);
-  });
-}

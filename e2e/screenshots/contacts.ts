@@ -1,14 +1,5 @@
-import {
-  captureScreen,
-  expect,
-  failRequests,
-  logInToDemo,
-  openApp,
-  openLink,
-  openTab,
-  stallRequests,
-  test,
-} from '../support';
+import { captureScreen, expect, logInToDemo, openApp, openLink, openTab, test } from '../support';
+import { getButton } from '../support/controls';
 import { pickFile } from '../support/pickFile';
 
 const CSV = [
@@ -21,22 +12,24 @@ const CSV = [
 ].join('\n');
 
 test('contacts', async ({ page }) => {
-  const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   await openApp(page, await logInToDemo());
   await openTab(page, 'Contactos');
-  await expect(getButton(/^Adriana/).first()).toBeVisible();
+  await expect(getButton(page, /^Adriana/).first()).toBeVisible();
   await captureScreen(page, 'contacts-list');
   await page.getByPlaceholder('Nombre, teléfono o correo').fill('zzz');
-  await expect(getButton(/^Adriana/)).toHaveCount(0);
+  await expect(getButton(page, /^Adriana/)).toHaveCount(0);
   await captureScreen(page, 'contacts-no-results');
 
   await page.getByPlaceholder('Nombre, teléfono o correo').fill('laura');
-  await getButton(/^Laura Gómez, 310/).click();
+  await getButton(page, /^Laura Gómez, 310/).click();
   await expect(page.getByText('Canales')).toBeVisible();
   await captureScreen(page, 'contact-detail');
-  await getButton('Más opciones').click();
+  await getButton(page, /^Editar etiquetas/).click();
+  await captureScreen(page, 'contact-tags');
+  await getButton(page, 'Cerrar').click({ position: { x: 20, y: 20 } });
+  await getButton(page, 'Más opciones').click();
   await captureScreen(page, 'contact-menu');
-  await getButton('Unir con otro contacto').click();
+  await getButton(page, 'Unir con otro contacto').click();
   const candidate = page
     .getByRole('dialog')
     .getByRole('button', { name: /^Adriana/ })
@@ -44,14 +37,14 @@ test('contacts', async ({ page }) => {
   await expect(candidate).toBeVisible();
   await captureScreen(page, 'contact-picker');
   await candidate.click();
-  await expect(getButton('Unir contactos')).toBeVisible();
+  await expect(getButton(page, 'Unir contactos')).toBeVisible();
   await captureScreen(page, 'contact-merge');
-  await getButton('Volver').click();
+  await getButton(page, 'Volver').click();
 
-  await getButton('Editar contacto').click();
+  await getButton(page, 'Editar contacto').click();
   await page.getByLabel('Teléfono', { exact: true }).fill('300 555 0177');
-  await getButton('Guardar').click();
-  await expect(getButton(/Marcela Pardo.*Ver este/)).toBeVisible();
+  await getButton(page, 'Guardar').click();
+  await expect(getButton(page, /Marcela Pardo.*Ver este/)).toBeVisible();
   await captureScreen(page, 'contact-form-duplicate');
 });
 
@@ -80,19 +73,4 @@ test('contacts-import', async ({ page, owner }) => {
   await page.getByRole('button', { name: 'Importar 5 filas' }).click();
   await expect(page.getByText('Excel recortó')).toBeVisible();
   await captureScreen(page, 'contact-import-result');
-});
-
-test('contacts-loading', async ({ page, owner }) => {
-  await stallRequests(page, '/contacts');
-  await openApp(page, owner);
-  await openTab(page, 'Contactos');
-  await captureScreen(page, 'contacts-loading');
-});
-
-test('contacts-error', async ({ page, owner }) => {
-  await failRequests(page, '/contacts');
-  await openApp(page, owner);
-  await openTab(page, 'Contactos');
-  await expect(page.getByRole('button', { name: 'Reintentar' })).toBeVisible();
-  await captureScreen(page, 'contacts-error');
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TestChatReply } from '@/api/generated';
 import {
   Column,
+  getTint,
   Icon,
   radius,
   Row,
@@ -31,7 +32,7 @@ export function AssistantBubble({ reply }: { reply: TestChatReply }) {
   const { text, sources, handoffReason, skippedAction } = reply;
   return (
     <Column gap="xs" align="flex-start" aria-live="polite">
-      <View style={[styles.bubble, { backgroundColor: colors.surfaceRaised }]}>
+      <View style={[styles.bubble, { backgroundColor: getTint(colors.assistantAccent) }]}>
         <Text variant="message">{text}</Text>
       </View>
       {sources.map(({ kind, title }, index) => (

@@ -21,6 +21,7 @@ interface EventCardProps {
   /** 0 leaves out the time and the note. */
   detailLineCount: number;
   hasIcon?: boolean;
+  hasNote?: boolean;
   /** Limits the text scale of a card whose height is fixed. */
   maxFontSizeMultiplier?: number;
   style: StyleProp<ViewStyle>;
@@ -33,6 +34,7 @@ export function EventCard({
   titleLineCount,
   detailLineCount,
   hasIcon = true,
+  hasNote = true,
   maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
 }: EventCardProps) {
@@ -65,7 +67,7 @@ export function EventCard({
               maxFontSizeMultiplier={maxFontSizeMultiplier}
               numberOfLines={detailLineCount}
             >
-              {[timeText, note].filter(Boolean).join(' · ')}
+              {[timeText, hasNote && note].filter(Boolean).join(' · ')}
             </Text>
           )}
         </Column>

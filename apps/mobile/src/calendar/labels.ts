@@ -39,6 +39,14 @@ export function formatTimeRange({ start, end }: TimedEvent, timeZone: string): s
   return `${formatTime(start, timeZone)} – ${formatTime(end, timeZone)}`;
 }
 
+/** `9:00 – 10:00 a. m.`, with the first period only when it differs from the second. */
+export function formatCompactTimeRange(event: TimedEvent, timeZone: string): string {
+  const getPeriod = (instant: string) => formatWithPattern(instant, 'd a', timeZone);
+  return getPeriod(event.start) === getPeriod(event.end)
+    ? `${formatWithPattern(event.start, 'h:mm', timeZone)} – ${formatTime(event.end, timeZone)}`
+    : formatTimeRange(event, timeZone);
+}
+
 /** `9:00 – 10:00`, for the grid, whose hour labels give the period. */
 export function formatShortTimeRange({ start, end }: TimedEvent, timeZone: string): string {
   return [start, end].map(instant => formatWithPattern(instant, 'h:mm', timeZone)).join(' – ');

@@ -26,7 +26,7 @@ export function CampaignHeading({ campaign, isLarge = false }: CampaignHeadingPr
   const timeZone = useTimeZone();
   return (
     <Column gap="xs">
-      <Row justify="space-between">
+      <Row justify="space-between" align="flex-start">
         <Text
           variant={isLarge ? 'heading' : 'rowTitle'}
           numberOfLines={isLarge ? undefined : 2}

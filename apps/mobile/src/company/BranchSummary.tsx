@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { Branch } from '@/api/generated';
-import { Column, Icon, ListPanel, ListRow, Row, spacing, Text, Touchable } from '@/design';
+import {
+  Column,
+  Icon,
+  ListPanel,
+  ListRow,
+  MIN_TOUCH_SIZE,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from '@/design';
 import { summarizeHours } from './weeklyHours';
 
 interface BranchSummaryProps {
@@ -54,5 +64,11 @@ export function BranchSummary({ branch, onEdit, onEditHours }: BranchSummaryProp
 }
 
 const styles = StyleSheet.create({
-  hours: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  hours: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
 });

@@ -100,7 +100,8 @@ function formatDayRange(first: Weekday, last: Weekday): string {
   if (first === WEEKDAYS[0] && last === WEEKDAYS[6]) {
     return i18n.t('company:hours.everyDay');
   }
-  return i18n.t('company:hours.dayRange', {
+  const isPair = WEEKDAYS.indexOf(last) === WEEKDAYS.indexOf(first) + 1;
+  return i18n.t(isPair ? 'company:hours.dayPair' : 'company:hours.dayRange', {
     first: formatWeekday(first, 'abbreviated'),
     last: formatWeekday(last, 'abbreviated'),
   });

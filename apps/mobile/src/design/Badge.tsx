@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
+    flexShrink: 1,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: 8,

@@ -1,11 +1,25 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Icon, IconTile, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { spacing, type Tone } from './tokens';
 import { Touchable } from './Touchable';
+
+/** A value goes under the title when the window has fewer points than this for each character. */
+const MIN_WIDTH_PER_VALUE_CHARACTER = 26;
+
+/** A single word, such as an email address, is truncated instead of broken across two lines. */
+function getLineLimit(text: string): number {
+  return /\s/.test(text) ? 2 : 1;
+}
 
 export interface ListRowProps {
   title: string;
@@ -44,20 +58,27 @@ export function ListRow({
   style,
   testID,
 }: ListRowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isValueLong = (value?.length ?? 0) * fontScale * MIN_WIDTH_PER_VALUE_CHARACTER > width;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
-        <Text weight="bold" color={tone === 'danger' ? 'danger' : 'text'} numberOfLines={2}>
+        <Text
+          weight="bold"
+          color={tone === 'danger' ? 'danger' : 'text'}
+          numberOfLines={getLineLimit(title)}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted" numberOfLines={getLineLimit(subtitle)}>
             {subtitle}
           </Text>
         ) : null}
+        {isValueLong && <Text weight="bold">{value}</Text>}
       </View>
-      {value ? (
+      {value && !isValueLong ? (
         <Text weight="bold" align="right" style={styles.value}>
           {value}
         </Text>

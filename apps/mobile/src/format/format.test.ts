@@ -122,6 +122,7 @@ describe('text', () => {
 
   it.each([
     ['Juan Camilo Ríos', 'JC'],
+    ['María de los Ángeles', 'MÁ'],
     ['🌸 ángela', 'Á'],
     ['+57 310 555 0142', ''],
   ])('takes the initials of %s', (name, expected) => {

@@ -15,10 +15,13 @@ export function formatPhone(phone: string): string {
   return text.replace(/ /g, NBSP);
 }
 
-/** The first letters of the first two words; empty when `name` has no letters. */
+const NAME_PARTICLES = new Set(['de', 'del', 'la', 'las', 'los', 'y']);
+
+/** The first letters of the first two words, without particles; empty when `name` has no letters. */
 export function getInitials(name: string): string {
   const words = name.match(/\p{L}[\p{L}\p{M}]*/gu) ?? [];
   return words
+    .filter((word, index) => index === 0 || !NAME_PARTICLES.has(word))
     .slice(0, 2)
     .map(([letter]) => letter)
     .join('')

@@ -3,15 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  FormScreen,
-  InlineError,
-  StackHeader,
-  Text,
-  useConfirm,
-  useDiscardPrompt,
-} from '@/design';
+import { Button, FormScreen, StackHeader, Text, useConfirm, useDiscardPrompt } from '@/design';
 import type { Namespace } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { applyApiError } from './applyApiError';
@@ -37,9 +29,8 @@ export function EditorScreen<Values extends FieldValues, Output>(
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const allowLeave = useDiscardPrompt(isDirty);
-  const hasFieldErrors = Object.keys(errors).some(name => name !== 'root');
 
   async function closeAfterRequest(request: Promise<unknown>) {
     try {
@@ -65,9 +56,7 @@ export function EditorScreen<Values extends FieldValues, Output>(
 
   const footer = (
     <>
-      {/* In a long form, the field with the error can be off screen. */}
-      {hasFieldErrors && <InlineError message={t('checkFields')} />}
-      <FormError control={form.control} />
+      <FormError reportsFieldErrors control={form.control} />
       <Button
         label={submitLabel ?? t('save')}
         isBusy={isSubmitting}

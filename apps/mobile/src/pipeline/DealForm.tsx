@@ -68,7 +68,7 @@ export function DealForm({ header, stages, deal, contactId = '' }: DealFormProps
 
   const footer = (
     <>
-      <FormError control={form.control} onRetry={submitForm} />
+      <FormError reportsFieldErrors control={form.control} onRetry={submitForm} />
       <Button
         label={original ? t('common:save') : t('deal.create')}
         isBusy={form.formState.isSubmitting}

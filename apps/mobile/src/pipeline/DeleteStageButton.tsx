@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/errors';
@@ -63,6 +64,7 @@ export function DeleteStageButton({ stage, stages, onDeleted }: DeleteStageButto
     <>
       <Button
         variant="dangerLink"
+        icon={Trash}
         label={t('stages.delete')}
         isBusy={deletion.isPending}
         requiresNetwork

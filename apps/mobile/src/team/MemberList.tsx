@@ -79,7 +79,7 @@ export function MemberList({ members }: { members: Member[] }) {
                 ? t('members.you', { name: member.displayName })
                 : member.displayName
             }
-            subtitle={`${t(`roles.${member.role}`)} · ${member.email}`}
+            subtitle={`${t(`roles.${member.role}`)}\n${member.email}`}
             onPress={() => setSelected(member)}
           />
         ))}

@@ -97,7 +97,7 @@ export function AppointmentForm({ header, branches, appointment, preset }: Appoi
   const saveLabel = original ? t('common:save') : t('form.create');
   const footer = (
     <>
-      <FormError control={control} onRetry={submitForm} />
+      <FormError reportsFieldErrors control={control} onRetry={submitForm} />
       {overlapWarning && <Banner tone="warning" message={overlapWarning} />}
       <Button
         label={overlapWarning ? t('form.saveAnyway') : saveLabel}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useTimeZone } from '@/format';
+import { formatWithPattern, useTimeZone } from '@/format';
 import type { AgendaEvent } from '../agenda';
 import type { PositionedEvent } from '../dayLayout';
 import { EventCard } from '../EventCard';
@@ -10,14 +10,15 @@ import { getMinuteOffset } from './metrics';
 const MIN_HEIGHT_FOR_DETAIL = 56;
 const MIN_HEIGHT_FOR_TWO_TITLE_LINES = 78;
 const MAX_TEXT_SCALE = 1.2;
-/** More events than this side by side leave no room for an icon. */
-const MAX_COLUMN_COUNT_WITH_ICON = 2;
+/** With this many events side by side, a block is about one word wide. */
+const NARROW_COLUMN_COUNT = 3;
 
 /** An event at its time and in its column of the day's grid. */
 export function EventBlock({ position }: { position: PositionedEvent<AgendaEvent> }) {
   const timeZone = useTimeZone();
   const { event, startMinute, endMinute, column, columnCount } = position;
   const height = getMinuteOffset(endMinute - startMinute);
+  const isNarrow = columnCount >= NARROW_COLUMN_COUNT;
   const frame = {
     top: getMinuteOffset(startMinute),
     height,
@@ -27,10 +28,15 @@ export function EventBlock({ position }: { position: PositionedEvent<AgendaEvent
   return (
     <EventCard
       event={event}
-      timeText={formatShortTimeRange(event, timeZone)}
-      titleLineCount={height < MIN_HEIGHT_FOR_TWO_TITLE_LINES ? 1 : 2}
+      timeText={
+        isNarrow
+          ? formatWithPattern(event.start, 'h:mm', timeZone)
+          : formatShortTimeRange(event, timeZone)
+      }
+      titleLineCount={isNarrow || height < MIN_HEIGHT_FOR_TWO_TITLE_LINES ? 1 : 2}
       detailLineCount={height < MIN_HEIGHT_FOR_DETAIL ? 0 : 1}
-      hasIcon={columnCount <= MAX_COLUMN_COUNT_WITH_ICON}
+      hasIcon={!isNarrow}
+      hasNote={columnCount === 1}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[styles.block, frame]}
     />

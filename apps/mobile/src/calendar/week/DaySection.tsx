@@ -19,7 +19,7 @@ import { findHoliday, listEvents } from '../agenda';
 import { getEventsOfDay } from '../dayLayout';
 import type { Day } from '../days';
 import { EventCard } from '../EventCard';
-import { describeDay, formatLongDay, formatTimeRange } from '../labels';
+import { describeDay, formatLongDay, formatCompactTimeRange } from '../labels';
 
 interface DaySectionProps {
   day: Day;
@@ -71,7 +71,7 @@ export function DaySection({ day, isToday, agenda, onSelectDay, onBook }: DaySec
           <EventCard
             key={event.id}
             event={event}
-            timeText={formatTimeRange(event, timeZone)}
+            timeText={formatCompactTimeRange(event, timeZone)}
             titleLineCount={2}
             detailLineCount={2}
             style={styles.event}

@@ -13,7 +13,6 @@ import {
   ChannelIcon,
   FormScreen,
   FormTextField,
-  InlineError,
   Row,
   SectionLabel,
   SelectField,
@@ -63,7 +62,6 @@ export function CampaignEditor({ campaign, channels }: CampaignEditorProps) {
   const confirmLaunch = useConfirmLaunch();
   const allowLeave = useDiscardPrompt(formState.isDirty);
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
-  const hasFieldErrors = Object.keys(formState.errors).some(name => name !== 'root');
 
   function selectChannel(selectedId: string) {
     form.setValue('channelId', selectedId, { shouldDirty: true });
@@ -115,8 +113,8 @@ export function CampaignEditor({ campaign, channels }: CampaignEditorProps) {
   const hasSchedule = useWatch({ control, name: 'scheduledAt' }) !== null;
   const footer = (
     <>
-      <FormError control={control} />
-      {hasFieldErrors && <InlineError message={t('common:checkFields')} />}
+      <FormError reportsFieldErrors control={control} />
+
       <Row>
         <Button
           {...getButtonProps('save')}

@@ -100,6 +100,7 @@ export const calendar = {
         subtitle: 'Tu equipo y el asistente solo ven «Ocupado»',
       },
     },
+    account: 'Tu cuenta',
     connect: 'Conectar con Google',
     reconnect: 'Volver a conectar',
     review: 'Revisar',

@@ -69,6 +69,7 @@ export const company = {
     allDay: 'Abierto 24 horas',
     endsNextDay: 'Cierra al día siguiente',
     dayRange: '{{first}} a {{last}}',
+    dayPair: '{{first}} y {{last}}',
     everyDay: 'Todos los días',
     holidays: 'Festivos',
     opensAt: 'Apertura del {{day}}',

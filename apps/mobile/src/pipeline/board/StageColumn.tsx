@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { ForecastQuery } from '@/api/dealsApi';
 import type { Deal, Stage, StageTotal } from '@/api/generated';
@@ -28,6 +28,8 @@ import type { BoardDrag } from './useBoardDrag';
 
 const PAGE_SIZE = 20;
 const CARD_HEIGHT = 104;
+/** In a narrower column, divided by the text scale, every header has its totals on a second line. */
+const MIN_WIDTH_FOR_ONE_LINE_HEADER = 290;
 
 interface StageColumnProps {
   stage: Stage;
@@ -85,7 +87,7 @@ export function StageColumn({
           highlight,
         ]}
       />
-      <ColumnHeader stage={stage} total={total} />
+      <ColumnHeader stage={stage} total={total} width={size.width} />
       <QueryView query={deals.query} skeleton={<ColumnSkeleton />}>
         {() => (
           <FlashList
@@ -116,7 +118,15 @@ export function StageColumn({
   );
 }
 
-function ColumnHeader({ stage, total }: { stage: Stage; total: StageTotal }) {
+interface ColumnHeaderProps {
+  stage: Stage;
+  total: StageTotal;
+  width: number;
+}
+
+function ColumnHeader({ stage, total, width }: ColumnHeaderProps) {
+  const { fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_WIDTH_FOR_ONE_LINE_HEADER;
   const amount = formatPesos(total.totalCOP);
   return (
     <Row
@@ -127,7 +137,7 @@ function ColumnHeader({ stage, total }: { stage: Stage; total: StageTotal }) {
       justify="space-between"
       style={styles.header}
     >
-      <Row style={styles.name}>
+      <Row style={isStacked ? styles.fullWidth : styles.name}>
         <StageDot stage={stage} />
         <Text weight="bold" numberOfLines={1} style={styles.name}>
           {stage.name}
@@ -162,6 +172,7 @@ const styles = StyleSheet.create({
   },
   header: { rowGap: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },
   name: { flexShrink: 1 },
+  fullWidth: { width: '100%' },
   empty: {
     minHeight: CARD_HEIGHT,
     justifyContent: 'center',

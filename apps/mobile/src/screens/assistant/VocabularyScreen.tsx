@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Trash from 'lucide-react-native/icons/trash';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUpdateAssistantConfig, vocabularySchema } from '@/assistant';
-import { Button, FormTextField, IconButton, Row, spacing } from '@/design';
+import { Button, Column, FormTextField, IconButton, Panel, spacing } from '@/design';
 import { EditorScreen } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 
@@ -25,26 +25,25 @@ export function VocabularyScreen({ route }: ScreenProps<'AssistantVocabulary'>) 
       onSave={values => updateConfig.mutateAsync(values)}
     >
       {fields.map(({ id }, index) => (
-        <Row key={id} align="flex-end">
-          {(['word', 'meaning'] as const).map(name => (
-            <FormTextField
-              key={name}
-              control={form.control}
-              name={`synonyms.${index}.${name}`}
-              label={t(`vocabulary.${name}`)}
-              isLabelHidden={index > 0}
-              autoCapitalize="none"
-              containerStyle={styles.field}
-            />
-          ))}
+        <Panel key={id} style={styles.pair}>
+          <Column fill gap="sm">
+            {(['word', 'meaning'] as const).map(name => (
+              <FormTextField
+                key={name}
+                control={form.control}
+                name={`synonyms.${index}.${name}`}
+                label={t(`vocabulary.${name}`)}
+                autoCapitalize="none"
+              />
+            ))}
+          </Column>
           <IconButton
-            icon={X}
+            icon={Trash}
             color="textMuted"
             label={t('vocabulary.remove', { number: index + 1 })}
             onPress={() => remove(index)}
-            style={styles.remove}
           />
-        </Row>
+        </Panel>
       ))}
       <Button
         variant="secondary"
@@ -57,7 +56,11 @@ export function VocabularyScreen({ route }: ScreenProps<'AssistantVocabulary'>) 
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, minWidth: 0, alignSelf: 'flex-start' },
-  // Centres the 44-point button on the 52-point field.
-  remove: { marginBottom: spacing.xs },
+  pair: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+  },
 });

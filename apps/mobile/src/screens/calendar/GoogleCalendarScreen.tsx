@@ -16,8 +16,10 @@ import {
   ListRow,
   PanelSkeleton,
   QueryView,
+  Row,
   Screen,
   ScrollContent,
+  SectionLabel,
   StackHeader,
   Text,
   useConfirm,
@@ -88,6 +90,10 @@ function ConnectionStatus({ calendar }: { calendar: GoogleCalendar }) {
   }
   return (
     <>
+      <Row justify="space-between">
+        <SectionLabel>{t('google.account')}</SectionLabel>
+        <Badge label={t(`google.statuses.${status}`)} tone={STATUS_TONES[status]} />
+      </Row>
       <ListPanel>
         <ListRow
           icon={CalendarSync}
@@ -97,7 +103,6 @@ function ConnectionStatus({ calendar }: { calendar: GoogleCalendar }) {
               ? t('google.lastSync', { time: formatDateTime(lastSyncedAt, timeZone) })
               : t('google.firstSync')
           }
-          trailing={<Badge label={t(`google.statuses.${status}`)} tone={STATUS_TONES[status]} />}
         />
       </ListPanel>
       {status !== 'connected' && (

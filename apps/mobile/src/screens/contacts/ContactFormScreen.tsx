@@ -104,7 +104,7 @@ function ContactForm({ contact }: { contact?: Contact }) {
       header={<StackHeader title={t(contact ? 'form.editTitle' : 'form.createTitle')} />}
       footer={
         <>
-          <FormError control={control} />
+          <FormError reportsFieldErrors control={control} />
           <Button
             requiresNetwork
             label={t('common:save')}

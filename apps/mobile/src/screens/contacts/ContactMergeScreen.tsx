@@ -123,7 +123,13 @@ function MergeOption({ contact, isSelected, onSelect }: MergeOptionProps) {
           <Avatar name={contact.name} />
           <Column fill gap="xs">
             <Text variant="rowTitle">{getContactName(contact)}</Text>
-            {details.length > 0 && <Text color="textMuted">{details.join('\n')}</Text>}
+            <Column gap="none">
+              {details.map(detail => (
+                <Text key={detail} color="textMuted" numberOfLines={1}>
+                  {detail}
+                </Text>
+              ))}
+            </Column>
             <Row gap="xs">
               {channelKinds.map(kind => (
                 <ChannelIcon key={kind} kind={kind} size={20} label={getChannelName(kind)} />

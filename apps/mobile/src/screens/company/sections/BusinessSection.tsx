@@ -34,7 +34,7 @@ export function BusinessSection({ renderFrame }: SectionProps) {
   return renderFrame({
     save: createFormSaver(form, updateProfile.mutateAsync),
     isDirty,
-    error: <FormError control={control} />,
+    error: <FormError reportsFieldErrors control={control} />,
     children: (
       <>
         <FormTextField
