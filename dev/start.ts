@@ -1,5 +1,6 @@
 /** Starts the server with its fake providers, Metro and the browser preview. */
 import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
 import concurrently from 'concurrently';
 import { APP_DIRECTORY, PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
@@ -8,6 +9,7 @@ import { getPorts } from './ports';
 const MIN_NODE_VERSION = '20.20.0';
 const INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.lock';
+const SERVER_ENVIRONMENT = { PYTHONPATH: SERVER_DIRECTORY, PYTHONUNBUFFERED: '1' };
 
 const ports = getPorts();
 
@@ -19,12 +21,12 @@ function isPortFree(port: number): Promise<boolean> {
   });
 }
 
-/** Returns the first unmet prerequisite with its remedy. The server checks PostgreSQL itself. */
+/** Returns the first unmet prerequisite with its remedy. */
 async function findProblem(): Promise<string | undefined> {
   if (process.versions.node.localeCompare(MIN_NODE_VERSION, 'en', { numeric: true }) < 0) {
     return `Node ${process.versions.node} is too old. Install Node ${MIN_NODE_VERSION} or later.`;
   }
-  if (spawnSync(PYTHON_PATH, ['-c', 'import flask']).status !== 0) {
+  if (!existsSync(PYTHON_PATH)) {
     return `The server's packages are missing. Run: ${INSTALL_COMMAND}`;
   }
   for (const [name, port] of Object.entries(ports)) {
@@ -32,7 +34,14 @@ async function findProblem(): Promise<string | undefined> {
       return `Port ${port} (${name}) is in use. Stop its process, or run: DEV_PORT_OFFSET=10 npm run dev`;
     }
   }
-  return undefined;
+  const serverCheck = spawnSync(PYTHON_PATH, ['-m', 'dev.server.prerequisites'], {
+    cwd: ROOT_DIRECTORY,
+    env: { ...process.env, ...SERVER_ENVIRONMENT },
+    encoding: 'utf8',
+  });
+  return serverCheck.status === 0
+    ? undefined
+    : (serverCheck.error?.message ?? serverCheck.stderr.trim());
 }
 
 async function startAll(): Promise<void> {
@@ -46,7 +55,7 @@ async function startAll(): Promise<void> {
       {
         name: 'server',
         command: 'server/.venv/bin/python -m dev.server',
-        env: { PYTHONPATH: SERVER_DIRECTORY, PYTHONUNBUFFERED: '1' },
+        env: SERVER_ENVIRONMENT,
       },
       {
         name: 'metro',

@@ -48,7 +48,7 @@ def run_development_server(reset: bool) -> None:
         with create_app(config).app_context():
             seed_database()
         if reason := find_unavailability_reason(config):
-            click.echo(f"Calls are off: {reason}.")
+            click.echo(f"Calls are off: {reason}. Install espeak-ng to enable them.")
         else:
             processes.append(stack.enter_context(run_process(VOICE_COMMAND, environment)))
         for command in (WORKER_COMMAND, build_api_command(ports.api)):

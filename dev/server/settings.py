@@ -32,7 +32,7 @@ def get_ports(extra_offset: int = 0) -> Ports:
 
 
 def get_database_url() -> str:
-    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
 
 
 def build_settings(database_url: str, ports: Ports) -> dict[str, Any]:
