@@ -13,7 +13,7 @@ from alaorden.channels.models import Channel
 from alaorden.channels.types import ChannelKind
 from alaorden.contacts.identities import resolve_contact_identity
 from alaorden.contacts.models import Contact, ContactIdentity
-from alaorden.conversations.lifecycle import create_conversation, resolve_chat
+from alaorden.conversations.lifecycle import create_conversation, create_conversations, resolve_chat
 from alaorden.conversations.models import Conversation
 from alaorden.conversations.outbound import Draft
 from alaorden.database import db
@@ -56,7 +56,7 @@ def create_phone_chats(
     ]
     db.session.add_all(identities)
     db.session.flush()
-    return {identity.contact: create_conversation(channel, identity) for identity in identities}
+    return dict(zip(contacts, create_conversations(channel, identities), strict=True))
 
 
 def prepare_whatsapp_chats(

@@ -14,7 +14,7 @@ from alaorden.campaigns.models import (
     ExclusionReason,
     RecipientState,
 )
-from alaorden.campaigns.sending_hours import COLOMBIA_TIMEZONE, get_next_sending_time
+from alaorden.campaigns.sending_hours import COLOMBIA_TIMEZONE, get_start_time
 from alaorden.channels.models import Channel
 from alaorden.channels.registry import get_rules
 from alaorden.channels.types import ChannelKind
@@ -105,8 +105,8 @@ def build_exclusion_column(channel: Channel, moment: datetime) -> ColumnElement[
 def estimate_audience(
     channel: Channel, tags: Sequence[str], scheduled_at: datetime | None
 ) -> Audience:
-    requested_at = max(scheduled_at or get_now(), get_now())
-    sends_at = get_next_sending_time(requested_at)
+    sends_at = get_start_time(scheduled_at)
+    is_delayed = sends_at > get_now() and sends_at != scheduled_at
     contacts = (
         select(build_exclusion_column(channel, sends_at).label("reason"))
         .where(build_segment_filter(channel.workspace_id, tags))
@@ -117,7 +117,7 @@ def estimate_audience(
     exclusions = [
         Exclusion(reason, counts[reason]) for reason in ExclusionReason if reason in counts
     ]
-    return Audience(counts.get(None, 0), exclusions, sends_at, sends_at > requested_at)
+    return Audience(counts.get(None, 0), exclusions, sends_at, is_delayed)
 
 
 def insert_recipients(campaign: Campaign) -> None:

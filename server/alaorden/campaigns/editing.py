@@ -23,7 +23,7 @@ from alaorden.message_templates.models import MessageTemplate
 
 MIN_SCHEDULE_LEAD = timedelta(minutes=5)
 MAX_SCHEDULE_LEAD = timedelta(days=366)
-MAX_NAME_LENGTH = 80
+MAX_CAMPAIGN_NAME_LENGTH = 80
 COPY_SUFFIX = " (copia)"
 COPIED_COLUMNS = (
     "workspace_id",
@@ -115,7 +115,7 @@ def create_campaign(member: Member, values: dict[str, Any]) -> Campaign:
 
 def duplicate_campaign(campaign: Campaign) -> Campaign:
     """Return a draft with the same content and segment, and no schedule."""
-    name = campaign.name[: MAX_NAME_LENGTH - len(COPY_SUFFIX)] + COPY_SUFFIX
+    name = campaign.name[: MAX_CAMPAIGN_NAME_LENGTH - len(COPY_SUFFIX)] + COPY_SUFFIX
     values = {column: getattr(campaign, column) for column in COPIED_COLUMNS}
     duplicate = insert_row(Campaign(name=name, **values))
     replace_attachment(duplicate, campaign.attachment)

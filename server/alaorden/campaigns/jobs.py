@@ -6,7 +6,7 @@ from sqlalchemy import select
 from alaorden.campaigns.dispatch import advance_sending
 from alaorden.campaigns.lifecycle import start_campaign
 from alaorden.campaigns.models import Campaign, CampaignStatus
-from alaorden.campaigns.sending_hours import get_next_sending_time
+from alaorden.campaigns.sending_hours import get_start_time
 from alaorden.clock import get_now
 from alaorden.database import db
 from alaorden.jobs.background import define_tick
@@ -22,9 +22,8 @@ def advance_campaign(campaign_id: UUID) -> None:
     if campaign is None:
         return
     if campaign.status is CampaignStatus.SCHEDULED:
-        now = get_now()
-        campaign.next_batch_at = get_next_sending_time(max(campaign.scheduled_at or now, now))
-        if campaign.next_batch_at == now:
+        campaign.next_batch_at = get_start_time(campaign.scheduled_at)
+        if campaign.next_batch_at <= get_now():
             start_campaign(campaign)
     if campaign.status is CampaignStatus.SENDING:
         advance_sending(campaign)

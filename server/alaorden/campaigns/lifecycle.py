@@ -6,7 +6,7 @@ from alaorden.api.errors import ConflictError, FieldError
 from alaorden.campaigns.audience import estimate_audience, insert_recipients
 from alaorden.campaigns.content import check_content
 from alaorden.campaigns.models import Campaign, CampaignStatus, HoldReason
-from alaorden.campaigns.sending_hours import get_next_sending_time, is_sending_permitted
+from alaorden.campaigns.sending_hours import get_start_time, is_sending_permitted
 from alaorden.campaigns.withdrawal import withdraw_queued_messages
 from alaorden.channels.types import ChannelStatus
 from alaorden.clock import get_now
@@ -47,8 +47,7 @@ def check_channel(campaign: Campaign) -> None:
 
 def schedule_campaign(campaign: Campaign) -> None:
     check_content(campaign)
-    earliest_time = max(campaign.scheduled_at or get_now(), get_now())
-    set_status(campaign, CampaignStatus.SCHEDULED, get_next_sending_time(earliest_time))
+    set_status(campaign, CampaignStatus.SCHEDULED, get_start_time(campaign.scheduled_at))
 
 
 def start_campaign(campaign: Campaign) -> None:

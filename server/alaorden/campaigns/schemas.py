@@ -3,7 +3,7 @@ from marshmallow import fields, validate
 from alaorden.api.paging import PageQuerySchema, PageSchema
 from alaorden.api.schemas import ApiSchema, Choice, EmailAddress, Instant, ResponseSchema, Text
 from alaorden.attachments.schemas import AttachmentSchema
-from alaorden.campaigns.editing import MAX_NAME_LENGTH
+from alaorden.campaigns.editing import MAX_CAMPAIGN_NAME_LENGTH
 from alaorden.campaigns.metrics import Metric
 from alaorden.campaigns.models import CampaignStatus, ExclusionReason, HoldReason, RecipientState
 from alaorden.channels.types import ChannelKind, FailureReason
@@ -15,7 +15,7 @@ MAX_DAILY_LIMIT = 1_000_000
 class CampaignUpdateSchema(ApiSchema):
     """`segmentTags` selects the contacts with any of the tags; empty, it selects all."""
 
-    name = Text(MAX_NAME_LENGTH)
+    name = Text(MAX_CAMPAIGN_NAME_LENGTH)
     channel_id = fields.UUID()
     segment_tags = TagList()
     subject = Text(200, allow_empty=True)
@@ -33,7 +33,7 @@ class CampaignUpdateSchema(ApiSchema):
 
 
 class CampaignCreateSchema(CampaignUpdateSchema):
-    name = Text(MAX_NAME_LENGTH, required=True)
+    name = Text(MAX_CAMPAIGN_NAME_LENGTH, required=True)
     channel_id = fields.UUID(required=True)
 
 

@@ -3,6 +3,7 @@
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from alaorden.clock import get_now
 from alaorden.company.opening_hours import get_holiday_name
 
 COLOMBIA_TIMEZONE = ZoneInfo("America/Bogota")
@@ -25,6 +26,12 @@ def get_next_sending_time(moment: datetime) -> datetime:
             if moment < end:
                 return max(moment, start)
         day += timedelta(days=1)
+
+
+def get_start_time(scheduled_at: datetime | None) -> datetime:
+    """Return the first permitted moment that is neither past nor before `scheduled_at`."""
+    now = get_now()
+    return get_next_sending_time(max(scheduled_at or now, now))
 
 
 def _get_permitted_hours(day: date) -> tuple[time, time] | None:

@@ -1,4 +1,4 @@
-"""Keeps each recipient in step with their message and their replies."""
+"""Updates each recipient from their message's state and their replies."""
 
 from datetime import timedelta
 
@@ -55,14 +55,16 @@ def find_campaign_status(message: Message) -> CampaignStatus | None:
 
 def copy_send_state(message: Message) -> None:
     """Give the message's recipient its state. An opt-out is an exclusion, not a failure."""
-    is_opted_out = message.failure_reason is FailureReason.RECIPIENT_OPTED_OUT
+    failure_reason, exclusion_reason = message.failure_reason, None
+    state = RecipientState(str(message.send_state))
+    if failure_reason is FailureReason.RECIPIENT_OPTED_OUT:
+        failure_reason, exclusion_reason = None, ExclusionReason.OPTED_OUT
+        state = RecipientState.EXCLUDED
     parameters = {
         "tracked_message_id": message.id,
-        "state": RecipientState.EXCLUDED
-        if is_opted_out
-        else RecipientState(str(message.send_state)),
-        "exclusion_reason": ExclusionReason.OPTED_OUT if is_opted_out else None,
-        "failure_reason": None if is_opted_out else message.failure_reason,
+        "state": state,
+        "failure_reason": failure_reason,
+        "exclusion_reason": exclusion_reason,
     }
     # Bypasses the session's autoflush, so that a batch's messages are written together.
     db.session.connection().execute(UPDATE_RECIPIENT_OF_MESSAGE, parameters)

@@ -1,5 +1,6 @@
 """Creates conversations and changes their assignee, status, read state and star."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -11,7 +12,7 @@ from alaorden.clock import get_now
 from alaorden.contacts.models import ContactIdentity
 from alaorden.conversations.hooks import conversation_opened
 from alaorden.conversations.models import Conversation, ConversationStatus, Direction, Message
-from alaorden.database import apply_changes, db, find_or_create, insert_row, lock_row
+from alaorden.database import apply_changes, db, find_or_create, lock_row
 from alaorden.realtime.events import publish_event
 from alaorden.realtime.models import EventType
 
@@ -20,12 +21,12 @@ def publish_conversation(conversation: Conversation) -> None:
     publish_event(conversation.workspace_id, EventType.CONVERSATION_UPDATED, conversation.id)
 
 
-def create_conversation(
-    channel: Channel, identity: ContactIdentity, subject: str | None = None
-) -> Conversation:
-    """It stays closed, and so out of the Inbox, until a customer or an agent writes in it."""
+def create_conversations(
+    channel: Channel, identities: Sequence[ContactIdentity], subject: str | None = None
+) -> list[Conversation]:
+    """Each stays closed, and so out of the Inbox, until a customer or an agent writes in it."""
     now = get_now()
-    conversation = insert_row(
+    conversations = [
         Conversation(
             workspace_id=channel.workspace_id,
             contact_id=identity.contact_id,
@@ -36,9 +37,20 @@ def create_conversation(
             created_at=now,
             last_message_at=now,
         )
-    )
-    conversation_opened.emit(conversation)
-    return conversation
+        for identity in identities
+    ]
+    db.session.add_all(conversations)
+    db.session.flush()
+    with db.session.no_autoflush:  # The subscribers' changes are then written together.
+        for conversation in conversations:
+            conversation_opened.emit(conversation)
+    return conversations
+
+
+def create_conversation(
+    channel: Channel, identity: ContactIdentity, subject: str | None = None
+) -> Conversation:
+    return create_conversations(channel, [identity], subject)[0]
 
 
 def resolve_chat(channel: Channel, identity: ContactIdentity) -> Conversation:
