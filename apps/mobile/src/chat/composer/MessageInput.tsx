@@ -1,12 +1,13 @@
 import Zap from 'lucide-react-native/icons/zap';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import {
   getTint,
   IconButton,
   Input,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radius,
   Row,
@@ -18,7 +19,6 @@ import {
 
 const MAX_LINE_COUNT = 6;
 const MAX_DRAFT_LENGTH = 20_000;
-const VERTICAL_PADDING = (MIN_TOUCH_SIZE - typography.message.lineHeight) / 2;
 
 interface MessageInputProps {
   text: string;
@@ -37,6 +37,11 @@ export function MessageInput({
 }: MessageInputProps) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // One line is as tall as the buttons beside it, at any text size.
+  const lineHeight = typography.message.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const paddingVertical = (MIN_TOUCH_SIZE - lineHeight) / 2;
+  const textStyle = [styles.text, { paddingTop: paddingVertical, paddingBottom: paddingVertical }];
   const placeholder = t(isNote ? 'composer.notePlaceholder' : 'composer.placeholder');
   return (
     <Row
@@ -54,7 +59,7 @@ export function MessageInput({
           aria-hidden
           variant="message"
           numberOfLines={MAX_LINE_COUNT}
-          style={[styles.text, styles.sizer]}
+          style={[textStyle, styles.sizer]}
         >
           {`${text}\u200b`}
         </Text>
@@ -66,7 +71,7 @@ export function MessageInput({
           value={text}
           maxLength={MAX_DRAFT_LENGTH}
           onChangeText={onChangeText}
-          style={[StyleSheet.absoluteFill, styles.text]}
+          style={[StyleSheet.absoluteFill, textStyle]}
         />
       </View>
       {/* Once there is text, it gets the whole width and "/" opens the replies. */}
@@ -88,8 +93,6 @@ const styles = StyleSheet.create({
   text: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
-    paddingTop: VERTICAL_PADDING,
-    paddingBottom: VERTICAL_PADDING,
     lineHeight: typography.message.lineHeight,
     textAlignVertical: 'top',
   },

@@ -123,36 +123,40 @@ export function MessageBubble({ message }: MessageProps) {
   const openOwnMenu = deletedAt ? undefined : () => openMenu(message, message.attachments[0]?.id);
   return (
     <SwipeToQuote isEnabled={canQuote(message)} onQuote={quoteMessage}>
-      <Bubble
-        testID="message-bubble"
-        tone={getTone(message)}
-        side={side}
-        width={getWidth(message)}
-        onOpenMenu={openOwnMenu}
-      >
-        {direction === 'out' && <AuthorLabel message={message} />}
-        <MessageContent message={message} />
-        <MessageMeta
-          createdAt={message.createdAt}
-          delivery={getDeliveryState(message)}
-          isEdited={Boolean(message.editedAt) && !deletedAt}
-          track={audio && { id: audio.id, durationSec: audio.durationSec ?? 0 }}
-          onOpenMenu={openOwnMenu}
-        />
-      </Bubble>
-      {reaction && !deletedAt ? (
-        <View
-          style={[
-            styles.reaction,
-            styles[side],
-            { backgroundColor: colors.surfaceRaised, borderColor: colors.background },
-          ]}
-        >
-          <Text aria-label={t('message.reaction', { emoji: reaction })}>{reaction}</Text>
-        </View>
-      ) : null}
-      {message.sendState === 'failed' && !deletedAt && (
-        <DeliveryFailure key={message.id} message={message} />
+      {isSwiping => (
+        <>
+          <Bubble
+            testID="message-bubble"
+            tone={getTone(message)}
+            side={side}
+            width={getWidth(message)}
+            onOpenMenu={isSwiping ? undefined : openOwnMenu}
+          >
+            {direction === 'out' && <AuthorLabel message={message} />}
+            <MessageContent message={message} />
+            <MessageMeta
+              createdAt={message.createdAt}
+              delivery={getDeliveryState(message)}
+              isEdited={Boolean(message.editedAt) && !deletedAt}
+              track={audio && { id: audio.id, durationSec: audio.durationSec ?? 0 }}
+              onOpenMenu={openOwnMenu}
+            />
+          </Bubble>
+          {reaction && !deletedAt ? (
+            <View
+              style={[
+                styles.reaction,
+                styles[side],
+                { backgroundColor: colors.surfaceRaised, borderColor: colors.background },
+              ]}
+            >
+              <Text aria-label={t('message.reaction', { emoji: reaction })}>{reaction}</Text>
+            </View>
+          ) : null}
+          {message.sendState === 'failed' && !deletedAt && (
+            <DeliveryFailure key={message.id} message={message} />
+          )}
+        </>
       )}
     </SwipeToQuote>
   );

@@ -1,5 +1,5 @@
 import Reply from 'lucide-react-native/icons/reply';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -18,22 +18,27 @@ const QUOTE_DISTANCE = 56;
 interface SwipeToQuoteProps {
   isEnabled: boolean;
   onQuote: () => void;
-  children: ReactNode;
+  /** Ignore presses while `isSwiping`, so that the release is not also a press. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
-/** A swipe to the right calls `onQuote`. The long-press menu offers the same action. */
+/** A swipe to the right calls `onQuote`. The message's menu offers the same action. */
 export function SwipeToQuote({ isEnabled, onQuote, children }: SwipeToQuoteProps) {
   const offset = useSharedValue(0);
+  const [isSwiping, setIsSwiping] = useState(false);
   const gesture = usePanGesture({
     enabled: isEnabled,
     activeOffsetX: ACTIVATION_DISTANCE,
     failOffsetY: [-12, 12],
+    onActivate: () => scheduleOnRN(setIsSwiping, true),
     onUpdate: ({ translationX }) => offset.set(clamp(translationX, 0, QUOTE_DISTANCE)),
     onDeactivate: ({ canceled }) => {
       if (!canceled && offset.get() === QUOTE_DISTANCE) {
         scheduleOnRN(onQuote);
       }
-      offset.set(withTiming(0, { duration: durations.normal }));
+      offset.set(
+        withTiming(0, { duration: durations.normal }, () => scheduleOnRN(setIsSwiping, false)),
+      );
     },
   });
   const translation = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -43,7 +48,7 @@ export function SwipeToQuote({ isEnabled, onQuote, children }: SwipeToQuoteProps
         <View style={styles.icon}>
           <Icon icon={Reply} color="textMuted" />
         </View>
-        {children}
+        {children(isSwiping)}
       </Animated.View>
     </GestureDetector>
   );
