@@ -6,7 +6,7 @@ from collections.abc import Collection
 from dataclasses import dataclass, replace
 from datetime import datetime
 from email.message import Message
-from email.parser import BytesParser
+from email.parser import BytesFeedParser, BytesParser
 
 from alaorden.channels.email import mime
 from alaorden.channels.email.addresses import Mailbox
@@ -37,6 +37,7 @@ MAX_ATTACHMENT_COUNT = 50
 MAX_PART_COUNT = 500
 MAX_LINE_COUNT = 1_000_000
 MAX_REFERENCE_COUNT = 30
+PARSER_CHUNK_BYTES = 64 * 1024
 UNKNOWN_SENDER = Mailbox("desconocido@remitente.invalid", "Remitente desconocido")
 UNVERIFIED_SENDER = Mailbox("sin-verificar@remitente.invalid", "Remitente sin verificar")
 ORIGINAL_FILE_NAME = "correo-original.eml"
@@ -88,7 +89,11 @@ def _parse_structure(raw: bytes) -> Message:
 
     if raw.count(b"\n") > MAX_LINE_COUNT:
         raise ValueError(f"The email has more than {MAX_LINE_COUNT} lines")
-    return BytesParser(create_part, policy=mime.TolerantPolicy()).parsebytes(raw)  # type: ignore[arg-type]
+    # `parsebytes` would hold five more bytes for each byte of `raw`.
+    parser: BytesFeedParser[Message] = BytesFeedParser(create_part, policy=mime.TolerantPolicy())  # type: ignore[arg-type]
+    for offset in range(0, len(raw), PARSER_CHUNK_BYTES):
+        parser.feed(raw[offset : offset + PARSER_CHUNK_BYTES])
+    return parser.close()
 
 
 def _read_unstructured(raw: bytes) -> tuple[Message, _Content]:
