@@ -41,18 +41,20 @@ export async function openMoreEntry(page: Page, title: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
 }
 
-function matchApiPath(pathPrefix: string): (url: URL) => boolean {
-  return url => url.pathname.startsWith(`/api${pathPrefix}`);
+/** A string matches the start of the path after `/api`. */
+function matchApiPath(path: string | RegExp): (url: URL) => boolean {
+  return ({ pathname }) =>
+    typeof path === 'string' ? pathname.startsWith(`/api${path}`) : path.test(pathname);
 }
 
-/** Leaves API requests under `pathPrefix` unanswered, for loading states. */
-export async function stallRequests(page: Page, pathPrefix: string): Promise<void> {
-  await page.route(matchApiPath(pathPrefix), () => undefined);
+/** Leaves API requests that match `path` unanswered, for loading states. */
+export async function stallRequests(page: Page, path: string | RegExp): Promise<void> {
+  await page.route(matchApiPath(path), () => undefined);
 }
 
-/** Answers API requests under `pathPrefix` with 500, for error states. */
-export async function failRequests(page: Page, pathPrefix: string): Promise<void> {
-  await page.route(matchApiPath(pathPrefix), route =>
+/** Answers API requests that match `path` with 500, for error states. */
+export async function failRequests(page: Page, path: string | RegExp): Promise<void> {
+  await page.route(matchApiPath(path), route =>
     route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Scripted failure' } }),
   );
 }

@@ -8,7 +8,7 @@ export function useAssistantConfig() {
   return useQuery({ queryKey: ['assistant', 'config'], queryFn: assistantApi.getConfig });
 }
 
-/** The settings and the counts as one result, so that one retry reloads both. */
+/** The settings and the counts as one result, for `QueryView`. */
 export function useAssistantOverview() {
   const config = useAssistantConfig();
   const summary = useQuery({

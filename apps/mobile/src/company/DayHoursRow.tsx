@@ -7,6 +7,7 @@ import {
   DatePicker,
   Icon,
   IconButton,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radius,
   Row,
@@ -28,6 +29,8 @@ import {
 
 /** Below this width, divided by the text scale, a full day name does not fit beside two times. */
 const FULL_NAME_MIN_WIDTH = 380;
+/** Fits the widest time at the normal text size, so that the times line up. */
+const TIME_WIDTH = 76;
 
 interface DayHoursRowProps {
   weekday: Weekday;
@@ -129,7 +132,9 @@ interface TimeButtonProps {
 function TimeButton({ label, value, onChange }: TimeButtonProps) {
   const { colors } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const text = formatClockTime(value);
+  const minWidth = TIME_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <>
       <Touchable
@@ -137,7 +142,7 @@ function TimeButton({ label, value, onChange }: TimeButtonProps) {
         onPress={() => setIsPickerOpen(true)}
         style={styles.timeTarget}
       >
-        <View style={[styles.time, { backgroundColor: colors.surfaceRaised }]}>
+        <View style={[styles.time, { minWidth, backgroundColor: colors.surfaceRaised }]}>
           <Text variant="caption" weight="semiBold" align="center">
             {text}
           </Text>
@@ -168,7 +173,6 @@ const styles = StyleSheet.create({
   },
   timeTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   time: {
-    minWidth: 76,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.chip,

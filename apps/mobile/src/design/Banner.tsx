@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   actionLabel: { fontSize: 13 },
-  offline: { paddingVertical: 6, paddingHorizontal: spacing.lg },
+  offline: { marginBottom: spacing.sm, paddingVertical: 6, paddingHorizontal: spacing.lg },
 });

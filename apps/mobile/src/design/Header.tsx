@@ -71,6 +71,6 @@ export function StackHeader({ title, subtitle, actions, onBack, children }: Stac
 const styles = StyleSheet.create({
   large: { minHeight: 60, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
   largeTitle: { flex: 1 },
-  stack: { minHeight: 56, paddingRight: spacing.sm },
+  stack: { minHeight: 56, paddingVertical: spacing.xs, paddingRight: spacing.sm },
   withoutBack: { paddingLeft: SCREEN_MARGIN },
 });

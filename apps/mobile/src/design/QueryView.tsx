@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -44,7 +45,16 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>) {
   const { t } = useTranslation('design');
   const isOnline = useIsOnline();
-  const refetch = () => void query.refetch();
+  const queryClient = useQueryClient();
+
+  // One outage fails a screen's other queries too, and some of those have no retry of their own.
+  function refetch() {
+    void query.refetch();
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: ({ state }) => state.status === 'error' },
+      { cancelRefetch: false },
+    );
+  }
 
   if (query.data !== undefined) {
     return (

@@ -11,6 +11,7 @@ import {
   useConfirm,
   useToast,
 } from '.';
+import { useQuery } from '@tanstack/react-query';
 import { pressButton } from '@test/controls';
 
 describe('Button', () => {
@@ -104,6 +105,26 @@ it('says that uncached data needs the network instead of loading forever', () =>
   act(() => native.device.setOnline(false));
 
   expect(screen.getByText('Necesitas internet para ver esto')).toBeOnTheScreen();
+});
+
+it("retries the screen's other failed queries with its own", async () => {
+  const fetchTags = jest.fn().mockRejectedValueOnce(new Error('Outage')).mockResolvedValue('Suba');
+  const failedQuery = { data: undefined, isError: true, isFetching: false, refetch: jest.fn() };
+  function ContactsWithTags() {
+    const tags = useQuery<string>({ queryKey: ['tags'], queryFn: fetchTags });
+    return (
+      <>
+        <Text>{tags.data ?? tags.status}</Text>
+        <QueryView query={failedQuery}>{() => null}</QueryView>
+      </>
+    );
+  }
+  renderWithProviders(<ContactsWithTags />);
+  await screen.findByText('error');
+
+  await pressButton('Reintentar');
+
+  expect(await screen.findByText('Suba')).toBeOnTheScreen();
 });
 
 it('keeps cached data beside the error of a failed refresh', () => {

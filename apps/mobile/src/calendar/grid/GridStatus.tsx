@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { InlineError, radius, Skeleton, SkeletonGroup, spacing, Text, useTheme } from '@/design';
+import { useIsOnline } from '@/state';
 import { GUTTER_WIDTH, HOUR_HEIGHT } from './metrics';
 
 interface GridStatusProps {
@@ -13,15 +14,16 @@ interface GridStatusProps {
 export function GridStatus({ query, isEmpty }: GridStatusProps) {
   const { t } = useTranslation('calendar');
   const { colors } = useTheme();
+  const isOnline = useIsOnline();
 
-  if (query.isError && !query.isPaused) {
+  if (query.isError && isOnline) {
     return (
       <View style={[styles.error, { backgroundColor: colors.background }]}>
         <InlineError onRetry={() => void query.refetch()} />
       </View>
     );
   }
-  if (query.isLoading) {
+  if (query.isPending && isOnline) {
     return (
       <SkeletonGroup style={styles.skeleton}>
         <Skeleton height={HOUR_HEIGHT - spacing.xs} borderRadius={radius.chip} />

@@ -3,6 +3,7 @@ import { isAppointment, type AgendaEvent } from '../agenda';
 import { getMinuteInZone, type Day } from '../days';
 
 const WORKDAY_START_MINUTE = 8 * 60;
+const LATEST_FOCUS_MINUTE = 16 * 60;
 const MINUTES_SHOWN_BEFORE_NOW = 120;
 
 /** Returns the whole hour for the top of the grid: shortly before now, or the first appointment. */
@@ -21,5 +22,5 @@ export function getFocusMinute(
   const minute = isToday
     ? Math.max(recentMinute, Math.min(firstMinute, WORKDAY_START_MINUTE))
     : firstMinute;
-  return minute - (minute % 60);
+  return Math.min(minute - (minute % 60), LATEST_FOCUS_MINUTE);
 }

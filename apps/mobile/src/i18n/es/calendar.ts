@@ -62,7 +62,7 @@ export const calendar = {
     keep: 'Conservar la cita',
     cancelDone: 'Cita cancelada',
     goneTitle: 'Esta cita ya no existe',
-    goneMessage: 'Se eliminó junto con su contacto.',
+    goneMessage: 'Se eliminó junto con su contacto o ya no tienes acceso.',
   },
   reminders: {
     title: 'Recordatorios por WhatsApp',

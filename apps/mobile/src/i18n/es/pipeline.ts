@@ -9,7 +9,7 @@ export const pipeline = {
     currency: 'COP',
     increase: '+{{percent}} en 30 días',
     decrease: '−{{percent}} en 30 días',
-    breakdown: 'Ganado {{won}} · En curso {{open}}',
+    breakdown: 'Ganado\u00a0{{won}} · En\u00a0curso\u00a0{{open}}',
     today: 'Hoy',
     chart: 'Tendencia de 30 días: de {{first}} a {{last}}',
     showChart: 'Mostrar la gráfica',
@@ -71,7 +71,7 @@ export const pipeline = {
     deleteMessage: 'Se borra con su historial y deja de contar en las ventas proyectadas.',
     deleted: 'Negocio eliminado',
     goneTitle: 'Este negocio ya no existe',
-    goneMessage: 'Alguien del equipo lo eliminó.',
+    goneMessage: 'Alguien de tu equipo lo eliminó o ya no tienes acceso.',
   },
   contactSection: {
     title: 'Negocios',

@@ -23,6 +23,7 @@ import {
   Divider,
   IconButton,
   LargeHeader,
+  PanelSkeleton,
   QueryView,
   radius,
   Row,
@@ -153,7 +154,7 @@ export function CalendarScreen() {
             />
           </>
         ) : (
-          <QueryView query={query}>
+          <QueryView query={query} skeleton={<PanelSkeleton heights={[48, 100, 48, 48, 100]} />}>
             {() => (
               <WeekList
                 day={day}
