@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, openApp, openLink, openMoreEntry, PROVIDERS_URL, test } from './support';
-import { getBubble, getButton, openChat, sendText } from './support/chat';
+import { getBubble, openChat, sendText } from './support/chat';
+import { getButton } from './support/controls';
 
 const CUSTOMER = { customerId: '573105550142', customerName: 'Laura Gómez' };
 const CHAT_KINDS = ['whatsapp', 'instagram', 'facebook', 'telegram'] as const;

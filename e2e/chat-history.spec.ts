@@ -1,6 +1,7 @@
 import type { MessageMatchPage } from '@/api/generated';
 import { expect, openApp, openLink, test as baseTest } from './support';
-import { getBubble, getButton, openChat } from './support/chat';
+import { getBubble, openChat } from './support/chat';
+import { getButton } from './support/controls';
 
 const CUSTOMER = { customerId: '573105550142', customerName: 'Laura Gómez' };
 /** More than two pages. */

@@ -3,7 +3,6 @@ import type { Conversation } from '@/api/generated';
 import { expect, openLink, restartOffline, setOffline, test as baseTest } from './support';
 import {
   getBubble,
-  getButton,
   getMessageInput,
   holdMicrophone,
   openChat,
@@ -11,6 +10,7 @@ import {
   pressLong,
   sendText,
 } from './support/chat';
+import { getButton } from './support/controls';
 import type { CustomerMessage, RecordedMessage } from './support/simulator';
 
 const CUSTOMER = { customerId: '573105550142', customerName: 'Laura Gómez' };

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, findConversation, openApp, restartOffline, stallRequests, test } from './support';
-import { getBubble, getButton, getMessageInput, sendText } from './support/chat';
+import { getBubble, getMessageInput, sendText } from './support/chat';
+import { getButton } from './support/controls';
 import { DIEGO, getInboxRow, LAURA } from './support/inbox';
 
 async function swipeRow(page: Page, contactName: string, distance: number) {

@@ -1,7 +1,8 @@
 import { createHmac } from 'node:crypto';
 import type { Page, WebSocketRoute } from '@playwright/test';
 import { API_URL, createAgent, expect, findConversation, openApp, test } from './support';
-import { getBubble, getButton, sendText } from './support/chat';
+import { getBubble, sendText } from './support/chat';
+import { getButton } from './support/controls';
 import { DIEGO, getInboxRow, LAURA, SANDRA, waitForSocket } from './support/inbox';
 import type { ProviderAccount } from './support/simulator';
 

@@ -1,5 +1,6 @@
 import { expect, openApp, openLink, test } from './support';
-import { getBubble, getButton, openChat } from './support/chat';
+import { getBubble, openChat } from './support/chat';
+import { getButton } from './support/controls';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

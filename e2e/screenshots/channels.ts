@@ -9,7 +9,8 @@ import {
   setOffline,
   test,
 } from '../support';
-import { getButton, openChat } from '../support/chat';
+import { openChat } from '../support/chat';
+import { getButton } from '../support/controls';
 import { defineStateScenario } from '../support/screenStates';
 
 test('channels', async ({ page, owner, simulator, connectChannel }) => {

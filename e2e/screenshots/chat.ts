@@ -12,7 +12,6 @@ import {
 } from '../support';
 import {
   getBubble,
-  getButton,
   getMessageInput,
   holdMicrophone,
   openChat,
@@ -20,6 +19,7 @@ import {
   pressLong,
   sendText,
 } from '../support/chat';
+import { getButton } from '../support/controls';
 import { getInboxRow } from '../support/inbox';
 import { defineStateScenario } from '../support/screenStates';
 import type { CustomerMessage } from '../support/simulator';

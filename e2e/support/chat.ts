@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestAccount } from './accounts';
 import { openApp, openLink } from './app';
+import { getButton } from './controls';
 import { findConversation } from './conversations';
 
 const LONG_PRESS_MS = 700;
@@ -11,10 +12,6 @@ export function getBubble(page: Page, text: string | RegExp): Locator {
 
 export function getMessageInput(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Mensaje', exact: true });
-}
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 /** Starts the app as `account` on the chat with `contactName`. */

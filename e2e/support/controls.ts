@@ -2,8 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { captureScreen } from './screenshots';
 
 /** A string must be the button's whole name. */
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
 }
 
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {

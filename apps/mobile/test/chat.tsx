@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type {
   Attachment,
   ChannelRules,
@@ -115,8 +115,4 @@ export async function renderChat({
   });
   await screen.findByTestId('message-list');
   return { ...result, conversation };
-}
-
-export function pressButton(name: string | RegExp): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name }));
 }

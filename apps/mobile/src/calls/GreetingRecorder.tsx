@@ -5,13 +5,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { attachmentsApi } from '@/api/attachmentsApi';
-import { getErrorMessage } from '@/api/errors';
 import type { Attachment } from '@/api/generated';
 import { loadAttachmentUri } from '@/attachments';
 import { RecordingBar } from '@/chat/voice/RecordingBar';
 import { useVoiceRecorder } from '@/chat/voice/useVoiceRecorder';
 import { VoicePlayer } from '@/chat/voice/VoicePlayer';
-import { Button, Column, Field, IconButton, Panel, Row, useToast } from '@/design';
+import { Button, Column, Field, IconButton, Panel, Row } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useNative } from '@/native';
 
 interface GreetingRecorderProps {
@@ -23,14 +23,14 @@ interface GreetingRecorderProps {
 export function GreetingRecorder({ value, onChange, error }: GreetingRecorderProps) {
   const { t } = useTranslation('calls');
   const { files } = useNative();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isUploading, setIsUploading] = useState(false);
   const recorder = useVoiceRecorder(async ({ recording }) => {
     setIsUploading(true);
     try {
       onChange(await attachmentsApi.upload(files, recording, { isVoiceNote: true }));
     } catch (uploadError) {
-      showToast({ tone: 'danger', message: getErrorMessage(uploadError) });
+      showError(uploadError);
     } finally {
       setIsUploading(false);
     }

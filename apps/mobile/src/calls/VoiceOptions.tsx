@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { callsApi } from '@/api/callsApi';
-import { getErrorMessage } from '@/api/errors';
 import type { Voice } from '@/api/generated';
 import { startPlayback, stopPlayback, usePlaybackStore } from '@/chat/voice/playback';
 import {
@@ -20,9 +19,9 @@ import {
   spacing,
   Text,
   Touchable,
-  useToast,
 } from '@/design';
 import { capitalize } from '@/format';
+import { useErrorToast } from '@/forms';
 import { i18n } from '@/i18n';
 import { useNative } from '@/native';
 
@@ -44,7 +43,7 @@ interface VoiceOptionsProps {
 export function VoiceOptions({ voices, value, onChange, greeting }: VoiceOptionsProps) {
   const { t } = useTranslation('calls');
   const { files, player } = useNative();
-  const showToast = useToast();
+  const showError = useErrorToast('calls');
   const playback = usePlaybackStore(state => state.playback);
 
   useEffect(() => () => void stopPlayback(player), [player]);
@@ -52,9 +51,7 @@ export function VoiceOptions({ voices, value, onChange, greeting }: VoiceOptions
   function playSample(voiceId: string) {
     const loadUri = async () =>
       files.resolveUri(await callsApi.downloadVoiceSample(files, voiceId, greeting));
-    startPlayback(player, voiceId, loadUri, 0).catch((error: unknown) =>
-      showToast({ tone: 'danger', message: getErrorMessage(error, 'calls') }),
-    );
+    startPlayback(player, voiceId, loadUri, 0).catch(showError);
   }
 
   return (

@@ -5,9 +5,9 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import { channelsApi } from '@/api/channelsApi';
-import { getErrorMessage } from '@/api/errors';
 import { getChannelName } from '@/conversations';
 import { ListPanel, ListRow, useConfirm, useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useNative } from '@/native';
 import { useAppNavigation } from '@/navigation';
 import type { ChatChannel } from './kinds';
@@ -25,6 +25,7 @@ export function ConnectedActions({ channel, onChangeAccount }: ConnectedActionsP
   const { share } = useNative();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const reloadChannels = useReloadChannels();
   const names = { channel: getChannelName(channel.kind) };
   const isConnected = channel.status === 'connected';
@@ -36,7 +37,7 @@ export function ConnectedActions({ channel, onChangeAccount }: ConnectedActionsP
       showToast({ message: t('disconnect.done', names) });
       return reloadChannels();
     },
-    onError: error => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+    onError: showError,
   });
 
   async function confirmDisconnection() {

@@ -2,10 +2,11 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { channelsApi } from '@/api/channelsApi';
-import { getErrorMessage, hasErrorCode } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { AuthorizationCreate } from '@/api/generated';
 import { getChannelName } from '@/conversations';
 import { useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useNative } from '@/native';
 import { needsSystemBrowser, type ChatChannel } from './kinds';
 import { useReloadChannels } from './queries';
@@ -43,9 +44,8 @@ export function useAuthorization(channel: ChatChannel) {
   const { t } = useTranslation('channels');
   const { links } = useNative();
   const showToast = useToast();
+  const showError = useErrorToast('channels');
   const reloadChannels = useReloadChannels();
-  const showError = (error: unknown) =>
-    showToast({ message: getErrorMessage(error, 'channels'), tone: 'danger' });
 
   function openInBrowser(url: string) {
     links

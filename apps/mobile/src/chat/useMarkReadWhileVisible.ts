@@ -10,7 +10,7 @@ const subscribeToAppFocus = (listener: () => void) => focusManager.subscribe(lis
 
 /** Marks the conversation as read when its screen is in front, and again with each new message. */
 export function useMarkReadWhileVisible({ id, unread, lastMessage }: Conversation): void {
-  const { mutate: markRead } = useMarkRead({ showsError: false });
+  const { mutate: markRead } = useMarkRead({ reportsErrors: false });
   const isScreenFocused = useIsFocused();
   const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
   const isVisible = useIsOnline() && isScreenFocused && isAppFocused;

@@ -1,13 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { conversationsApi } from '@/api/conversationsApi';
-import { getErrorMessage } from '@/api/errors';
 import type { Conversation, ConversationUpdate } from '@/api/generated';
-import { useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { findCachedConversation, storeConversation } from './conversationCache';
 
 interface MutationOptions {
   /** False for a change that the user did not ask for, such as marking an open chat as read. */
-  showsError?: boolean;
+  reportsErrors?: boolean;
 }
 
 /**
@@ -17,10 +16,10 @@ interface MutationOptions {
 function useOptimisticMutation<Variables extends { id: string }>(
   mutationFn: (variables: Variables) => Promise<Conversation>,
   getChanges: (variables: Variables) => Partial<Conversation>,
-  { showsError = true }: MutationOptions,
+  { reportsErrors = true }: MutationOptions,
 ) {
   const client = useQueryClient();
-  const showToast = useToast();
+  const showError = useErrorToast();
   return useMutation({
     mutationFn,
     onMutate(variables) {
@@ -42,8 +41,8 @@ function useOptimisticMutation<Variables extends { id: string }>(
       }
       // The rollback may have overwritten an event that arrived meanwhile.
       void client.invalidateQueries({ queryKey: ['conversations'] });
-      if (showsError) {
-        showToast({ tone: 'danger', message: getErrorMessage(error) });
+      if (reportsErrors) {
+        showError(error);
       }
     },
   });

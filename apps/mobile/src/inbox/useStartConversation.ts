@@ -1,9 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { conversationsApi } from '@/api/conversationsApi';
-import { getErrorMessage } from '@/api/errors';
 import type { Channel, ConversationCreate } from '@/api/generated';
 import { conversationKeys } from '@/conversations';
-import { useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useAppNavigation } from '@/navigation';
 
 type Recipient = Omit<ConversationCreate, 'channelId'>;
@@ -12,7 +11,7 @@ type Recipient = Omit<ConversationCreate, 'channelId'>;
 export function useStartConversation() {
   const client = useQueryClient();
   const navigation = useAppNavigation();
-  const showToast = useToast();
+  const showError = useErrorToast('inbox');
   const { mutate, isPending } = useMutation({ mutationFn: conversationsApi.start });
 
   function startConversation(channel: Channel, recipient: Recipient) {
@@ -28,7 +27,7 @@ export function useStartConversation() {
           client.setQueryData(conversationKeys.getDetailKey(conversation.id), conversation);
           navigation.replace('Chat', { conversationId: conversation.id });
         },
-        onError: error => showToast({ tone: 'danger', message: getErrorMessage(error, 'inbox') }),
+        onError: showError,
       },
     );
   }

@@ -2,9 +2,8 @@ import { NavigationContainerRefContext, StackActions } from '@react-navigation/n
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useContext, useEffect } from 'react';
 import { conversationsApi } from '@/api/conversationsApi';
-import { getErrorMessage } from '@/api/errors';
 import { findCachedConversation, getConversationRoute } from '@/conversations';
-import { useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { useNative, type PushPayload } from '@/native';
 import { getCurrentConversationId } from './currentConversation';
 
@@ -13,7 +12,7 @@ export function useNotificationTaps(): void {
   const { push } = useNative();
   const client = useQueryClient();
   const navigation = useContext(NavigationContainerRefContext);
-  const showToast = useToast();
+  const showError = useErrorToast();
   // The restored cache tells Chat from Email without a request, so a cold start works offline.
   const isRestoring = useIsRestoring();
 
@@ -36,9 +35,7 @@ export function useNotificationTaps(): void {
       return;
     }
     return push.onOpen(payload => {
-      openConversation(payload).catch(error =>
-        showToast({ tone: 'danger', message: getErrorMessage(error) }),
-      );
+      openConversation(payload).catch(showError);
     });
-  }, [client, isRestoring, navigation, push, showToast]);
+  }, [client, isRestoring, navigation, push, showError]);
 }

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/api/errors';
 import type { Template } from '@/api/generated';
 import { Banner, Button, Sheet, useConfirm, useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { formatTemplateName, getDisplayStatus, STATUS_TONES } from './labels';
 import { useDeleteTemplate } from './queries';
 import { TemplatePreview } from './TemplatePreview';
@@ -17,6 +17,7 @@ export function TemplateDetailSheet({ template, onClose }: TemplateDetailSheetPr
   const { t } = useTranslation(['templates', 'common']);
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const { mutate: deleteTemplate } = useDeleteTemplate();
 
   async function confirmDeletion({ id, name }: Template) {
@@ -30,7 +31,7 @@ export function TemplateDetailSheet({ template, onClose }: TemplateDetailSheetPr
     if (isConfirmed) {
       deleteTemplate(id, {
         onSuccess: () => showToast({ message: t('delete.done') }),
-        onError: error => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+        onError: showError,
       });
     }
   }

@@ -1,15 +1,16 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api/errors';
 import { messagesApi } from '@/api/messagesApi';
 import { messageKeys } from '@/conversations';
 import { useToast } from '@/design';
+import { useErrorToast } from '@/forms';
 import { getFailureText } from '@/outbox';
 
 /** `mutate(messageId)` queues a failed message again and reports a new failure. */
 export function useRetryMessage() {
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const showError = useErrorToast();
   return useMutation({
     mutationFn: (messageId: string) => messagesApi.retry(messageId),
     // The response is not stored, because the socket may already have reported a later state.
@@ -17,6 +18,6 @@ export function useRetryMessage() {
       sendState === 'failed'
         ? showToast({ message: getFailureText(failureReason), tone: 'danger' })
         : queryClient.invalidateQueries({ queryKey: messageKeys.getHistoryKey(conversationId) }),
-    onError: error => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+    onError: showError,
   });
 }

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/controls';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { Channel } from '@/api/generated';
@@ -23,10 +24,6 @@ function renderChannel(overrides: Partial<Channel> = {}, authorizationKinds = ['
     },
   });
   return { ...environment, authorizationPath };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => jest.restoreAllMocks());

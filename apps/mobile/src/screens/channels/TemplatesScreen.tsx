@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/api/errors';
 import {
   Button,
   EmptyState,
@@ -15,6 +14,7 @@ import {
   StackHeader,
   useToast,
 } from '@/design';
+import { useErrorToast } from '@/forms';
 import type { ScreenProps } from '@/navigation';
 import { useChannels } from '@/state';
 import { TemplateCard, TemplateDetailSheet, useSyncTemplates, useTemplates } from '@/templates';
@@ -22,6 +22,7 @@ import { TemplateCard, TemplateDetailSheet, useSyncTemplates, useTemplates } fro
 export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>) {
   const { t } = useTranslation('templates');
   const showToast = useToast();
+  const showError = useErrorToast('templates');
   const query = useTemplates();
   const sync = useSyncTemplates();
   const whatsapp = useChannels().data?.find(({ kind }) => kind === 'whatsapp');
@@ -32,7 +33,7 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>) {
       await sync.mutateAsync();
       showToast({ message: t('synced'), tone: 'success' });
     } catch (error) {
-      showToast({ message: getErrorMessage(error, 'templates'), tone: 'danger' });
+      showError(error);
     }
   }
 

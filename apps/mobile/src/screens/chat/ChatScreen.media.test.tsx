@@ -1,7 +1,8 @@
+import { pressButton } from '@test/controls';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createAttachment, createChatMessage, MEGABYTE, pressButton, renderChat } from '@test/chat';
+import { createAttachment, createChatMessage, MEGABYTE, renderChat } from '@test/chat';
 import { usePlaybackStore } from '@/chat/voice/playback';
 
 // A toast disappears after a time.

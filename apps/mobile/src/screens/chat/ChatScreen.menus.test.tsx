@@ -1,5 +1,6 @@
+import { pressButton } from '@test/controls';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { CONVERSATION_ID, createChatMessage, pressButton, renderChat } from '@test/chat';
+import { CONVERSATION_ID, createChatMessage, renderChat } from '@test/chat';
 import type { FakeRequest } from '@test/fakeApi';
 import type { Conversation } from '@/api/generated';
 

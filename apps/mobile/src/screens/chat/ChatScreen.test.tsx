@@ -1,11 +1,6 @@
+import { pressButton } from '@test/controls';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import {
-  CONVERSATION_ID,
-  createChatMessage,
-  createSentMessage,
-  pressButton,
-  renderChat,
-} from '@test/chat';
+import { CONVERSATION_ID, createChatMessage, createSentMessage, renderChat } from '@test/chat';
 import { createId, createMember, createSession } from '@test/factories';
 import { createErrorResponse, createPage, NETWORK_FAILURE, type FakeRequest } from '@test/fakeApi';
 import type { Message, MessageCreate } from '@/api/generated';

@@ -15,7 +15,7 @@ import {
   useMarkReadWhileVisible,
 } from '@/chat';
 import { useConversation } from '@/conversations';
-import { QueryView, Screen, StackHeader, useTheme } from '@/design';
+import { QueryPlaceholder, Screen, StackHeader, useTheme } from '@/design';
 import type { ScreenProps } from '@/navigation';
 import { OpenDealBar } from '@/pipeline';
 
@@ -29,9 +29,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   if (!query.data) {
     return (
       <Screen header={<StackHeader />}>
-        <QueryView query={query} skeleton={<ChatSkeleton />}>
-          {() => null}
-        </QueryView>
+        <QueryPlaceholder query={query} skeleton={<ChatSkeleton />} />
       </Screen>
     );
   }

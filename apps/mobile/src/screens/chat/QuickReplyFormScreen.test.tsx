@@ -1,5 +1,5 @@
+import { pressButton } from '@test/controls';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '@test/chat';
 import { createId } from '@test/factories';
 import { createErrorResponse, type FakeHandler } from '@test/fakeApi';
 import { renderRoute } from '@test/render';

@@ -5,7 +5,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { getErrorMessage } from '@/api/errors';
 import type { QuickReply } from '@/api/generated';
 import {
   Bubble,
@@ -30,7 +29,7 @@ import {
   useDiscardPrompt,
   useToast,
 } from '@/design';
-import { applyApiError, FormError } from '@/forms';
+import { applyApiError, FormError, useErrorToast } from '@/forms';
 import { i18n } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 
@@ -49,6 +48,7 @@ export function QuickReplyFormScreen({ route, navigation }: ScreenProps<'QuickRe
   const quickReply = route.params?.quickReply;
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const saveReply = useSaveQuickReply(quickReply?.id);
   const deleteReply = useDeleteQuickReply();
   const fillReply = useFillQuickReply(t('quickReplies.previewContactName'));
@@ -92,7 +92,7 @@ export function QuickReplyFormScreen({ route, navigation }: ScreenProps<'QuickRe
     ) {
       deleteReply.mutate(id, {
         onSuccess: leaveScreen,
-        onError: error => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+        onError: showError,
       });
     }
   }
