@@ -91,7 +91,9 @@ def find_overlapping_weekday(hours: Iterable[WeeklyInterval]) -> int | None:
 
 @cache
 def _load_holidays(year: int) -> dict[date, str]:
-    return dict(holidays.country_holidays("CO", years=year, language="es"))
+    names = holidays.country_holidays("CO", years=year, language="es")
+    # The library marks a holiday that the law moves to a Monday; Colombians use its plain name.
+    return {day: name.replace(" (observado)", "") for day, name in names.items()}
 
 
 def _get_minute_of_day(value: time) -> int:

@@ -81,6 +81,10 @@ def test_night_before_a_holiday_runs_past_midnight():
     assert is_branch_open(branch, parse_local_time("2027-01-11 01:00"), TIMEZONE)
 
 
+def test_moved_holiday_keeps_its_plain_name():
+    assert get_holiday_name(date(2027, 1, 11)) == "Día de los Reyes Magos"
+
+
 def test_holiday_is_observed_on_the_following_monday():
     assert get_holiday_name(date(2027, 1, 6)) is None
     assert "Reyes Magos" in get_holiday_name(date(2027, 1, 11))
