@@ -77,17 +77,17 @@ def _answer_questions(turn: Turn, questions: list[Question]) -> list[Answer]:
     if questions[1:] and not (first.subject_terms or first.context or turn.state.topic):
         questions = [*questions[1:], questions[0]]
     answers: list[Answer] = []
-    unanswered_wishes: list[Clause] = []
+    unanswered_needs: list[Clause] = []
     for question in questions:
-        in_context = Question(question.clause, (*question.context, *unanswered_wishes))
+        in_context = Question(question.clause, (*question.context, *unanswered_needs))
         answer = answer_question(turn, in_context)
-        if not answer.text and question.is_wish and question is not questions[-1]:
-            unanswered_wishes.append(question.clause)
-        elif answer.text or not question.is_tag:
+        if not answer.text and question.is_need_statement and question is not questions[-1]:
+            unanswered_needs.append(question.clause)
+        elif answer.text or not question.is_tag_question:
             answers.append(answer)
     # "Necesito X, ¿me lo venden?" is answered by a passage; a price would leave X unanswered.
     is_explained = all(s.kind in _PASSAGE_KINDS for answer in answers for s in answer.sources)
-    return answers if answers and (is_explained or not unanswered_wishes) else [*answers, NO_ANSWER]
+    return answers if answers and (is_explained or not unanswered_needs) else [*answers, NO_ANSWER]
 
 
 def _compose_reply(turn: Turn, answers: list[Answer]) -> Reply:

@@ -1,6 +1,6 @@
 import pytest
 
-from alaorden.assistant.engine.types import Faq, SourceKind
+from alaorden.assistant.engine.types import Faq, Product, SourceKind
 
 
 @pytest.mark.parametrize(
@@ -88,3 +88,65 @@ def test_negative_statement_is_not_answered_with_a_passage(ask):
 
 def test_strict_noun_does_not_match_by_stem(ask):
     assert ask("¿qué marca manejan?", knowledge="El marco es de aluminio.").handoff_reason
+
+
+def test_local_delivery_does_not_answer_for_another_city(ask):
+    assert ask("estoy en Cali, ¿me lo mandan?").handoff_reason
+
+
+def test_delivery_to_a_region_answers_for_its_cities(ask):
+    faqs = (Faq("1", "¿Hacen envíos?", "Sí, a todo Boyacá."),)
+
+    assert ask("estoy en Duitama, ¿me lo mandan?", faqs=faqs).text == "Sí, a todo Boyacá."
+
+
+def test_place_that_looks_like_a_verb_must_be_covered(ask):
+    faqs = (Faq("1", "¿Cuánto tardan en llegar?", "A Bosa, 40 minutos."),)
+
+    assert ask("¿cuánto se demoran en llegar a Suba?", faqs=faqs).handoff_reason
+
+
+def test_passage_that_only_mentions_an_item_does_not_price_it(ask):
+    knowledge = "El inflado de balones y llantas es gratis los martes en el taller."
+
+    assert ask("¿a cómo las llantas?", knowledge=knowledge).handoff_reason
+
+
+def test_faq_is_not_used_for_sharing_only_the_product(ask):
+    faqs = (Faq("1", "¿Tapan tatuajes viejos?", "Sí, se cotiza con foto."),)
+    products = (Product("1", "Tatuaje", 130000),)
+
+    assert ask("soy diabético, ¿me puedo tatuar?", faqs=faqs, products=products).handoff_reason
+
+
+def test_word_shared_with_the_answer_of_another_topic_is_not_enough(ask):
+    faqs = (Faq("1", "¿Dan certificado?", "Sí, con la entrega de cada pieza."),)
+
+    assert ask("¿me lo pueden mandar?", faqs=faqs).handoff_reason
+
+
+def test_stated_limit_answers_a_question_with_another_number(ask):
+    faqs = (Faq("1", "¿Cuál es la cantidad mínima de volantes?", "Desde 100."),)
+
+    assert ask("¿puedo pedir solo 50 volantes?", faqs=faqs).text == "Desde 100."
+
+
+def test_email_address_answers_a_question_about_email(ask):
+    knowledge = "Los archivos para imprimir se reciben en arte@espiga.example."
+
+    assert ask("¿a qué correo mando lo que voy a imprimir?", knowledge=knowledge).text == knowledge
+
+
+def test_question_without_a_question_mark_is_recognised_by_its_verb(ask):
+    faqs = (Faq("1", "¿Cortan vidrio a la medida?", "Sí, en 15 minutos."),)
+
+    reply = ask("si llevo la medida me cortan un vidrio para una mesa", faqs=faqs)
+
+    assert reply.text == "Sí, en 15 minutos."
+
+
+def test_duration_without_a_subject_is_that_of_the_product(ask):
+    products = (Product("1", "Rafting río Fonce", 60000, "Dura 2 horas"),)
+    faqs = (Faq("1", "¿Cuál es la edad mínima?", "7 años para el río Fonce."),)
+
+    assert "2 horas" in ask("precio rafting", "¿y cuánto dura?", products=products, faqs=faqs).text

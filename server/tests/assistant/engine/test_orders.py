@@ -77,3 +77,29 @@ def test_price_change_needs_a_new_confirmation(ask):
     reply = ask("sí", state=ask(ORDER).state, products=(Product("0", "Pandebono", 3000),))
 
     assert (reply.actions, "$6.000" in reply.text) == ((), True)
+
+
+@pytest.mark.parametrize("text", ["mándeme 2 pandebonos", "me envía 2 pandebonos por favor"])
+def test_request_to_send_products_is_an_order(ask, text):
+    assert ask(text, "sí").actions[0].total_cop == 5600
+
+
+def test_order_keeps_its_other_products_after_a_choice(ask):
+    reply = ask("deme 2 pandebonos y una torta de chocolate", "la grande", "sí")
+
+    assert reply.actions[0].total_cop == 97600
+
+
+def test_order_with_two_open_choices_is_handed_off(ask):
+    names = ("Jugo de mora", "Jugo de lulo", "Pan de yuca", "Pan de queso")
+    products = tuple(Product(name, name, 1000) for name in names)
+
+    assert ask("deme 2 jugos y 3 panes", products=products).handoff_reason
+
+
+def test_pending_quantity_does_not_apply_to_another_product(ask):
+    assert "$5.600" not in ask("¿cuánto valen 2 tortas de chocolate?", "¿y el pandebono?").text
+
+
+def test_refused_product_is_not_ordered(ask):
+    assert ask("no quiero el pandebono").state.order is None

@@ -1,5 +1,6 @@
 """Reads text into words: abbreviations, the owner's own words, spelling and numbers."""
 
+import re
 from collections.abc import Iterable
 
 from alaorden.assistant.engine.language.lexicon import load_lexicon
@@ -10,10 +11,18 @@ from alaorden.assistant.engine.language.text import split_tokens
 from alaorden.assistant.engine.language.words import Word
 from alaorden.assistant.engine.types import Synonym
 
+# The conjunction "e" precedes only the sound i, so "costilla e cerdo" has a shortened "de".
+_ELIDED_DE = re.compile(r"(?<=\w )e(?= (?!h?[iíIÍ]|de\b)[a-zñ])")
+
 
 class Analyzer:
-    def __init__(self, business_texts: Iterable[str], synonyms: Iterable[Synonym]) -> None:
-        self._speller = Speller(split_tokens(" ".join(business_texts)))
+    def __init__(
+        self, texts: Iterable[str], synonyms: Iterable[Synonym], product_names: Iterable[str] = ()
+    ) -> None:
+        """`texts` are all of the business's texts, including `product_names`."""
+        self._speller = Speller(
+            split_tokens(" ".join(texts)), split_tokens(" ".join(product_names))
+        )
         self._replacements = {
             phrase: _expand_abbreviations(synonym.meaning)
             for synonym in synonyms
@@ -43,4 +52,5 @@ class Analyzer:
 
 def _expand_abbreviations(text: str) -> list[str]:
     abbreviations = load_lexicon().abbreviations
-    return [word for token in split_tokens(text) for word in abbreviations.get(token, [token])]
+    tokens = split_tokens(_ELIDED_DE.sub("de", text))
+    return [word for token in tokens for word in abbreviations.get(token, [token])]

@@ -12,7 +12,8 @@ from alaorden.assistant.engine.language.cues import (
     remove_social_phrases,
 )
 from alaorden.assistant.engine.language.dates import TimeReference, parse_time_reference
-from alaorden.assistant.engine.language.terms import DETERMINERS, Term, extract_terms
+from alaorden.assistant.engine.language.term_extraction import DETERMINERS, extract_terms
+from alaorden.assistant.engine.language.terms import Term
 from alaorden.assistant.engine.language.text import CLAUSE_DELIMITERS
 from alaorden.assistant.engine.language.words import Word
 
@@ -21,6 +22,7 @@ _REQUEST_VERBS = frozenset(
     {"querer", "necesitar", "desear", "buscar", "poder", "deber", "pedir", "llegar", "quedar"}
 )
 _PAST_ACTION_ON_CUSTOMER = re.compile(r"(?<!\bse )\b(?:me|nos) (?:l[ao]s? )?\w+[ae]ron\b")
+_OBJECT_PRONOUNS = frozenset({"me", "nos", "le", "lo", "la", "los", "las"})
 _PARTICIPLE = re.compile(r"..[ai]d[oa]$")
 _THIRD_PERSON_PLURAL = re.compile(r"..[ae]n$")
 
@@ -75,9 +77,11 @@ def create_clause(words: list[Word], today: date, has_question_mark: bool) -> Cl
     cues = (find_cues(content) - SOCIAL_CUES) | social_cues
     if terms and _is_offer_verb(terms[0]):
         cues |= {"stock"}
+    if _addresses_business(terms):
+        cues |= {"question"}
     if _PAST_ACTION_ON_CUSTOMER.search(" ".join(word.text for word in content)):
         cues |= {"past_purchase"}
-    if _is_bare_how_much(content, cues):
+    if _is_implicit_price_question(content, cues):
         cues |= {"price"}
     if _starts_in_first_person(content):
         cues |= {"explanation"}
@@ -104,7 +108,18 @@ def _is_offer_verb(term: Term) -> bool:
     )
 
 
-def _is_bare_how_much(words: list[Word], cues: frozenset[str]) -> bool:
+def _addresses_business(terms: list[Term]) -> bool:
+    """Customers omit the question mark: "si llevo la medida me cortan el vidrio"."""
+    return any(
+        term.previous_text in _OBJECT_PRONOUNS
+        and not term.is_generic
+        and term.word.is_verb_form
+        and _THIRD_PERSON_PLURAL.search(term.word.text)
+        for term in terms
+    )
+
+
+def _is_implicit_price_question(words: list[Word], cues: frozenset[str]) -> bool:
     """A "cuánto" that asks for nothing else asks for a price: "cuánto corte y barba"."""
     starts_clause = any(word.text == "cuanto" for word in words[:2])
     return starts_clause and not cues & {"not_price", "duration", "frequency"}

@@ -61,18 +61,18 @@ def get_weekday(day: date) -> int:
 
 
 def parse_time_reference(words: list[Word], today: date) -> TimeReference:
-    reader = _Reader(words, today)
-    _read_days(reader)
-    _read_times(reader)
+    consumer = _MatchConsumer(words, today)
+    _read_days(consumer)
+    _read_times(consumer)
     # "Mañana" means tomorrow only where it was not read as the morning.
     for pattern, offset in _load_relative_days():
-        if reader.consume_matches(pattern):
-            reader.reference.days.append(today + timedelta(days=offset))
-    reader.reference.days = sorted(set(reader.reference.days))
-    return reader.reference
+        if consumer.consume_matches(pattern):
+            consumer.reference.days.append(today + timedelta(days=offset))
+    consumer.reference.days = sorted(set(consumer.reference.days))
+    return consumer.reference
 
 
-class _Reader:
+class _MatchConsumer:
     """Applies patterns to a clause so that each word is read at most once."""
 
     def __init__(self, words: list[Word], today: date) -> None:
@@ -99,22 +99,22 @@ def _load_relative_days() -> list[tuple[re.Pattern[str], int]]:
     return [(re.compile(rf"\b{phrase}\b"), int(offsets[phrase])) for phrase in phrases]
 
 
-def _read_days(reader: _Reader) -> None:
-    reference, today = reader.reference, reader.today
+def _read_days(consumer: _MatchConsumer) -> None:
+    reference, today = consumer.reference, consumer.today
     for pattern in (_CALENDAR_DATE, _NUMERIC_DATE, _DAY_OF_MONTH):
-        for match in reader.consume_matches(pattern):
+        for match in consumer.consume_matches(pattern):
             if day := _find_next_date(match, today):
                 reference.days.append(day)
             else:
                 reference.has_invalid_date = True
-    for match in reader.consume_matches(_NAMED_WEEKDAY):
+    for match in consumer.consume_matches(_NAMED_WEEKDAY):
         reference.days.append(_find_next_weekday(match, today))
-        reference.is_recurring |= f"los {match['weekday']}" in reader.text
-    if reader.consume_matches(re.compile(r"\bfin(?:es)? de semana\b")):
+        reference.is_recurring |= f"los {match['weekday']}" in consumer.text
+    if consumer.consume_matches(re.compile(r"\bfin(?:es)? de semana\b")):
         saturday = today + timedelta(days=5 - today.weekday())
         reference.days += [day for day in (saturday, saturday + timedelta(days=1)) if day >= today]
-    if "hoy en" not in reader.text and "mañana en" not in reader.text:
-        for match in reader.consume_matches(_DAYS_AHEAD):
+    if "hoy en" not in consumer.text and "mañana en" not in consumer.text:
+        for match in consumer.consume_matches(_DAYS_AHEAD):
             count = int(match["count"])
             reference.days.append(today + timedelta(days=_IDIOMATIC_DAY_COUNTS.get(count, count)))
 
@@ -144,16 +144,16 @@ def _find_next_weekday(match: re.Match[str], today: date) -> date:
     return today + timedelta(days=offset + _IDIOMATIC_DAY_COUNTS.get(int(match["weeks"] or 0), 0))
 
 
-def _read_times(reader: _Reader) -> None:
-    reference = reader.reference
-    for match in _CLOCK_TIME.finditer(reader.text):
+def _read_times(consumer: _MatchConsumer) -> None:
+    reference = consumer.reference
+    for match in _CLOCK_TIME.finditer(consumer.text):
         is_time = match["prefix"] or match["minute"] or match["suffix"] or match["fraction"]
         if is_time and not reference.times and (times := _list_times(match)):
-            reference.times = times if reader.claim_match(match) else []
-    if reader.consume_matches(_NOON):
+            reference.times = times if consumer.claim_match(match) else []
+    if consumer.consume_matches(_NOON):
         reference.times = reference.times or [time(12)]
-    for match in reader.consume_matches(_DAY_PART):
-        reference.days += [reader.today] if match[0].startswith("esta") else []
+    for match in consumer.consume_matches(_DAY_PART):
+        reference.days += [consumer.today] if match[0].startswith("esta") else []
         reference.hour_range = start, end = _DAY_PARTS[match["part"]]
         in_range = [value for value in reference.times if start <= value.hour < end]
         reference.times = in_range or reference.times

@@ -10,8 +10,13 @@ from alaorden.assistant.engine.language.patterns import PatternSet
 from alaorden.assistant.engine.language.text import fold_text
 
 DATA_DIRECTORY = Path(__file__).parent.parent / "data"
+STOPWORD = "stopword"
+COMMON_WORD = "common_word"
 _FLAGS = frozenset(
-    {"generic", "modifier", "subject", "activity", "broad", "conditional", "strict", "decisive"}
+    {
+        *("generic", "modifier", "variant", "descriptor", "container"),
+        *("subject", "activity", "broad", "conditional", "strict", "decisive", "destination"),
+    }
 )
 
 
@@ -24,6 +29,8 @@ class Concept:
     satisfies: set[str] = field(default_factory=set)
     # Concepts that satisfy this one only in a product's name or description.
     sold_as: set[str] = field(default_factory=set)
+    # The attribute, such as size, of which this concept is one value.
+    axes: set[str] = field(default_factory=set)
 
 
 @dataclass(frozen=True)
@@ -36,6 +43,7 @@ class Lexicon:
     vocabulary: frozenset[str]
     infinitives: frozenset[str]
     words_with_own_entry: frozenset[str]
+    everyday_words: frozenset[str]
     adjectives: frozenset[str]
 
 
@@ -80,6 +88,11 @@ def load_lexicon() -> Lexicon:
         cue_patterns=cue_patterns,
         vocabulary=vocabulary,
         words_with_own_entry=frozenset(concept_patterns.labels_by_word.keys() | units),
+        everyday_words=frozenset(
+            word
+            for word, names in concept_patterns.labels_by_word.items()
+            if names <= {STOPWORD, COMMON_WORD}
+        ),
         adjectives=frozenset(
             word
             for word, names in concept_patterns.labels_by_word.items()
@@ -115,6 +128,8 @@ def _apply_attributes(concept: Concept, attributes: list[str]) -> None:
             concept.flags.add(relation)
         elif relation == "sold_as":
             concept.sold_as.update(target.split("+"))
+        elif relation == "axis":
+            concept.axes.add(target)
         elif relation not in ("is", "in", "suggests"):
             raise ValueError(f"Unknown concept attribute {attribute!r}")
         if relation in ("is", "suggests"):

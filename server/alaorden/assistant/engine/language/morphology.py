@@ -92,7 +92,7 @@ def list_diminutive_bases(word: str) -> list[str]:
     bases = [full_root + gender, f"{full_root}e", full_root, re.sub(r"c$", "z", full_root) + gender]
     bases.append(root + infix + gender)
     if infix:
-        bases += [root, re.sub(r"c$", "z", full_root)]
+        bases += [root, f"{root}e", re.sub(r"c$", "z", full_root)]
     return [base for base in bases if len(base) > 2]
 
 

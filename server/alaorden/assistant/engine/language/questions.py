@@ -41,12 +41,12 @@ class Question:
         return [term for term in self.clause.terms if not term.is_generic]
 
     @property
-    def is_wish(self) -> bool:
+    def is_need_statement(self) -> bool:
         """Return whether the clause says what the customer wants and asks nothing."""
         return self.cues & REQUEST_CUES == {"order"} and not self.clause.has_question_mark
 
     @property
-    def is_tag(self) -> bool:
+    def is_tag_question(self) -> bool:
         """Return whether the clause, like "¿se puede?", needs no answer of its own."""
         has_topic = any(term.concepts or not term.is_generic for term in self.clause.terms)
         return not has_topic and not self.cues & (REQUEST_CUES - {"question", "stock"})

@@ -1,24 +1,19 @@
-"""Turns words into terms: the units that retrieval compares."""
+"""Terms, the units that retrieval compares, and their index keys."""
 
-from collections.abc import Collection
-from dataclasses import dataclass, replace
+import re
+from dataclasses import dataclass
 
 from alaorden.assistant.engine.language.lexicon import load_lexicon
 from alaorden.assistant.engine.language.morphology import get_stem
-from alaorden.assistant.engine.language.numbers import find_unit
-from alaorden.assistant.engine.language.patterns import PatternMatch
 from alaorden.assistant.engine.language.words import Word
 
 SYNONYM_STRENGTH = 0.95
 STEM_STRENGTH = 0.9
 RELATED_STRENGTH = 0.8
+# "Entrega" occurs in many texts that are not about delivery.
+GENERIC_KIND_STRENGTH = 0.65
 COUNT_DIMENSION = "count"
-
-_STOPWORD = "stopword"
-_COMMON_WORD = "common_word"
-DETERMINERS = frozenset({"el", "un", "una", "del", "al", "unos", "unas", "algun", "alguna"})
-_ARTICLES = DETERMINERS | {"la", "los", "las"}
-_SEPARATORS = frozenset({"y", "o", "e", ",", "+", "mas", "tambien"})
+_ANTI_PREFIX = re.compile(r"anti(?:r(?=r))?(\w{5,})")
 
 
 @dataclass(frozen=True)
@@ -35,9 +30,11 @@ class Term:
     is_in_phrase: bool = False
     is_negated: bool = False
     is_purpose: bool = False
+    is_recipient: bool = False
     is_accompaniment: bool = False
     is_alternative: bool = False
     follows_separator: bool = False
+    follows_number: bool = False
     previous_text: str = ""
     # For a number: its value in the base unit of its dimension, if a unit follows it.
     measure: tuple[str, float] | None = None
@@ -47,6 +44,11 @@ class Term:
     def parent_concepts(self) -> frozenset[str]:
         concepts = load_lexicon().concepts
         return frozenset(parent for name in self.concepts for parent in concepts[name].satisfies)
+
+    @property
+    def axes(self) -> frozenset[str]:
+        concepts = load_lexicon().concepts
+        return frozenset(axis for name in self.concepts for axis in concepts[name].axes)
 
     @property
     def is_transaction_verb(self) -> bool:
@@ -80,11 +82,15 @@ class Term:
             if not self.counted_stem:
                 keys[f"uncounted:{self.lemma}"] = 1
             return keys if self.measure else keys | {f"unitless:{self.lemma}": 1}
+        # "Crema antipañalitis" is for "pañalitis".
+        if match := _ANTI_PREFIX.fullmatch(self.lemma):
+            keys[f"word:{match[1]}"] = 1
         if self.is_generic:
             # The noun "pase" must not match the verb "pasa" through their common stem.
             keys = {key.replace("stem:", "generic_stem:"): value for key, value in keys.items()}
         # A separate key space keeps two kinds of one concept ("perro", "gato") from matching.
-        kinds = {f"kind_of:{name}": RELATED_STRENGTH for name in self.parent_concepts}
+        strength = GENERIC_KIND_STRENGTH if self.is_generic else RELATED_STRENGTH
+        kinds = {f"kind_of:{name}": strength for name in self.parent_concepts}
         return kinds | dict.fromkeys(keys, 1.0)
 
     def _get_own_keys(self) -> dict[str, float]:
@@ -108,97 +114,3 @@ def get_search_keys(term: Term) -> dict[str, float]:
     if term.is_generic:
         keys |= {key.replace("stem:", "generic_stem:"): value for key, value in keys.items()}
     return {f"kind_of:{name}": 1.0 for name in term.concepts} | keys
-
-
-def extract_terms(words: list[Word], generic_indexes: Collection[int] = ()) -> list[Term]:
-    """Return the terms of `words`. The words at `generic_indexes` (dates) become generic."""
-    matches = load_lexicon().concept_patterns.find_matches(words)
-    single_labels = _select_labels(words, [match for match in matches if not match.is_phrase])
-    phrases = _select_phrases([match for match in matches if match.is_phrase])
-    terms: list[Term] = []
-    for index in range(len(words)):
-        labels, weight = single_labels.get(index, set()), 1.0
-        if index in phrases:
-            phrase_labels, indexes = phrases[index]
-            content = [i for i in indexes if _STOPWORD not in single_labels.get(i, ())]
-            if index not in (content or indexes[-1:]):
-                continue
-            labels, weight = phrase_labels, 1 / max(len(content), 1)
-        if (labels == {_STOPWORD} and words[index].number is None) or not words[index].text[
-            0
-        ].isalnum():
-            continue
-        term = replace(_create_term(words, index, labels, weight), is_in_phrase=index in phrases)
-        previous = terms[-1] if terms else None
-        term = _mark_role(term, words[previous.index + 1 if previous else 0 : index], previous)
-        terms.append(replace(term, is_generic=True) if index in generic_indexes else term)
-    return terms
-
-
-def _select_labels(words: list[Word], matches: list[PatternMatch]) -> dict[int, set[str]]:
-    """Prefer a word's own entry to that of the verb or masculine form that it resembles."""
-    exact: dict[int, set[str]] = {}
-    inflected: dict[int, set[str]] = {}
-    for match in matches:
-        index = match.indexes[0]
-        if words[index].number is not None:
-            continue
-        is_noun = index > 0 and words[index - 1].text in DETERMINERS | {"en"}
-        if match.is_exact:
-            exact.setdefault(index, set()).add(match.label)
-        elif not (is_noun and words[index].is_verb_form and match.label == _COMMON_WORD):
-            inflected.setdefault(index, set()).add(match.label)
-    # "Puede" is a form of "poder" before it is one of "podar".
-    auxiliaries = {index: {_STOPWORD} for index in inflected if _STOPWORD in inflected[index]}
-    return inflected | auxiliaries | exact
-
-
-def _select_phrases(matches: list[PatternMatch]) -> dict[int, tuple[set[str], tuple[int, ...]]]:
-    """Assign each word to the longest phrase that contains it."""
-    phrases: dict[int, tuple[set[str], tuple[int, ...]]] = {}
-    for match in sorted(matches, key=lambda match: -len(match.indexes)):
-        taken = [phrases[index] for index in match.indexes if index in phrases]
-        if not taken:
-            phrases.update(dict.fromkeys(match.indexes, ({match.label}, match.indexes)))
-        elif taken[0][1] == match.indexes:
-            taken[0][0].add(match.label)
-    return phrases
-
-
-def _create_term(words: list[Word], index: int, labels: set[str], weight: float) -> Term:
-    word = words[index]
-    concepts = frozenset(labels - {_STOPWORD, _COMMON_WORD})
-    if concepts:
-        is_generic = all("generic" in load_lexicon().concepts[name].flags for name in concepts)
-    else:
-        is_generic = bool(
-            (labels and word.number is None) or find_unit(word)
-        ) or word.lemma.endswith(("mente", "isimo"))
-    term = Term(word, index, word.lemma, concepts, is_generic, weight)
-    if word.number is None:
-        return term
-    following = words[index + 1] if index + 1 < len(words) else None
-    if following and (unit := find_unit(following)):
-        return replace(term, measure=(unit.dimension, word.number * unit.factor))
-    if index > 0 and words[index - 1].text == "por":
-        return replace(term, measure=(COUNT_DIMENSION, word.number))
-    if following and following.text.endswith("s") and following.text != following.lemma:
-        return replace(term, counted_stem=get_stem(following.lemma))
-    return term
-
-
-def _mark_role(term: Term, skipped_words: list[Word], previous: Term | None) -> Term:
-    """Set the flags that the function words between `previous` and `term` determine."""
-    skipped = {word.text for word in skipped_words}
-    follows_separator = bool(skipped & _SEPARATORS)
-    follows_sin = previous is not None and previous.lemma == "sin" and skipped <= _ARTICLES
-    continues_purpose = previous is not None and previous.is_purpose and not follows_separator
-    return replace(
-        term,
-        is_negated=follows_sin,
-        is_purpose="para" in skipped or continues_purpose,
-        is_accompaniment="con" in skipped,
-        is_alternative="o" in skipped,
-        follows_separator=follows_separator,
-        previous_text=skipped_words[-1].text if skipped_words else "",
-    )

@@ -39,10 +39,11 @@ def split_sentences(text: str) -> list[str]:
 
 def contains_keyword(text: str, keywords: tuple[str, ...] | list[str]) -> bool:
     """Return whether `text` has one of `keywords` as whole words, ignoring accents and case."""
-    padded_text = _pad_words(text)
-    return any(padded.strip() and padded in padded_text for padded in map(_pad_words, keywords))
+    padded_text = _normalize_padded(text)
+    padded_keywords = map(_normalize_padded, keywords)
+    return any(keyword.strip() and keyword in padded_text for keyword in padded_keywords)
 
 
-def _pad_words(text: str) -> str:
+def _normalize_padded(text: str) -> str:
     words = re.findall(r"\w+", fold_text(text).replace("ñ", "n"))
     return f" {' '.join(words)} "

@@ -12,6 +12,11 @@ class Word:
     number: float | None = None
     is_money: bool = False
 
+    @property
+    def is_infinitive(self) -> bool:
+        """Include the forms with pronouns: "abrirlo"."""
+        return self.is_verb_form and self.text.startswith(tuple(self.inflected_from))
+
     def has_form(self, forms: frozenset[str]) -> bool:
         return self.has_exact_form(forms) or not self.inflected_from.isdisjoint(forms)
 

@@ -30,7 +30,7 @@ _PATTERNS = {
     "clock_time": _CLOCK_TIME,
     "when": f"{_DURATION}|{_CLOCK_TIME}|{_CALENDAR}",
     "frequency": r"\bcada\b|\bveces\b|\bvez\b|diari|semanal|quincenal|mensual|anual|todos los",
-    "count": rf"\b(?!una?\b){_NUMBER}\b|\d|ilimitad|sin limite",
+    "count": rf"\b(?!una?\b){_NUMBER}\b|\d|docena|ilimitad|sin limite",
     "origin": r"importad|nacional|colombian|propi[ao]|\bviene|\btrae|\btraid",
     "contact_number": r"\d(?:[ -]?\d){6}",
 }

@@ -1,5 +1,5 @@
 from alaorden.assistant.engine.language.analyzer import Analyzer
-from alaorden.assistant.engine.language.terms import extract_terms
+from alaorden.assistant.engine.language.term_extraction import extract_terms
 from alaorden.assistant.engine.retrieval.catalog import Catalog
 from alaorden.assistant.engine.retrieval.passages import PassageIndex
 from alaorden.assistant.engine.retrieval.term_index import TermIndex
@@ -13,7 +13,8 @@ class BusinessIndex:
 
     def __init__(self, business: Business) -> None:
         self.business = business
-        self.analyzer = Analyzer(_list_texts(business), business.synonyms)
+        product_names = [product.name for product in business.products]
+        self.analyzer = Analyzer(_list_texts(business), business.synonyms, product_names)
         self.catalog = Catalog(business, self.analyzer)
         self.passages = PassageIndex(business, self.analyzer, self.catalog)
         self.branches = TermIndex()

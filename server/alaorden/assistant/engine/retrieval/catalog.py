@@ -6,7 +6,8 @@ from alaorden.assistant.engine.language.analyzer import Analyzer
 from alaorden.assistant.engine.language.lexicon import load_lexicon
 from alaorden.assistant.engine.language.morphology import get_stem
 from alaorden.assistant.engine.language.numbers import find_unit
-from alaorden.assistant.engine.language.terms import COUNT_DIMENSION, Term, extract_terms
+from alaorden.assistant.engine.language.term_extraction import extract_terms
+from alaorden.assistant.engine.language.terms import COUNT_DIMENSION, Term
 from alaorden.assistant.engine.language.text import split_sentences
 from alaorden.assistant.engine.language.words import Word
 from alaorden.assistant.engine.retrieval.term_index import TermIndex

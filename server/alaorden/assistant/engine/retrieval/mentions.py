@@ -1,6 +1,7 @@
 """Splits a question into the products that it lists, each with its quantity."""
 
 from dataclasses import replace
+from itertools import pairwise
 
 from alaorden.assistant.engine.language.terms import COUNT_DIMENSION, Term
 from alaorden.assistant.engine.retrieval.catalog import Catalog
@@ -12,10 +13,11 @@ from alaorden.assistant.engine.retrieval.product_matching import (
 from alaorden.assistant.engine.retrieval.product_ranking import Hints, rank_candidates
 from alaorden.assistant.engine.retrieval.quantities import (
     asks_for_two,
-    can_count,
+    compute_quantity,
     find_leading_number,
     find_trailing_number,
     has_number,
+    insert_implied_amount,
     is_sold_per_person,
 )
 
@@ -24,6 +26,9 @@ MAX_SEGMENTS_PER_NAME = 4
 
 def find_mentions(catalog: Catalog, terms: list[Term], hints: Hints) -> list[Mention]:
     """Return one mention per product in `terms`, or none unless every part is understood."""
+    # "10 mil de queso" asks for an amount that the catalog does not price.
+    if any(term.word.is_money and after.previous_text == "de" for term, after in pairwise(terms)):
+        return []
     segments = _split_segments(catalog, [term for term in terms if not term.word.is_money])
     mentions: list[Mention] = []
     while segments:
@@ -68,15 +73,18 @@ def _read_next_product(
         later_terms = [t for segment in segments[count:] for t in segment if not t.word.number]
         phrase_hints = replace(hints, context_terms=hints.context_terms + later_terms)
         mention = _resolve_phrase(catalog, phrase, phrase_hints)
-        # Two products that a bundle's description lists are still two products.
-        lists_products = mention and mention.uses_description and not mention.names_head
-        if mention and not (count > 1 and lists_products and _names_head(catalog, segments[0])):
+        if mention and (count == 1 or _is_one_product(catalog, mention, segments[:count])):
             return mention, count
     return None, 1
 
 
-def _names_head(catalog: Catalog, terms: list[Term]) -> bool:
-    return any(map(catalog.heads.find_documents, terms))
+def _is_one_product(catalog: Catalog, mention: Mention, segments: list[list[Term]]) -> bool:
+    """Return whether `mention` accounts for every product noun on both sides of a separator."""
+    nouns = [term for segment in segments for term in segment if catalog.heads.find_documents(term)]
+    # Two products that a bundle's description lists are still two products.
+    if mention.uses_description and not mention.names_head and nouns and nouns[0] in segments[0]:
+        return False
+    return all(mention.candidates[0] in catalog.find_products(noun) for noun in nouns)
 
 
 def _resolve_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention | None:
@@ -88,6 +96,9 @@ def _resolve_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mentio
         return (
             _set_party_size(catalog, mention, find_trailing_number(hints.context_terms)) or mention
         )
+    expanded = insert_implied_amount(terms)
+    if count := find_leading_number(catalog, expanded):
+        return _resolve_counted_phrase(catalog, expanded, count, hints)
     count = find_trailing_number(terms)
     mention = match_phrase(catalog, [t for t in terms if t is not count], hints) if count else None
     return mention and _set_party_size(catalog, mention, count)
@@ -116,8 +127,10 @@ def _resolve_counted_phrase(
     if mention is None and hints.focus and not has_noun:
         mention = Mention(hints.focus)
     counted = next((term for term in others if term.index > count.index), None)
-    if mention is None or (is_variant and not has_noun and count.previous_text != "para"):
+    # "El disco de 480" and "¿y la de 4?" describe a product; they do not count it.
+    is_description = count.previous_text == "de" or (is_variant and not has_noun)
+    if mention is None or (is_description and count.previous_text != "para"):
         return None
-    if not all(can_count(catalog, index, count, counted) for index in mention.candidates):
-        return None
-    return replace(mention, quantity=int(count.word.number or 0))
+    quantities = {compute_quantity(catalog, index, count, counted) for index in mention.candidates}
+    quantity = quantities.pop() if len(quantities) == 1 else None
+    return replace(mention, quantity=quantity) if quantity else None

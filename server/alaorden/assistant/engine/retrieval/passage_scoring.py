@@ -1,7 +1,7 @@
 """Decides whether a passage answers a question.
 
 It does only if the terms that it satisfies (evidence) outweigh those that it leaves unaccounted
-for (misses), and it contains the type of answer that was asked for.
+for (misses), it scores above chance overlap, and it has the type of answer that was asked for.
 """
 
 from dataclasses import dataclass
@@ -13,7 +13,15 @@ from alaorden.assistant.engine.types import Source, SourceKind
 
 MIN_EVIDENCE = 0.7
 MIN_EVIDENCE_PER_MISS = 1.6
-ANSWER_TYPE_EVIDENCE = 0.2
+MIN_SCORE = 0.75
+# The requested type of answer supports a passage, as does a shared topic without any miss.
+MIN_SUPPORTED_SCORE = 0.45
+SUPPORT_EVIDENCE = 0.2
+MIN_TOPIC_COVERAGE = 0.5
+# Above this score the overlap is rarely a coincidence, so more misses are tolerated.
+HIGH_SCORE = 1.2
+MIN_EVIDENCE_PER_MISS_AT_HIGH_SCORE = 0.9
+MIN_PRICE_TOPIC_COVERAGE = 0.6
 # A figure or a name given for the wrong thing misleads more than a related policy does.
 FIGURE_CUES = frozenset({"price", "count", "person"})
 FIGURE_MISS_FACTOR = 1.5
@@ -27,6 +35,7 @@ SAME_TYPE_BONUS = 0.2
 OTHER_TYPE_PENALTY = 0.15
 MISS_PENALTY = 0.3
 MAX_PENALIZED_MISS = 3
+OTHER_TOPIC_PENALTY = 0.2
 
 
 @dataclass(frozen=True)
@@ -34,16 +43,19 @@ class Passage:
     """An FAQ or a sentence of the free text.
 
     `topic` has the weight and index keys of each specific term of the FAQ's question or of the
-    sentence. `is_lead_time` marks the FAQ about how long the business usually takes.
+    sentence, and `leading_keys` those of the first such term of the title and of `text`.
+    `is_lead_time` marks the FAQ about how long the business usually takes.
     """
 
     index: int
     text: str
     source: Source
     topic: list[tuple[float, frozenset[str]]]
+    leading_keys: frozenset[str]
     question_cues: frozenset[str]
     answer_types: frozenset[str]
     names_product: bool
+    states_limit: bool
     is_lead_time: bool
 
 
@@ -57,56 +69,110 @@ class PassageMatch:
     matched_places: frozenset[str]
 
 
-def score_passage(passage: Passage, query: list[QueryTerm], question: Question) -> PassageMatch:
-    hits = [item for item in query if passage.index in item.strengths]
-    missed = [item for item in query if passage.index not in item.strengths]
-    asked_types = question.cues & ANSWER_TYPE_CUES
-    focus = None if asked_types else _find_focus(passage, hits)
-    miss = sum(_weigh_miss(item, passage, focus) for item in missed)
-    own_miss = sum(_weigh_miss(item, passage, focus) for item in missed if not item.is_context)
-    coverage = _measure_topic_coverage(passage, hits)
+@dataclass(frozen=True)
+class _Overlap:
+    """What a passage and a question share.
 
-    is_literal = all(
-        i.strengths[passage.index] > RELATED_STRENGTH
-        for i in hits
-        if not (i.term.is_generic or i.is_context)
-    )
-    is_restatement = (
-        coverage == 1
-        and is_literal
-        and not own_miss
-        and miss <= MAX_CONTEXT_MISS_OF_RESTATEMENT
-        and asked_types == passage.question_cues
-    )
-    asks_lead_time = bool(asked_types & TIMING_CUES) and "lasting" not in question.cues
-    is_same_question = (passage.source.kind is SourceKind.FAQ and is_restatement) or (
-        passage.is_lead_time and asks_lead_time and not own_miss
-    )
-    evidence = sum(item.weight * item.strengths[passage.index] for item in hits)
-    evidence += ANSWER_TYPE_EVIDENCE if asked_types and not miss else 0
-    miss *= FIGURE_MISS_FACTOR if asked_types & FIGURE_CUES else 1
-    has_evidence = evidence >= max(MIN_EVIDENCE, miss * MIN_EVIDENCE_PER_MISS)
+    `own_miss` is the part of `miss` that is not context. `coverage` is the share of the passage's
+    topic that the question mentions. `is_literal` is false if a hit is only a related concept.
+    """
+
+    hits: list[QueryTerm]
+    missed: list[QueryTerm]
+    miss: float
+    own_miss: float
+    coverage: float
+    is_literal: bool
+    asked_types: frozenset[str]
+
+
+def score_passage(passage: Passage, query: list[QueryTerm], question: Question) -> PassageMatch:
+    overlap = _measure_overlap(passage, query, question)
+    score = _compute_score(passage, overlap)
+    is_same_question = _is_same_question(passage, overlap, question)
     is_accepted = (
-        _has_answer_type(passage, asked_types)
-        and not _is_price_of_other_item(question, hits, missed)
-        and not _ignores_situation(hits, missed)
-        and (is_same_question or (has_evidence and _has_anchor(hits, own_miss, asked_types)))
-    )
-    score = (
-        sum(item.weight * item.strengths[passage.index] * item.rarity for item in hits)
-        + coverage * (TOPIC_COVERAGE_BONUS if is_literal else RELATED_COVERAGE_BONUS)
-        + SAME_TYPE_BONUS * len(asked_types & passage.question_cues)
-        - OTHER_TYPE_PENALTY * len(passage.question_cues - asked_types)
-        - MISS_PENALTY * min(miss, MAX_PENALIZED_MISS)
+        _has_answer_type(passage, overlap.asked_types)
+        and not _is_price_of_other_item(passage, overlap)
+        and not _ignores_situation(overlap)
+        and (is_same_question or (_has_evidence(passage, overlap, score) and _has_topic(overlap)))
     )
     return PassageMatch(
         passage=passage,
         score=score,
         is_accepted=is_accepted,
         is_same_question=is_same_question and is_accepted,
-        has_miss=miss > 0,
-        matched_places=frozenset(item.term.lemma for item in hits if item.is_served_place),
+        has_miss=overlap.miss > 0,
+        matched_places=frozenset(item.term.lemma for item in overlap.hits if item.is_served_place),
     )
+
+
+def _measure_overlap(passage: Passage, query: list[QueryTerm], question: Question) -> _Overlap:
+    hits = [item for item in query if passage.index in item.strengths]
+    missed = [item for item in query if passage.index not in item.strengths]
+    asked_types = question.cues & ANSWER_TYPE_CUES
+    focus = None if asked_types else _find_focus(passage, hits)
+    own_hits = [item for item in hits if not (item.term.is_generic or item.is_context)]
+    return _Overlap(
+        hits=hits,
+        missed=missed,
+        miss=sum(_weigh_miss(item, passage, focus) for item in missed),
+        own_miss=sum(_weigh_miss(item, passage, focus) for item in missed if not item.is_context),
+        coverage=_measure_topic_coverage(passage, hits),
+        is_literal=all(item.strengths[passage.index] > RELATED_STRENGTH for item in own_hits),
+        asked_types=asked_types,
+    )
+
+
+def _compute_score(passage: Passage, overlap: _Overlap) -> float:
+    coverage_bonus = TOPIC_COVERAGE_BONUS if overlap.is_literal else RELATED_COVERAGE_BONUS
+    return (
+        sum(item.weight * item.strengths[passage.index] * item.rarity for item in overlap.hits)
+        + (overlap.coverage * coverage_bonus if overlap.coverage else -OTHER_TOPIC_PENALTY)
+        + SAME_TYPE_BONUS * len(overlap.asked_types & passage.question_cues)
+        - OTHER_TYPE_PENALTY * len(passage.question_cues - overlap.asked_types)
+        - MISS_PENALTY * min(overlap.miss * _get_miss_factor(overlap), MAX_PENALIZED_MISS)
+    )
+
+
+def _get_miss_factor(overlap: _Overlap) -> float:
+    return FIGURE_MISS_FACTOR if overlap.asked_types & FIGURE_CUES else 1
+
+
+def _is_same_question(passage: Passage, overlap: _Overlap, question: Question) -> bool:
+    if overlap.own_miss:
+        return False
+    if passage.is_lead_time and overlap.asked_types & TIMING_CUES:
+        return "lasting" not in question.cues or _is_restatement(passage, overlap)
+    return _is_restatement(passage, overlap)
+
+
+def _is_restatement(passage: Passage, overlap: _Overlap) -> bool:
+    own_terms = [item.term for item in overlap.hits if not item.is_context]
+    has_own_hit = any(term.concepts or not term.is_generic for term in own_terms)
+    return (
+        passage.source.kind is SourceKind.FAQ
+        and overlap.coverage == 1
+        and overlap.is_literal
+        and overlap.miss <= (MAX_CONTEXT_MISS_OF_RESTATEMENT if has_own_hit else 0)
+        and overlap.asked_types == passage.question_cues
+    )
+
+
+def _has_evidence(passage: Passage, overlap: _Overlap, score: float) -> bool:
+    asked_types = overlap.asked_types
+    is_on_topic = overlap.coverage >= MIN_TOPIC_COVERAGE and not overlap.own_miss
+    if score < (MIN_SUPPORTED_SCORE if asked_types or is_on_topic else MIN_SCORE):
+        return False
+    evidence = sum(item.weight * item.strengths[passage.index] for item in overlap.hits)
+    evidence += SUPPORT_EVIDENCE if is_on_topic or (asked_types and not overlap.miss) else 0
+    allows_more_misses = (
+        score >= HIGH_SCORE
+        and len(overlap.hits) > 1
+        and asked_types.isdisjoint(FIGURE_CUES)
+        and not any(item.is_essential for item in overlap.missed)
+    )
+    ratio = MIN_EVIDENCE_PER_MISS_AT_HIGH_SCORE if allows_more_misses else MIN_EVIDENCE_PER_MISS
+    return evidence >= max(MIN_EVIDENCE, overlap.miss * _get_miss_factor(overlap) * ratio)
 
 
 def _find_focus(passage: Passage, hits: list[QueryTerm]) -> Term | None:
@@ -123,6 +189,9 @@ def _find_focus(passage: Passage, hits: list[QueryTerm]) -> Term | None:
 
 def _weigh_miss(item: QueryTerm, passage: Passage, focus: Term | None) -> float:
     weight = item.weigh_miss(passage.names_product)
+    # "Hasta 110 kilos" answers "peso 105".
+    if item.term.is_plain_number and passage.states_limit:
+        return weight * BACKGROUND_MISS_FACTOR
     has_own_passage = item.is_distinctive and item.strengths
     if focus is None or item.is_context or has_own_passage:
         return weight
@@ -147,24 +216,35 @@ def _has_answer_type(passage: Passage, asked_types: frozenset[str]) -> bool:
     return required_types <= passage.answer_types | (passage.question_cues - {"price"})
 
 
-def _is_price_of_other_item(
-    question: Question, hits: list[QueryTerm], missed: list[QueryTerm]
-) -> bool:
-    """A "¿cuánto vale?" without a subject asks about the product that its context names."""
+def _is_price_of_other_item(passage: Passage, overlap: _Overlap) -> bool:
+    if "price" not in overlap.asked_types:
+        return False
+    specific = [item for item in overlap.hits if not item.term.is_generic]
+    # "El aire para las llantas es gratis" mentions tyres, but it does not price them.
+    is_peripheral = overlap.coverage < MIN_PRICE_TOPIC_COVERAGE and all(
+        passage.leading_keys.isdisjoint(item.keys) for item in overlap.hits
+    )
+    nouns = [item for item in specific if not (item.is_served_place or item.term.has_flag("broad"))]
+    if is_peripheral and len(nouns) == len(specific) == 1:
+        return True
+    # A "¿cuánto vale?" without a subject asks about the product that its context names.
     has_own_topic = any(
         not item.is_context and (item.term.concepts - {"price"} or not item.term.is_generic)
-        for item in hits
+        for item in overlap.hits
     )
-    misses_product = any(
-        item.is_product and not (item.term.is_generic or item.is_subject) for item in missed
+    # Nor is the rental of one product the price of renting another.
+    has_other_object = overlap.coverage < 1 and len(nouns) == len(specific)
+    return (has_other_object or not has_own_topic) and any(
+        item.is_product and not (item.term.is_generic or item.is_subject)
+        for item in overlap.missed
+        if not (has_own_topic and item.is_context)
     )
-    return "price" in question.cues and misses_product and not has_own_topic
 
 
-def _ignores_situation(hits: list[QueryTerm], missed: list[QueryTerm]) -> bool:
+def _ignores_situation(overlap: _Overlap) -> bool:
     """Another group's discount does not answer "soy militar, ¿hay descuento?"."""
-    specific = [item.term for item in hits if not (item.term.is_generic or item.is_subject)]
-    has_situation = any(item.is_context and item.is_distinctive for item in missed)
+    specific = [item.term for item in overlap.hits if not (item.term.is_generic or item.is_subject)]
+    has_situation = any(item.is_context and item.is_distinctive for item in overlap.missed)
     return has_situation and bool(specific) and all(t.has_flag("conditional") for t in specific)
 
 
@@ -177,8 +257,9 @@ def _measure_topic_coverage(passage: Passage, hits: list[QueryTerm]) -> float:
     return covered / total if total else 0
 
 
-def _has_anchor(hits: list[QueryTerm], own_miss: float, asked_types: frozenset[str]) -> bool:
+def _has_topic(overlap: _Overlap) -> bool:
     """Return whether the passage shares more with the question than a product or the subject."""
+    hits, own_miss, asked_types = overlap.hits, overlap.own_miss, overlap.asked_types
     specific = [item for item in hits if not item.term.is_generic]
     misses_own_subject = own_miss > UNRELATED_PRODUCT_WEIGHT
     # Context breaks ties, but it cannot carry a question that has a subject of its own.

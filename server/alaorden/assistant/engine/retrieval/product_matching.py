@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from alaorden.assistant.engine.language.numbers import find_unit
 from alaorden.assistant.engine.language.terms import Term, get_search_keys
 from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry
+from alaorden.assistant.engine.retrieval.product_conflicts import exclude_conflicts
 from alaorden.assistant.engine.retrieval.product_ranking import (
     Hints,
     TermHit,
@@ -14,6 +15,7 @@ from alaorden.assistant.engine.retrieval.product_ranking import (
 
 # Purposes for which a business often has a different price.
 _PRICED_PURPOSES = frozenset({"child", "baby"})
+_SIZES = frozenset({"small", "medium", "large"})
 
 
 @dataclass(frozen=True)
@@ -27,7 +29,7 @@ class Mention:
 
 
 def match_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention | None:
-    terms = [t for t in terms if not (t.is_transaction_verb and "payment" in t.concepts)]
+    terms = [term for term in terms if not _is_payment_or_time(term)]
     hits = [TermHit(t, catalog.find_products(t), catalog.is_business_subject(t)) for t in terms]
     ignored = [hit for hit in hits if not hit.strengths and _is_incidental(hit.term, terms)]
     head_hits = {index for term in terms for index in catalog.heads.find_documents(term)}
@@ -36,10 +38,9 @@ def match_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention |
         candidates = set.intersection(*(set(hit.strengths) for hit in required))
     else:
         candidates = {index for hit in hits for index in hit.strengths}
-    if not candidates and _ends_with_unknown_complement(required):
-        mention = match_phrase(catalog, [t for t in terms if t is not required[-1].term], hints)
-        return mention if mention and len(mention.candidates) == 1 else None
-    candidates = _exclude_conflicts(catalog, candidates, hits)
+    if not candidates and any(term.is_recipient for term in terms):
+        return _match_without_recipient(catalog, terms, hints)
+    candidates = exclude_conflicts(catalog, candidates, hits, hints.context_terms)
     names_head = not candidates.isdisjoint(head_hits)
     if not names_head:
         candidates = _select_without_head(catalog, candidates, hits, required, hints)
@@ -49,9 +50,8 @@ def match_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention |
     if ignored and len(best) > 1:
         return None
     # After dropping a word, or with only everyday words, the rest must name the product in full.
-    is_vague = (
-        names_head and not required and not any(t.concepts or find_unit(t.word) for t in terms)
-    )
+    names_unit = any(find_unit(term.word) for term in terms) and not _has_unmatched_action(hits)
+    is_vague = names_head and not (required or names_unit or any(t.concepts for t in terms))
     is_numbered = len(required) > 1 and any(hit.term.word.number for hit in required)
     # What a thing is used for does not change it: "el rodillo para pintar".
     has_dropped_word = any(not hit.term.word.is_verb_form for hit in ignored)
@@ -69,6 +69,14 @@ def find_siblings(catalog: Catalog, focus: list[int]) -> set[int]:
     return {index for head in heads.values() for index in catalog.names.find_documents(head)}
 
 
+def _match_without_recipient(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention | None:
+    """Read "cambiarle las guardas a la chapa" as "Cambio de guardas", if that is named in full."""
+    others = [term for term in terms if not term.is_recipient or term.has_flag("subject")]
+    mention = match_phrase(catalog, others, hints) if len(others) < len(terms) else None
+    entries = [catalog.entries[index] for index in mention.candidates] if mention else []
+    return mention if len(entries) == 1 and is_fully_named(entries[0], others) else None
+
+
 def _match_relative_size(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention | None:
     """Read "el grande" where the sizes are measures: "Gaseosa 400 ml", "Gaseosa 1.5 L"."""
     size = next((term for term in terms if term.concepts & {"small", "large"}), None)
@@ -81,6 +89,8 @@ def _match_relative_size(catalog: Catalog, terms: list[Term], hints: Hints) -> M
         mention = Mention(_list_variants(catalog, hints.focus))
     entries = [catalog.entries[index] for index in mention.candidates] if mention else []
     if mention is None or not entries or not all(entry.has_number for entry in entries):
+        return None
+    if any(term.concepts & _SIZES for entry in entries for term in entry.name_terms):
         return None
     if len(entries) == 1:
         return mention if any(term.word.number for term in others) else None
@@ -97,6 +107,12 @@ def _list_variants(catalog: Catalog, focus: list[int]) -> list[int]:
     return [index for index in siblings if catalog.entries[index].stems_without_numbers in stems]
 
 
+def _is_payment_or_time(term: Term) -> bool:
+    """The 8 of "a las 8" must not select "Fútbol 8"."""
+    is_time = term.is_generic and term.word.number is not None
+    return is_time or (term.is_transaction_verb and "payment" in term.concepts)
+
+
 def _select_required(hits: list[TermHit], names_head: bool) -> list[TermHit]:
     required = [h for h in hits if not (h.term.is_generic or h.term.is_negated or h.is_subject)]
     subjects = [hit for hit in hits if hit.is_subject]
@@ -108,7 +124,7 @@ def _select_required(hits: list[TermHit], names_head: bool) -> list[TermHit]:
 
 def _is_incidental(term: Term, terms: list[Term]) -> bool:
     """Return whether `term`, which no product mentions, leaves the product unchanged."""
-    if term.is_generic or term.has_flag("strict"):
+    if term.is_generic or term.has_flag("strict") or term.has_flag("destination"):
         return "complete" in term.concepts
     previous = next((other for other in terms if other.index == term.index - 1), None)
     if not term.is_purpose:
@@ -120,34 +136,6 @@ def _is_incidental(term: Term, terms: list[Term]) -> bool:
     return not term.has_flag("subject") and term.concepts.isdisjoint(_PRICED_PURPOSES)
 
 
-def _ends_with_unknown_complement(required: list[TermHit]) -> bool:
-    """Match "lavar un traje de paño", where two words already single out the product."""
-    if len(required) < 3 or not all(hit.strengths for hit in required[:-1]):
-        return False
-    term = required[-1].term
-    is_complement = not term.follows_separator and term.previous_text in ("", "de")
-    return is_complement and not (required[-1].strengths or term.concepts or term.word.number)
-
-
-def _exclude_conflicts(catalog: Catalog, candidates: set[int], hits: list[TermHit]) -> set[int]:
-    for hit in hits:
-        satisfying = candidates & hit.strengths.keys()
-        if hit.term.is_negated and satisfying:
-            candidates = satisfying
-        elif hit.term.is_negated:
-            # "El tamal sin chocolate" excludes the products with chocolate, if there are any.
-            having = candidates & catalog.find_products(replace(hit.term, is_negated=False)).keys()
-            candidates = candidates - having if having else set()
-        elif hit.term.has_flag("subject"):
-            # A bath for dogs is not a bath for a cat: both are kinds of one concept.
-            kinds = hit.term.parent_concepts - {"sold_in_pairs"}
-            neutral = {
-                i for i in candidates if kinds.isdisjoint(catalog.entries[i].parent_concepts)
-            }
-            candidates = satisfying | neutral
-    return candidates
-
-
 def _select_without_head(
     catalog: Catalog,
     candidates: set[int],
@@ -155,7 +143,7 @@ def _select_without_head(
     required: list[TermHit],
     hints: Hints,
 ) -> set[int]:
-    """A phrase without a head noun is a follow-up ("el grande") or a nickname ("el skinny")."""
+    """A phrase without a head noun is a follow-up ("el grande") or a short name ("el skinny")."""
     names_variant = required or any(
         hit.strengths and not hit.term.word.is_verb_form for hit in hits
     )
@@ -169,15 +157,24 @@ def _select_without_head(
         marks = terms or [hit.term for hit in hits if "plain" in hit.term.concepts]
         marks = [term for term in marks if term.concepts or term.measure]
         named = {i for term in marks for i in catalog.names.find_documents(term)} & candidates
-        is_nickname = not hints.focus or any(term.measure for term in marks)
-        is_size_only = all(term.concepts & {"small", "medium", "large"} for term in marks)
-        return named if len(named) == 1 and is_nickname and not is_size_only else set()
-    if len(terms) == 1 and not terms[0].is_accompaniment and terms[0].previous_text != "de":
+        is_short_name = not hints.focus or any(term.measure for term in marks)
+        is_size_only = all(term.concepts & _SIZES for term in marks)
+        return named if len(named) == 1 and is_short_name and not is_size_only else set()
+    is_complement = terms[0].is_accompaniment or terms[0].previous_text in ("de", "del")
+    has_container = any(hit.term.has_flag("container") for hit in hits)
+    if len(terms) == 1 and (has_container or not is_complement):
         candidates = {i for i in candidates if not _is_accompaniment(catalog.entries[i], terms[0])}
     is_in_name = any(candidates & catalog.names.find_documents(term).keys() for term in nouns)
-    is_specific = not all(hit.is_subject for hit in required)
+    is_specific = not all(hit.is_subject or hit.term.has_flag("subject") for hit in required)
+    # "Abrir una moto" asks for a service, and "Copia de llave de moto" is another one.
+    if not is_specific and _has_unmatched_action(hits):
+        return set()
     is_in_description = is_specific and (len(terms) > 1 or len(candidates) == 1)
     return candidates if is_in_name or is_in_description else set()
+
+
+def _has_unmatched_action(hits: list[TermHit]) -> bool:
+    return any(hit.term.word.is_infinitive and not hit.strengths for hit in hits)
 
 
 def _is_accompaniment(entry: CatalogEntry, term: Term) -> bool:

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from alaorden.assistant.engine.language.numbers import find_unit
 from alaorden.assistant.engine.language.terms import Term
 from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry
 
@@ -47,6 +48,9 @@ def rank_candidates(
     is_elliptical = head_hits.isdisjoint(candidates)
     has_one_focus = is_elliptical and len(hints.focus) == 1
     focus_stems = entries[hints.focus[0]].name_stems if has_one_focus else frozenset()
+    # After "Fútbol 5 de noche", "¿y fútbol 8?" is also at night.
+    is_other_variant = len(hints.focus) == 1 and hints.focus[0] in head_hits - candidates
+    sibling_stems = entries[hints.focus[0]].name_stems if is_other_variant else frozenset()
     options = set(hints.focus) if len(hints.focus) > 1 else set()
 
     def score_terms(index: int) -> float:
@@ -64,6 +68,7 @@ def rank_candidates(
         lambda index: context_scores[index],
         lambda index: is_fully_named(entries[index], terms),
         lambda index: index in options,
+        lambda index: len(entries[index].name_stems & sibling_stems),
     ]
     best = sorted(candidates)
     for criterion in criteria:
@@ -76,11 +81,23 @@ def rank_candidates(
 
 
 def is_fully_named(entry: CatalogEntry, terms: list[Term]) -> bool:
-    essential = [term for term in entry.name_terms if not term.is_generic] or entry.name_terms
-    return all(
-        any(own.lemma == term.lemma or own.concepts & term.concepts for term in terms)
-        for own in essential
-    )
+    essential = [term for term in entry.name_terms if _is_essential(term)] or entry.name_terms
+    return not list_unmentioned_terms(essential, terms)
+
+
+def list_unmentioned_terms(name_terms: list[Term], terms: list[Term]) -> list[Term]:
+    return [
+        own
+        for own in name_terms
+        if not any(own.lemma == term.lemma or own.concepts & term.concepts for term in terms)
+    ]
+
+
+def _is_essential(name_term: Term) -> bool:
+    """A name's "clásico", "libra" or leading "servicio" can be omitted, but its "casa" cannot."""
+    is_everyday_word = name_term.has_flag("descriptor") or not name_term.concepts
+    is_qualifier = is_everyday_word and name_term.index > 0 and not find_unit(name_term.word)
+    return not name_term.is_generic or is_qualifier
 
 
 def _score_context(catalog: Catalog, context_terms: list[Term]) -> dict[int, float]:

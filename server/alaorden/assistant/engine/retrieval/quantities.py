@@ -1,6 +1,10 @@
 """Tells how many of a product are wanted from the numbers that describe the product."""
 
+from dataclasses import replace
+
+from alaorden.assistant.engine.language.numbers import Unit, find_unit
 from alaorden.assistant.engine.language.terms import COUNT_DIMENSION, Term
+from alaorden.assistant.engine.language.words import Word
 from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry
 
 MAX_QUANTITY = 9999
@@ -9,6 +13,7 @@ SERVING_DIMENSION = "serving"
 _COUNT_INTRODUCERS = frozenset({"los", "las", "para", "por", "somos", "son", "tengo"})
 # A service is priced by one of these unless it says otherwise.
 _IMPLIED_UNITS = frozenset({"session", "night"})
+_PHYSICAL_DIMENSIONS = frozenset({"mass", "volume", "gallon", "ounce", "length"})
 _BUYING_VERBS = frozenset({"llevar", "comprar", "pedir"})
 
 
@@ -22,6 +27,19 @@ def find_leading_number(catalog: Catalog, terms: list[Term]) -> Term | None:
         if (catalog.heads.find_documents if term.is_generic else catalog.find_products)(term):
             break
     return None
+
+
+def insert_implied_amount(terms: list[Term]) -> list[Term]:
+    """Read "el kilo de queso" as "1 kilo de queso"."""
+    expanded = []
+    for term in terms:
+        if term.previous_text in ("el", "la") and (unit := find_pricing_unit(term)):
+            one = Word("1", "1", number=1)
+            amount = Term(one, term.index - 1, one.lemma, measure=(unit.dimension, unit.factor))
+            expanded += [amount, replace(term, follows_number=True)]
+        else:
+            expanded.append(term)
+    return expanded
 
 
 def find_trailing_number(terms: list[Term]) -> Term | None:
@@ -62,13 +80,35 @@ def has_number(entry: CatalogEntry, number: Term) -> bool:
 def is_sold_per_person(entry: CatalogEntry) -> bool:
     dimensions = {term.measure[0] for term in entry.terms if term.measure}
     is_sized = any(term.concepts & {"large", "family_size", "couple"} for term in entry.name_terms)
-    return not is_sized and dimensions.isdisjoint({SERVING_DIMENSION, COUNT_DIMENSION})
+    has_party_size = any(t.word.number and t.previous_text == "para" for t in entry.name_terms)
+    return not (is_sized or has_party_size or dimensions & {SERVING_DIMENSION, COUNT_DIMENSION})
 
 
-def can_count(catalog: Catalog, index: int, count: Term, counted: Term | None) -> bool:
-    """Return whether `count` is a whole number of the unit in which the product is priced."""
+def compute_quantity(catalog: Catalog, index: int, count: Term, counted: Term | None) -> int | None:
+    """Return `count` in the unit in which the product is priced, if that is a whole number."""
     entry, value = catalog.entries[index], count.word.number or 0
-    if value != int(value) or not 1 <= value <= MAX_QUANTITY:
+    if count.measure and (factor := _find_pricing_factor(entry, count.measure[0])):
+        value = count.measure[1] / factor
+    elif not _counts_units(catalog, index, count, counted):
+        return None
+    return int(value) if value == int(value) and 1 <= value <= MAX_QUANTITY else None
+
+
+def find_pricing_unit(term: Term) -> Unit | None:
+    """Return the unit in "la libra de papa" and in "Papa libra", but not in "2 libras"."""
+    unit = find_unit(term.word)
+    is_physical = unit is not None and unit.dimension in _PHYSICAL_DIMENSIONS
+    return unit if is_physical and not term.follows_number else None
+
+
+def _find_pricing_factor(entry: CatalogEntry, dimension: str) -> float | None:
+    units = map(find_pricing_unit, entry.name_terms)
+    return next((unit.factor for unit in units if unit and unit.dimension == dimension), None)
+
+
+def _counts_units(catalog: Catalog, index: int, count: Term, counted: Term | None) -> bool:
+    entry, value = catalog.entries[index], count.word.number or 0
+    if count.previous_text == "para" and not is_sold_per_person(entry):
         return False
     if count.measure and count.measure[0] == SERVING_DIMENSION and is_sold_per_person(entry):
         return value <= MAX_PARTY_SIZE
@@ -76,7 +116,7 @@ def can_count(catalog: Catalog, index: int, count: Term, counted: Term | None) -
         dimension, amount = count.measure
         sizes = {t.measure[1] for t in entry.terms if t.measure and t.measure[0] == dimension}
         names_unit = counted is not None and index in catalog.find_products(counted)
-        return sizes == {amount / value} or (
+        return {size * value for size in sizes} == {amount} or (
             not sizes and (names_unit or dimension in _IMPLIED_UNITS)
         )
     if entry.is_pack and value > 1 and counted and not counted.is_generic:

@@ -27,6 +27,7 @@ CONTEXT_MISS_FACTOR = 0.25
 UNRELATED_PRODUCT_WEIGHT = 0.3
 # The word after one of these is what the question asks: "¿el parqueadero es techado?"
 _PREDICATE_VERBS = frozenset({"tiene", "tienen", "hay", "es", "son"})
+_DELIVERY_CONCEPTS = frozenset({"delivery", "arrival", "carry"})
 _DEFINITE_ARTICLES = frozenset({"el", "la", "los", "las"})
 
 
@@ -51,6 +52,12 @@ class QueryTerm:
     @property
     def rarity(self) -> float:
         return 1 / (1 + RARITY_SLOPE * math.log(max(len(self.strengths), 1)))
+
+    @property
+    def is_essential(self) -> bool:
+        """Return whether `term` is the predicate, or a focus that another passage is about."""
+        has_own_passage = self.is_distinctive and bool(self.strengths)
+        return self.miss_weight >= (FOCUS_MISS_FACTOR if has_own_passage else PREDICATE_MISS_FACTOR)
 
     def weigh_miss(self, passage_names_product: bool) -> float:
         """A general policy applies to any product; one about another product does not."""
@@ -79,12 +86,12 @@ def prepare_query(
             is_subject = catalog.is_business_subject(term)
             is_rare = len(strengths) <= MAX_PASSAGES_OF_RARE_TERM
             is_distinctive = is_rare and _is_narrow(term) and not (is_product or is_subject)
-            is_side_remark = "payment" in term.concepts and _is_side_remark(
+            is_incidental_payment = "payment" in term.concepts and _is_incidental_payment(
                 term, question, is_context
             )
             hit_weight = (
                 GENERIC_CONCEPT_WEIGHT
-                if is_side_remark
+                if is_incidental_payment
                 else _weigh_hit(term, is_subject, is_distinctive)
             )
             # A workshop's warranty is about its repairs, whether it says so or not.
@@ -107,7 +114,7 @@ def prepare_query(
     return list(query.values())
 
 
-def _is_side_remark(term: Term, question: Question, is_context: bool) -> bool:
+def _is_incidental_payment(term: Term, question: Question, is_context: bool) -> bool:
     """Match "pagar" in "¿puedo entrenar antes de pagar?", which is not about payment methods."""
     has_other_subject = is_context or len(question.subject_terms) > 1
     return term.is_transaction_verb and not term.is_in_phrase and has_other_subject
@@ -128,6 +135,8 @@ def _weigh_miss(term: Term, question: Question, is_context: bool) -> float:
         return 0
     if term.has_flag("decisive") or (term.has_flag("strict") and not is_context):
         return math.inf
+    if _is_delivery_destination(term, question):
+        return math.inf
     if is_context:
         return 0 if question.subject_terms else CONTEXT_MISS_FACTOR * _get_base_weight(term)
     others = [other for other in question.subject_terms if not other.is_transaction_verb]
@@ -137,12 +146,20 @@ def _weigh_miss(term: Term, question: Question, is_context: bool) -> float:
     first, last = (others or question.subject_terms)[0], question.subject_terms[-1]
     # After a subject with an article, it is the last: "¿el soporte funciona en Linux?"
     has_definite_subject = first.index == 1 and first.previous_text in _DEFINITE_ARTICLES
-    if has_definite_subject and term is last and term is not first:
+    is_predicate = has_definite_subject and term is last and term is not first
+    # So is the noun after a leading "qué": "¿qué leche le doy al bebé?"
+    if is_predicate or (term.index == 1 and term.previous_text in ("que", "cual")):
         return _get_base_weight(term) * PREDICATE_MISS_FACTOR
     is_focus = term is first or term.previous_text in _PREDICATE_VERBS
     if is_focus and term.word.number is not None and not term.measure:
         return FOCUS_MISS_FACTOR * MODIFIER_WEIGHT
     return _get_base_weight(term) * (FOCUS_MISS_FACTOR if is_focus else OTHER_MISS_FACTOR)
+
+
+def _is_delivery_destination(term: Term, question: Question) -> bool:
+    """The local delivery fee does not answer "estoy en Cali, ¿me lo mandan?"."""
+    asks_delivery = any(other.concepts & _DELIVERY_CONCEPTS for other in question.clause.terms)
+    return asks_delivery and term.has_flag("destination") and bool(term.previous_text)
 
 
 def _get_base_weight(term: Term) -> float:

@@ -9,12 +9,12 @@ from alaorden.assistant.engine.skills.booking import BOOKING_CUES, list_other_te
 from alaorden.assistant.engine.skills.products import answer_products
 from alaorden.assistant.engine.turn import NO_ANSWER, Answer, Turn
 
-_POLICY_CUES = frozenset({"price", "duration", "obligation", "hypothesis"})
+_BOOKING_POLICY_CUES = frozenset({"price", "duration", "obligation", "hypothesis"})
 
 
 def is_booking_request(turn: Turn, question: Question, passages: list[PassageMatch]) -> bool:
     """Tell "quiero una cita" from "¿hay que pedir cita?"."""
-    if question.cues.isdisjoint(BOOKING_CUES) or question.cues & _POLICY_CUES:
+    if question.cues.isdisjoint(BOOKING_CUES) or question.cues & _BOOKING_POLICY_CUES:
         return False
     if not passages:
         return True

@@ -25,6 +25,10 @@ def route_branches(
     has_own_topic = cues.isdisjoint(_EXPLICIT_CUES) and any(
         term.concepts and not term.is_generic for term in question.context_terms
     )
+    # "¿Abren cajas fuertes?" has an object, so it is not about opening hours.
+    has_own_topic |= any(
+        term.has_flag("descriptor") or term.has_flag("container") for term in question.clause.terms
+    )
     if cues.isdisjoint(BRANCH_CUES) or (passages and (has_own_topic or "holiday_mention" in cues)):
         return None
     return answer_branches(turn, question, cues)

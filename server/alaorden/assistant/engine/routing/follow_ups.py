@@ -12,19 +12,21 @@ _POLICY_CUES = frozenset({"permission", "obligation", "how"})
 
 def get_inherited_cues(turn: Turn, question: Question) -> frozenset[str]:
     state = turn.state
-    if _asks_something_new(turn, question):
+    if _has_own_intent(turn, question):
         return frozenset()
     if state.topic == "branch":
         return _get_branch_cues(turn, question)
-    if state.topic == "passage" and "question" in question.cues and question.subject_terms:
-        return frozenset()
     if state.is_choosing_product:
         return frozenset(state.cues)
+    # "¿Y si es camioneta?" repeats a product question for another case.
+    is_variation = state.topic == "product" and "hypothesis" in question.cues
+    if "question" in question.cues and question.subject_terms and not is_variation:
+        return frozenset()
     is_elliptical = not question.cues.isdisjoint({"continuation", "noun_phrase"})
     return frozenset(state.cues) - {"take_it", "addition"} if is_elliptical else frozenset()
 
 
-def _asks_something_new(turn: Turn, question: Question) -> bool:
+def _has_own_intent(turn: Turn, question: Question) -> bool:
     if question.cues & (_SKILL_CUES | _POLICY_CUES):
         return True
     subjects = question.subject_terms

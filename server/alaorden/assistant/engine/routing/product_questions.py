@@ -15,6 +15,8 @@ def route_products(
     mentions = resolve_products(turn, question) if _is_product_question(question, cues) else []
     if not mentions or (passages and _prefers_passage(question, cues, mentions, passages[0])):
         return None
+    if "service_charge" in cues and not _names_service(turn, question, mentions):
+        return None
     return answer_products(turn, cues, mentions)
 
 
@@ -22,10 +24,19 @@ def _is_product_question(question: Question, cues: frozenset[str]) -> bool:
     asks_about_use = bool(cues & {"how", "permission"}) and not cues & (PRODUCT_CUES - {"stock"})
     # "Tengo 16, ¿me puedo hacer el láser?" asks about a condition, which stock does not answer.
     asks_eligibility = "eligibility" in cues and "price" not in cues and _states_condition(question)
-    if asks_about_use or asks_eligibility or cues & (BRANCH_CUES | {"haggling"}):
+    # "¿Cuánto vale abrir un carro?" is not about opening hours.
+    asks_about_branch = bool(cues & BRANCH_CUES) and "price" not in cues
+    if asks_about_use or asks_eligibility or asks_about_branch or "haggling" in cues:
         return False
     is_bare_name = not question.clause.has_verb and not cues & {"question", "hypothesis"}
     return is_bare_name or bool(cues & (PRODUCT_CUES | ANSWER_TYPE_CUES))
+
+
+def _names_service(turn: Turn, question: Question, mentions: list[Mention]) -> bool:
+    """Tell "Instalación de aire" from "Aire 12000 BTU" in "¿cuánto por poner el aire?"."""
+    verbs = [term for term in question.clause.terms if term.word.is_infinitive]
+    services = {index for term in verbs for index in turn.index.catalog.find_products(term)}
+    return all(services.issuperset(mention.candidates) for mention in mentions)
 
 
 def _states_condition(question: Question) -> bool:
@@ -38,7 +49,10 @@ def _prefers_passage(
     question: Question, cues: frozenset[str], mentions: list[Mention], match: PassageMatch
 ) -> bool:
     """When both fit, the passage wins if the products were named only loosely."""
-    if cues & (ANSWER_TYPE_CUES - {"price"}) or "service_charge" in cues:
+    if cues & (ANSWER_TYPE_CUES - {"price"}):
+        # A bare "¿y cuánto dura?" goes first to the description of the product under discussion.
+        return match.is_same_question or bool(question.subject_terms)
+    if "service_charge" in cues:
         return True
     if match.has_miss:
         return False

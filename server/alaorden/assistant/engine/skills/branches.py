@@ -82,7 +82,7 @@ def _select_branches(turn: Turn, question: Question) -> list[Branch]:
     return [branch for branch in branches if branch.id in discussed] or list(branches)
 
 
-def _describe_place(turn: Turn, branch: Branch) -> str:
+def _format_branch_suffix(turn: Turn, branch: Branch) -> str:
     return f" en {branch.name}" if len(turn.index.business.branches) > 1 else ""
 
 
@@ -95,7 +95,7 @@ def _describe_address(turn: Turn, branch: Branch) -> str | None:
 def _describe_hours(
     turn: Turn, branch: Branch, question: Question, cues: frozenset[str], days: list[date]
 ) -> str | None:
-    place = _describe_place(turn, branch)
+    place = _format_branch_suffix(turn, branch)
     asks_holidays = any("holiday" in term.concepts for term in question.clause.terms)
     is_recurring = question.clause.time_reference.is_recurring
     includes_holiday = not is_recurring and any(map(get_holiday_name, days))
@@ -112,7 +112,7 @@ def _describe_hours(
 
 
 def _describe_day(turn: Turn, branch: Branch, day: date, is_recurring: bool) -> str:
-    place, weekday = _describe_place(turn, branch), get_weekday(day)
+    place, weekday = _format_branch_suffix(turn, branch), get_weekday(day)
     if is_recurring:
         label = f"los {WEEKDAY_NAMES[weekday].removesuffix('s')}s"
     else:
@@ -125,7 +125,7 @@ def _describe_day(turn: Turn, branch: Branch, day: date, is_recurring: bool) -> 
 
 
 def _describe_current_status(turn: Turn, branch: Branch) -> str | None:
-    place, timezone = _describe_place(turn, branch), turn.index.business.timezone
+    place, timezone = _format_branch_suffix(turn, branch), turn.index.business.timezone
     if is_branch_open(branch, turn.now, timezone):
         intervals = [
             interval

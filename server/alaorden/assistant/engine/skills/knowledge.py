@@ -22,8 +22,8 @@ def find_passages(turn: Turn, question: Question, cues: frozenset[str]) -> list[
         context = (*context, create_clause(words, turn.today, has_question_mark=False))
     passages = turn.index.passages.find_answers(Question(clause, context))
     # A statement may be a remark or a report, so it needs a passage that fits every word.
-    is_lenient = is_request(clause) and not _asks_for_product(turn, question)
-    return [match for match in passages if is_lenient or not match.has_miss]
+    allows_misses = is_request(clause) and not _asks_for_product(turn, question)
+    return [match for match in passages if allows_misses or not match.has_miss]
 
 
 def answer_passages(turn: Turn, question: Question, passages: list[PassageMatch]) -> Answer | None:

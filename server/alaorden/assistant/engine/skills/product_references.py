@@ -5,6 +5,7 @@ from itertools import dropwhile
 
 from alaorden.assistant.engine.language.clauses import Clause
 from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question
+from alaorden.assistant.engine.language.terms import Term
 from alaorden.assistant.engine.retrieval.catalog import Catalog
 from alaorden.assistant.engine.retrieval.mentions import find_mentions, find_other_product
 from alaorden.assistant.engine.retrieval.product_matching import Mention
@@ -27,7 +28,7 @@ def resolve_products(turn: Turn, question: Question) -> list[Mention]:
     terms = [
         replace(term, follows_separator=True) if index == 0 else term
         for clause in (*items, question.clause)
-        for index, term in enumerate(clause.terms)
+        for index, term in enumerate(_remove_order_verb(clause))
     ]
     mentions = find_mentions(catalog, terms, Hints(other_terms, focus))
     names_product = any(item.names_head and len(item.candidates) == 1 for item in mentions)
@@ -55,6 +56,14 @@ def _resolve_relative_to(catalog: Catalog, question: Question, focus: list[int])
     if "inclusion" in question.cues and subjects and is_described:
         return [Mention(focus, uses_description=True)]
     return []
+
+
+def _remove_order_verb(clause: Clause) -> list[Term]:
+    """Drop the verb of "mándeme 2 tortas"; "¿me mandan la torta?" asks about delivery."""
+    has_quantity = any(term.word.number for term in clause.terms)
+    is_order = "order" in clause.cues and (has_quantity or "question" not in clause.cues)
+    starts_with_verb = bool(clause.terms) and clause.terms[0].is_transaction_verb
+    return clause.terms[1:] if is_order and starts_with_verb else clause.terms
 
 
 def _is_list_item(catalog: Catalog, clause: Clause) -> bool:

@@ -22,25 +22,36 @@ def answer_products(turn: Turn, cues: frozenset[str], mentions: list[Mention]) -
     groups = [_list_candidates(turn, mention, cues) for mention in mentions]
     products = [product for group in groups for product in group]
     asked_types = (cues & ANSWER_TYPE_CUES) - {"price"}
-    if asked_types and any(asked_types - find_answer_types(p.description) for p in products):
+    if any(asked_types - _find_answer_types(product) for product in products if asked_types):
         return None
     if "contents" in cues and not all(product.description for product in products):
         return None
     state = turn.state
-    pending_quantity = state.pending_quantity if state.is_choosing_product else None
+    # The quantities given before "¿cuál?" apply only if the customer picks one of the options.
+    is_choice = state.is_choosing_product and all(p.id in state.product_ids for p in products)
+    pending_quantity = state.pending_quantity if is_choice else None
+    lines = _list_pending_lines(turn) if is_choice else []
+    lines += [
+        OrderLine(group[0], mention.quantity or pending_quantity or 1)
+        for mention, group in zip(mentions, groups, strict=True)
+        if len(group) == 1
+    ]
+    has_quantity = bool(pending_quantity) or any(mention.quantity for mention in mentions)
+    is_order = _is_order(cues, has_quantity)
+    ambiguous = [(m, group) for m, group in zip(mentions, groups, strict=True) if len(group) > 1]
+    # Only one choice can be pending, and a total must not leave a product out.
+    if len(ambiguous) > 1 and (is_order or has_quantity):
+        return None
     state.topic, state.topic_text = "product", ", ".join(group[0].name for group in groups)
     state.cues = sorted(cues & (PRODUCT_CUES | ANSWER_TYPE_CUES | {"addition"}))
-    state.is_choosing_product, state.pending_quantity, state.quantities = False, None, {}
-    for mention, group in zip(mentions, groups, strict=True):
-        if len(group) > 1:
-            known = [other[0] for other in groups if len(other) == 1]
-            return _ask_which(turn, group, known, mention.quantity, cues)
-    state.product_ids = [product.id for product in products]
-    quantities = [mention.quantity or pending_quantity for mention in mentions]
-    lines = [OrderLine(item, count or 1) for item, count in zip(products, quantities, strict=True)]
+    if ambiguous:
+        mention, options = ambiguous[0]
+        return _ask_which(turn, options, lines, mention.quantity or pending_quantity, cues)
+    state.is_choosing_product, state.pending_quantity = False, None
+    state.product_ids = [line.product.id for line in lines]
     state.quantities = {line.product.id: line.quantity for line in lines if line.quantity > 1}
-    is_order = _is_order(cues, has_quantity=any(quantities))
-    if is_order or state.quantities or (len(lines) > 1 and "price" in cues):
+    needs_total = is_order or state.quantities or (len(lines) > 1 and "price" in cues)
+    if needs_total and not (len(mentions) > 1 and "alternative" in cues):
         return _answer_total(turn, lines, cues, is_order)
     has_details = bool(asked_types or "details" in cues)
     texts = [
@@ -75,6 +86,11 @@ def answer_catalog(turn: Turn, question: Question) -> Answer | None:
     return Answer(text, create_product_sources(listed))
 
 
+def _find_answer_types(product: Product) -> frozenset[str]:
+    """A name can state a count ("x 100 cápsulas"), but its capitals name no person or origin."""
+    return find_answer_types(product.description) | (find_answer_types(product.name) & {"count"})
+
+
 def _is_order(cues: frozenset[str], has_quantity: bool) -> bool:
     """Match "2 buñuelos y un tinto" and "deme 6, ¿cuánto es?", but not "quiero el precio"."""
     if cues & {"price", "stock", "details"}:
@@ -89,16 +105,27 @@ def _list_candidates(turn: Turn, mention: Mention, cues: frozenset[str]) -> list
     return products
 
 
+def _list_pending_lines(turn: Turn) -> list[OrderLine]:
+    """Return the products that were requested together with the one being chosen."""
+    return [
+        OrderLine(product, quantity)
+        for product_id, quantity in turn.state.quantities.items()
+        if (product := turn.index.catalog.find_product(product_id))
+    ]
+
+
 def _ask_which(
     turn: Turn,
     options: list[Product],
-    known: list[Product],
+    known_lines: list[OrderLine],
     quantity: int | None,
     cues: frozenset[str],
 ) -> Answer:
     state = turn.state
     state.product_ids = [product.id for product in options[:MAX_REMEMBERED_PRODUCTS]]
     state.is_choosing_product, state.pending_quantity = True, quantity
+    state.quantities = {line.product.id: line.quantity for line in known_lines}
+    known = [line.product for line in known_lines]
     listed = sorted(options, key=lambda product: not product.in_stock)[:MAX_LISTED_PRODUCTS]
     template_name = "choose_product" if len(listed) == len(options) else "choose_among_many"
     lines = _format_lines(turn, listed, has_details=bool(cues & {"count", "details", "duration"}))

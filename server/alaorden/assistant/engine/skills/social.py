@@ -6,6 +6,7 @@ from alaorden.assistant.engine.language.questions import REQUEST_CUES
 from alaorden.assistant.engine.turn import Answer, Turn
 
 MAX_INTERJECTION_WORDS = 5
+_OBJECTION_CUES = (REQUEST_CUES - {"order", "book"}) | {"negation", "reservation"}
 _CONVERSATIONAL_CUES = SOCIAL_CUES | {"affirmation", "negation", "acknowledgement", "help"}
 
 
@@ -58,8 +59,8 @@ def is_confirmation(message: Clause) -> bool:
     has_details = bool(message.time_reference.word_indexes) or any(
         not term.is_generic for term in message.terms
     )
-    has_doubt = message.cues & ((REQUEST_CUES - {"order", "book"}) | {"negation", "reservation"})
-    is_plain = not (has_details or has_doubt or message.has_question_mark)
+    has_objection = message.cues & _OBJECTION_CUES
+    is_plain = not (has_details or has_objection or message.has_question_mark)
     return is_plain and bool(message.cues & {"affirmation", "take_it"})
 
 
