@@ -1,13 +1,19 @@
+import fcntl
 import os
 import signal
 import subprocess
 import sys
+import time
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from tempfile import TemporaryFile
 
 import pytest
 
-from alaorden.isolation import MAX_HEAP_BYTES, ResourceLimitError, call_isolated
+from alaorden.isolation import ChildRunner, ResourceLimitError
+
+MAX_HEAP_MB = 150
+RUNNER = ChildRunner(max_child_count=1, max_heap_mb=MAX_HEAP_MB)
 
 
 def write_repeated(source, target, count):
@@ -19,10 +25,10 @@ def raise_lookup_error(source):
 
 
 def allocate_too_much(source):
-    return len(bytearray(MAX_HEAP_BYTES))
+    return len(bytearray(MAX_HEAP_MB * 1024 * 1024))
 
 
-def abort_process(source):
+def abort_process(*arguments):
     os.abort()
 
 
@@ -30,8 +36,16 @@ def kill_process(source):
     os.kill(os.getpid(), signal.SIGKILL)
 
 
+def lock_exclusively(source, lock_path):
+    """Raise BlockingIOError if another child holds the lock."""
+    with lock_path.open("w") as file:
+        fcntl.flock(file, fcntl.LOCK_EX | fcntl.LOCK_NB)
+        time.sleep(0.2)
+    return "locked"
+
+
 def call_in_child(function, *files, **options):
-    return call_isolated(f"tests.test_isolation:{function.__name__}", *files, **options)
+    return RUNNER.call_function(f"tests.test_isolation:{function.__name__}", *files, **options)
 
 
 def test_result_and_output_reach_the_parent():
@@ -60,6 +74,16 @@ def test_crash_is_blamed_on_the_file():
 def test_external_kill_is_not_blamed_on_the_file():
     with pytest.raises(subprocess.CalledProcessError):
         call_in_child(kill_process, BytesIO())
+
+
+def test_calls_past_the_child_limit_wait(tmp_path):
+    with ThreadPoolExecutor(3) as executor:
+        calls = [
+            executor.submit(call_in_child, lock_exclusively, BytesIO(), lock_path=tmp_path / "lock")
+            for _ in range(3)
+        ]
+
+    assert [call.result() for call in calls] == ["locked"] * 3
 
 
 def test_server_starts_without_loading_a_decoder():

@@ -125,6 +125,9 @@ def create_inbound_attachment(workspace_id: UUID, message_id: UUID, media: Inbou
     )
     if media.content is not None:
         store_content(attachment, BytesIO(media.content))
+    elif media.content_path is not None:
+        with media.content_path.open("rb") as content:
+            store_content(attachment, content)
     enqueue_processing(insert_row(attachment))
 
 

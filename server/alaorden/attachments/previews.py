@@ -47,4 +47,7 @@ def create_preview(attachment: Attachment) -> None:
         except UnreadableMediaError as error:
             logger.info("Attachment %s has no preview: %s", attachment.id, error)
             return
+        except Exception:  # Failing the job would roll back the download of the file itself.
+            logger.exception("Creating the preview of attachment %s failed", attachment.id)
+            return
         attachment.preview_storage_id = get_storage(get_config()).save(target)

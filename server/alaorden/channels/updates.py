@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import datetime
+from pathlib import Path
 from typing import NotRequired, TypedDict
 from uuid import UUID
 
@@ -95,11 +96,15 @@ class Customer:
 
 @dataclass(frozen=True, kw_only=True)
 class InboundMedia:
-    """A file that arrived inline (`content`) or that `download_media` fetches by `reference`."""
+    """A file that arrived inline (`content`) or that `download_media` fetches by `reference`.
+
+    The files of a large email have a temporary `content_path` instead of `content`.
+    """
 
     kind: MediaKind
     reference: str | None = None
     content: bytes | None = None
+    content_path: Path | None = None
     mime_type: str | None = None
     file_name: str | None = None
     duration_sec: int | None = None

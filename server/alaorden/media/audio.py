@@ -76,7 +76,8 @@ def decode_mono(
     """Yield 16-bit mono frames. The limit counts decoded samples, since headers can be wrong."""
     if not container.streams.audio:
         raise UnreadableMediaError("source has no audio stream")
-    resampler = av.AudioResampler("s16", "mono", sample_rate, frame_size)
+    # The default is a thread per core, and their stacks count towards the child's heap limit.
+    resampler = av.AudioResampler("s16", "mono", sample_rate, frame_size, threads=1)
     sample_count = 0
     for decoded_frame in chain(container.decode(audio=0), [None]):
         try:

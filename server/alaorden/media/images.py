@@ -2,7 +2,7 @@
 
 from typing import IO
 
-from PIL import ExifTags, Image, ImageOps
+from PIL import AvifImagePlugin, ExifTags, Image, ImageOps
 
 from alaorden.media.errors import UnreadableMediaError
 from alaorden.media.types import ImageSize
@@ -11,6 +11,9 @@ MAX_PIXEL_COUNT = 64_000_000
 THUMBNAIL_SIZE = (640, 640)
 ALLOWED_IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF", "BMP")
 EXIF_ORIENTATIONS_WITH_SWAPPED_AXES = {5, 6, 7, 8}
+
+# The default is a thread per core, and their stacks count towards the child's heap limit.
+AvifImagePlugin.DEFAULT_MAX_THREADS = 1
 
 
 def create_thumbnail(source: IO[bytes], target: IO[bytes]) -> ImageSize:

@@ -3,11 +3,12 @@
 from dataclasses import dataclass
 from typing import IO, Generic
 
-from alaorden.isolation import ResourceLimitError, call_isolated
+from alaorden.isolation import ChildRunner, ResourceLimitError
 from alaorden.spreadsheets.errors import SpreadsheetError, SpreadsheetErrorCode
 from alaorden.spreadsheets.headers import ColumnAliases, FieldT
 
 MAX_FILE_BYTES = 25 * 1024 * 1024
+SPREADSHEET_RUNNER = ChildRunner(max_child_count=2, max_heap_mb=256)
 
 
 @dataclass(frozen=True)
@@ -31,7 +32,7 @@ def extract_table(
 ) -> TableSummary[FieldT]:
     """Write every data row to `target`, for `read_rows`, or raise `SpreadsheetError`."""
     try:
-        summary: TableSummary[FieldT] = call_isolated(
+        summary: TableSummary[FieldT] = SPREADSHEET_RUNNER.call_function(
             "alaorden.spreadsheets.reader:extract_table",
             source,
             target,

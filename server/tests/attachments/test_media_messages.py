@@ -1,5 +1,7 @@
+import signal
 from datetime import timedelta
 from io import BytesIO
+from subprocess import CalledProcessError
 from uuid import uuid4
 
 import av
@@ -118,6 +120,21 @@ def test_undecodable_photo_can_still_be_downloaded(api, whatsapp, downloads):
     run_jobs()
 
     assert api.get(f"/attachments/{attachment.id}").data == b"not an image"
+
+
+def test_photo_whose_decoder_is_killed_can_still_be_downloaded(
+    api, whatsapp, downloads, monkeypatch
+):
+    def fail_decoder(source, target):
+        raise CalledProcessError(-signal.SIGKILL, "python")
+
+    monkeypatch.setattr("alaorden.attachments.previews.create_thumbnail", fail_decoder)
+    downloads.append(b"photo")
+    attachment = receive_media(whatsapp, MediaKind.IMAGE, "image/jpeg")
+
+    run_jobs()
+
+    assert api.get(f"/attachments/{attachment.id}").data == b"photo"
 
 
 def test_recorded_voice_note_reaches_whatsapp_as_opus(owner, conversation, sends):

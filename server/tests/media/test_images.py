@@ -1,9 +1,11 @@
 import io
+from tempfile import TemporaryFile
 
 import av
 import pytest
 from PIL import ExifTags, Image
 
+from alaorden.media import isolated
 from alaorden.media.errors import UnreadableMediaError
 from alaorden.media.images import create_thumbnail
 from alaorden.media.types import ImageSize, VideoInfo
@@ -72,6 +74,20 @@ def test_image_over_the_pixel_limit_is_unreadable():
 
     with pytest.raises(UnreadableMediaError, match="9000x9000"):
         create_thumbnail(source, io.BytesIO())
+
+
+@pytest.mark.parametrize(
+    ("size", "image_format", "options"),
+    [
+        ((4032, 3024), "WEBP", {"method": 0}),
+        ((8160, 6144), "JPEG", {"progressive": True, "subsampling": "4:4:4"}),
+    ],
+)
+def test_phone_photo_fits_the_memory_limit_of_the_child(size, image_format, options):
+    source = encode_image(Image.new("RGB", size), image_format, **options)
+
+    with TemporaryFile() as target:
+        assert isolated.create_thumbnail(source, target) == ImageSize(*size)
 
 
 def test_truncated_image_is_unreadable():

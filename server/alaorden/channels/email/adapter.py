@@ -48,7 +48,7 @@ class EmailAdapter(ChannelAdapter):
             )
         except ForbiddenHostError as error:
             raise AccountError(str(error), ChannelErrorCode.ACCOUNT_RESTRICTED) from error
-        send_email(server, sender.address, email)
+        send_email(server, sender.address, email, message.files)
         return build_message_id(message.message_id, sender.address)
 
 

@@ -1,10 +1,13 @@
 """Builds the MIME form of outbound emails."""
 
+import base64
+import secrets
 from collections.abc import Sequence
 from datetime import UTC, datetime
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import SMTP
+from typing import IO
 
 from alaorden.channels.adapter import OutboundFile, OutboundMessage
 from alaorden.channels.email.addresses import Mailbox, build_message_id, is_valid_address
@@ -13,6 +16,10 @@ from alaorden.channels.email.mime import clean_line
 from alaorden.channels.errors import PermanentError
 from alaorden.channels.types import FailureReason
 from alaorden.channels.updates import EmailDetails
+
+PLACEHOLDER_BYTES = 24
+# A line of base64 encodes 57 bytes, so only a file's last chunk ends in padding.
+BASE64_CHUNK_BYTES = 57 * 1024
 
 # Not every SMTP server accepts 8-bit content.
 _POLICY = SMTP.clone(cte_type="7bit", refold_source="none")
@@ -38,6 +45,7 @@ def create_email(
 
 
 def compose_email(sender: Mailbox, message: OutboundMessage) -> EmailMessage:
+    """Return the email without `message.files`, which `write_email` attaches."""
     details = message.details.get("email")
     quoted_text = details.get("quoted_text") if details else None
     email = create_email(
@@ -55,8 +63,6 @@ def compose_email(sender: Mailbox, message: OutboundMessage) -> EmailMessage:
     if message.is_automatic:
         email["Auto-Submitted"] = "auto-replied" if "In-Reply-To" in email else "auto-generated"
         email["X-Auto-Response-Suppress"] = "OOF, AutoReply"
-    for file in message.files:
-        _attach_file(email, file)
     return email
 
 
@@ -87,13 +93,34 @@ def _add_list_and_thread_headers(email: EmailMessage, details: EmailDetails) -> 
         email["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
 
 
-def _attach_file(email: EmailMessage, file: OutboundFile) -> None:
+def write_email(email: EmailMessage, files: Sequence[OutboundFile], target: IO[bytes]) -> None:
+    """Attach `files` to `email` and write it to `target`.
+
+    The email package holds several copies of an attachment in memory. It therefore gets a random
+    placeholder, whose encoded line is replaced with the file's content here.
+    """
+    placeholder = secrets.token_bytes(PLACEHOLDER_BYTES)
+    for file in files:
+        _add_attachment(email, file, placeholder)
+    first_section, *later_sections = email.as_bytes().split(_encode_base64(placeholder))
+    target.write(first_section)
+    for file, section in zip(files, later_sections, strict=True):
+        while chunk := file.content.read(BASE64_CHUNK_BYTES):
+            target.write(_encode_base64(chunk))
+        target.write(section)
+
+
+def _encode_base64(content: bytes) -> bytes:
+    return base64.encodebytes(content).replace(b"\n", b"\r\n")
+
+
+def _add_attachment(email: EmailMessage, file: OutboundFile, content: bytes) -> None:
     maintype, _, subtype = clean_line(file.mime_type).partition(";")[0].strip().partition("/")
     # MIME forbids base64 for composite types, so an attached email travels as an opaque file.
     if maintype in {"message", "multipart"} or not subtype:
         maintype, subtype = "application", "octet-stream"
     email.add_attachment(
-        file.content.read(),
+        content,
         maintype=maintype,
         subtype=subtype,
         filename=_escape_header_text(file.file_name),

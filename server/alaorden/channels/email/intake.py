@@ -1,9 +1,11 @@
 """Stores a raw email that arrived for a channel, by webhook or over SMTP."""
 
+from typing import IO
 from uuid import UUID
 
 from sqlalchemy import select
 
+from alaorden.attachments.files import measure_size
 from alaorden.channels.email.addresses import get_local_part
 from alaorden.channels.email.automatic import DeliveryReport
 from alaorden.channels.email.forwarding import (
@@ -11,7 +13,9 @@ from alaorden.channels.email.forwarding import (
     record_confirmation,
     record_first_delivery,
 )
-from alaorden.channels.email.parsing import parse_email
+from alaorden.channels.email.isolated import parse_large_email
+from alaorden.channels.email.parsing import ParsedEmail, parse_email
+from alaorden.channels.email.spooling import MAX_IN_MEMORY_BYTES
 from alaorden.channels.models import Channel
 from alaorden.channels.types import FailureReason, SendState
 from alaorden.channels.updates import StatusUpdate
@@ -24,9 +28,18 @@ from alaorden.database import db, lock_row
 PARTIAL_BOUNCE_NOTICE = "email_bounced"
 
 
-def receive_email(channel: Channel, raw: bytes) -> None:
+def receive_email(channel: Channel, source: IO[bytes]) -> None:
     """Receiving the same email twice changes nothing."""
-    email = parse_email(raw, get_own_addresses(channel), get_now())
+    own_addresses = get_own_addresses(channel)
+    if measure_size(source) <= MAX_IN_MEMORY_BYTES:
+        _store_email(channel, parse_email(source.read(), own_addresses, get_now()))
+        return
+    db.session.commit()  # Returns the connection to the pool while the email waits for a child.
+    with parse_large_email(source, own_addresses, get_now()) as email:
+        _store_email(channel, email)
+
+
+def _store_email(channel: Channel, email: ParsedEmail) -> None:
     report = email.delivery_report
     if email.forwarding_confirmation:
         record_confirmation(channel, email.forwarding_confirmation)

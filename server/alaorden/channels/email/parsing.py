@@ -71,10 +71,17 @@ def parse_email(raw: bytes, own_addresses: Collection[str], received_at: datetim
         )
     except Exception as error:  # The email package raises many types on malformed input.
         logger.warning("Reading only the headers of a malformed email: %s", type(error).__name__)
-        headers, content = _read_unstructured(raw)
-        return ParsedEmail(
-            message=_build_message(headers, content, raw, own_addresses, received_at)
-        )
+        return parse_unstructured_email(raw, own_addresses, received_at)
+
+
+def parse_unstructured_email(
+    raw: bytes, own_addresses: Collection[str], received_at: datetime
+) -> ParsedEmail:
+    """Read only the headers and the start of the body, and attach the original."""
+    header_bytes, _, body = raw[:MAX_TEXT_LENGTH].replace(b"\r\n", b"\n").partition(b"\n\n")
+    headers = BytesParser(policy=mime.TolerantPolicy()).parsebytes(header_bytes, headersonly=True)
+    content = _Content(text=mime.decode_text(body), html="", media=(_attach_original(raw),))
+    return ParsedEmail(message=_build_message(headers, content, raw, own_addresses, received_at))
 
 
 def _parse_structure(raw: bytes) -> Message:
@@ -94,12 +101,6 @@ def _parse_structure(raw: bytes) -> Message:
     for offset in range(0, len(raw), PARSER_CHUNK_BYTES):
         parser.feed(raw[offset : offset + PARSER_CHUNK_BYTES])
     return parser.close()
-
-
-def _read_unstructured(raw: bytes) -> tuple[Message, _Content]:
-    header_bytes, _, body = raw[:MAX_TEXT_LENGTH].replace(b"\r\n", b"\n").partition(b"\n\n")
-    headers = BytesParser(policy=mime.TolerantPolicy()).parsebytes(header_bytes, headersonly=True)
-    return headers, _Content(text=mime.decode_text(body), html="", media=(_attach_original(raw),))
 
 
 def _join_html(segments: list[BodySegment]) -> str:

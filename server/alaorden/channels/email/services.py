@@ -2,6 +2,7 @@
 
 import asyncio
 from threading import Event
+from typing import IO
 
 from flask import Flask
 
@@ -18,12 +19,12 @@ def create_inbound_handler(app: Flask) -> InboundHandler:
         with app.app_context():
             return find_channel_by_recipient(recipient) is not None
 
-    def store_email(recipient: str, raw: bytes) -> None:
+    def store_email(recipient: str, source: IO[bytes]) -> None:
         with app.app_context():
             channel = find_channel_by_recipient(recipient)
             if channel is None:
                 raise LookupError("The channel was disconnected during the SMTP transaction")
-            receive_email(channel, raw)
+            receive_email(channel, source)
             db.session.commit()
 
     return InboundHandler(is_known_recipient, store_email)

@@ -1,6 +1,7 @@
 """An SMTP client that reports failures as provider errors."""
 
 import base64
+import os
 import re
 import smtplib
 import socket
@@ -9,9 +10,12 @@ from collections.abc import Iterator, Sequence
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass, field
 from email.message import EmailMessage
-from typing import Literal
+from typing import IO, Literal
 
+from alaorden.channels.adapter import OutboundFile
 from alaorden.channels.email.addresses import get_domain
+from alaorden.channels.email.composing import write_email
+from alaorden.channels.email.spooling import create_spool_file
 from alaorden.channels.errors import (
     AccountError,
     PermanentError,
@@ -23,6 +27,8 @@ from alaorden.channels.types import ChannelErrorCode, FailureReason
 
 MAX_CONNECTION_ATTEMPTS = 3
 QUOTA_RETRY_SECONDS = 3600
+SEND_BUFFER_BYTES = 64 * 1024
+START_INPUT_CODE = 354
 
 _ENHANCED_STATUS = re.compile(rb"[45]\.\d{1,3}\.\d{1,3}")
 _AUTHENTICATION_CODES = {530, 534, 535, 538}
@@ -51,20 +57,31 @@ def verify_sender(server: SmtpServer, from_address: str) -> None:
         _start_transaction(session, from_address)
 
 
-def send_email(server: SmtpServer, from_address: str, email: EmailMessage) -> None:
-    """Send `email` to all of its recipients or, if the server refuses one, to none."""
-    content = email.as_bytes()
+def send_email(
+    server: SmtpServer, from_address: str, email: EmailMessage, files: Sequence[OutboundFile] = ()
+) -> None:
+    """Send `email` with `files` to all of its recipients or, if the server refuses one, to none."""
     recipients = [
         address.addr_spec
         for name in ("To", "Cc")
         if name in email
         for address in email[name].addresses
     ]
+    with create_spool_file() as content:
+        write_email(email, files, content)
+        _submit_content(server, from_address, recipients, content)
+
+
+def _submit_content(
+    server: SmtpServer, from_address: str, recipients: Sequence[str], content: IO[bytes]
+) -> None:
+    size_bytes = content.seek(0, os.SEEK_END)
+    content.seek(0)
     with _open_session(server, from_address) as session:
         size_limit = session.esmtp_features.get("size", "")
-        if size_limit.isdecimal() and 0 < int(size_limit) < len(content):
+        if size_limit.isdecimal() and 0 < int(size_limit) < size_bytes:
             raise PermanentError(
-                f"The email has {len(content)} bytes and the server accepts {size_limit}",
+                f"The email has {size_bytes} bytes and the server accepts {size_limit}",
                 FailureReason.MEDIA_REJECTED,
             )
         _start_transaction(session, from_address)
@@ -152,15 +169,26 @@ def _start_transaction(session: smtplib.SMTP, from_address: str) -> None:
         raise AccountError(str(error), ChannelErrorCode.ACCOUNT_RESTRICTED) from error
 
 
-def _send_content(session: smtplib.SMTP, content: bytes) -> None:
+def _send_content(session: smtplib.SMTP, content: IO[bytes]) -> None:
+    """`session.data` would hold three copies of the content in memory."""
     try:
-        code, text = session.data(content)
-    except smtplib.SMTPDataError as error:
-        code, text = error.smtp_code, b""
+        code, text = session.docmd("DATA")
+        if code == START_INPUT_CODE:
+            _stream_lines(session, content)
+            code, text = session.getreply()
     except OSError as error:
         raise UnknownOutcomeError(f"No reply to DATA: {type(error).__name__}") from error
     reason = FailureReason.MEDIA_REJECTED if code == 552 else FailureReason.PROVIDER_REJECTED
     _check_reply(code, text, reason)
+
+
+def _stream_lines(session: smtplib.SMTP, content: IO[bytes]) -> None:
+    """Send CRLF-terminated lines with dot-stuffing and the final dot (RFC 5321, 4.5.2)."""
+    assert session.sock is not None
+    with session.sock.makefile("wb", SEND_BUFFER_BYTES) as stream:
+        for line in content:
+            stream.write(b"." + line if line.startswith(b".") else line)
+        stream.write(b".\r\n")
 
 
 def _check_reply(code: int, text: bytes, reason: FailureReason) -> None:

@@ -1,3 +1,5 @@
+import shutil
+
 from flask import Blueprint, Response, request
 
 from alaorden.api.errors import ApiError, FieldError
@@ -5,6 +7,7 @@ from alaorden.api.tokens import require_bearer_token
 from alaorden.channels.email.forwarding import find_channel_by_recipient
 from alaorden.channels.email.intake import receive_email
 from alaorden.channels.email.parsing import MAX_EMAIL_BYTES
+from alaorden.channels.email.spooling import create_spool_file
 from alaorden.config import get_config
 
 blueprint = Blueprint("email_webhook", __name__)
@@ -18,8 +21,9 @@ def receive_email_webhook() -> Response:
     if channel is None:
         raise ApiError(404, "unknown_recipient", "recipient is not a connected forwarding address")
     request.max_content_length = MAX_EMAIL_BYTES
-    raw = request.get_data()
-    if not raw:
-        raise FieldError("body", "required", "The request body must be a raw email")
-    receive_email(channel, raw)
+    with create_spool_file() as source:
+        shutil.copyfileobj(request.stream, source)
+        if source.tell() == 0:
+            raise FieldError("body", "required", "The request body must be a raw email")
+        receive_email(channel, source)
     return Response(status=200)

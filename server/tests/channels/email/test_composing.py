@@ -1,12 +1,13 @@
 from email import message_from_bytes, policy
 from io import BytesIO
+from random import Random
 from uuid import UUID
 
 import pytest
 
 from alaorden.channels.adapter import OutboundFile, OutboundMessage
 from alaorden.channels.email.addresses import Mailbox
-from alaorden.channels.email.composing import compose_email
+from alaorden.channels.email.composing import BASE64_CHUNK_BYTES, compose_email, write_email
 from alaorden.channels.errors import PermanentError
 from alaorden.channels.types import MediaKind
 from alaorden.channels.updates import Customer
@@ -28,19 +29,21 @@ def compose_raw(*, sender=SENDER, details=None, **fields):
         details={"email": {"subject": "Cotización", "references": []} | (details or {})},
         **fields,
     )
-    return compose_email(sender, message).as_bytes()
+    target = BytesIO()
+    write_email(compose_email(sender, message), message.files, target)
+    return target.getvalue()
 
 
 def compose_parsed(**fields):
     return message_from_bytes(compose_raw(**fields), policy=policy.default)
 
 
-def create_file(file_name):
+def create_file(file_name, content=b"%PDF"):
     return OutboundFile(
         kind=MediaKind.DOCUMENT,
         file_name=file_name,
         mime_type="application/pdf",
-        content=BytesIO(b"%PDF"),
+        content=BytesIO(content),
     )
 
 
@@ -108,3 +111,12 @@ def test_user_text_cannot_add_a_header(text):
 def test_invalid_recipient_is_refused(address):
     with pytest.raises(PermanentError):
         compose_raw(cc_list=(address,))
+
+
+def test_each_file_keeps_its_content():
+    sizes = [0, 1, BASE64_CHUNK_BYTES, 2 * BASE64_CHUNK_BYTES + 1]
+    contents = [Random(size).randbytes(size) for size in sizes]
+
+    email = compose_parsed(files=tuple(create_file("lista.pdf", content) for content in contents))
+
+    assert [part.get_content() for part in email.iter_attachments()] == contents

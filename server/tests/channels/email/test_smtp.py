@@ -49,7 +49,7 @@ def tls_server(tmp_path, monkeypatch):
         yield server
 
 
-def send_to(smtp_server, to_list=("paola@example.com",), cc_list=(), **server_fields):
+def send_to(smtp_server, to_list=("paola@example.com",), cc_list=(), body="B", **server_fields):
     server = SmtpServer(
         host=HOST,
         ip_addresses=["127.0.0.1"],
@@ -59,7 +59,7 @@ def send_to(smtp_server, to_list=("paola@example.com",), cc_list=(), **server_fi
         password=SMTP_PASSWORD,
         timeout_seconds=10,
     )
-    email = create_email(sender=SENDER, to_list=to_list, cc_list=cc_list, subject="A", body="B")
+    email = create_email(sender=SENDER, to_list=to_list, cc_list=cc_list, subject="A", body=body)
     send_email(replace(server, **server_fields), SENDER.address, email)
 
 
@@ -126,3 +126,10 @@ def test_certificate_of_another_host_is_refused(tls_server):
 def test_server_without_tls_is_refused(smtp_server, security):
     with pytest.raises(TlsError):
         send_to(smtp_server, security=security)
+
+
+def test_lines_that_start_with_a_dot_arrive_unchanged(smtp_server):
+    send_to(smtp_server, body="Hola\n.\n..\n.fin")
+
+    (email,) = smtp_server.mailbox.list_emails()
+    assert email.raw.endswith(b"\r\n\r\nHola\r\n.\r\n..\r\n.fin\r\n")
