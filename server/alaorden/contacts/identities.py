@@ -70,14 +70,23 @@ def restore_identity_opt_out(identity: ContactIdentity) -> None:
     restore_opt_outs(identity.workspace_id, dict.fromkeys(addresses, identity.contact_id))
 
 
+def has_user_id(contact: Contact, kind: ChannelKind) -> bool:
+    return any(item.kind is kind and item.external_id != item.phone for item in contact.identities)
+
+
 def update_identity_phone(identity: ContactIdentity, customer: Customer) -> None:
-    """Record a revealed or changed phone. Another contact who has it is the same person."""
+    """Record a revealed or changed phone.
+
+    Another contact who has it is the same person, unless they have a user ID of their own: then the
+    number has changed hands.
+    """
     contact = identity.contact
     phone_owner = find_address_owner(identity.workspace_id, customer) or contact
-    if phone_owner is not contact:
+    if phone_owner is contact:
+        if contact.phone in (None, identity.phone):
+            contact.phone = customer.phone
+    elif not has_user_id(phone_owner, identity.kind):
         duplicate_found.emit(phone_owner, contact)
-    elif contact.phone in (None, identity.phone):
-        contact.phone = customer.phone
     identity.phone = customer.phone
 
 

@@ -57,6 +57,12 @@ def test_changed_number_merges_with_the_contact_who_has_it(workspace, whatsapp, 
     assert fetch_all(Contact) == [contact]
 
 
+def test_former_holder_of_a_number_stays_a_separate_contact(whatsapp, hidden_chat):
+    receive_message(whatsapp, customer=Customer(external_id="CO.1000000002", phone=ANA.phone))
+    reveal_number(whatsapp)
+    assert count_rows(Contact) == 2
+
+
 def test_later_messages_go_to_the_chat_in_which_the_customer_writes(
     whatsapp, hidden_chat, conversation
 ):
