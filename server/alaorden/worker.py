@@ -5,7 +5,6 @@ import gc
 import logging
 import signal
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import suppress
 from threading import Event, Thread
 
 import procrastinate
@@ -97,18 +96,16 @@ async def consume_queues(app: Flask, config: Config, stop_requested: asyncio.Eve
     with job_queue.replace_connector(connector):
         async with job_queue.open_async():
             recovery = JobRecovery()
-            consumers = asyncio.gather(
-                *(
-                    consume_queue(app, queue, thread_count, recovery)
-                    for queue, thread_count in thread_counts.items()
-                ),
-                recover_jobs(recovery),
-                return_exceptions=True,
-            )
+            tasks = [
+                asyncio.create_task(consume_queue(app, queue, thread_count, recovery))
+                for queue, thread_count in thread_counts.items()
+            ]
+            tasks.append(asyncio.create_task(recover_jobs(recovery)))
             await stop_requested.wait()
-            consumers.cancel()
-            with suppress(asyncio.CancelledError):
-                await consumers
+            for task in tasks:
+                task.cancel()
+            # A consumer that is still starting can miss its cancellation; `asyncio.run` repeats it.
+            await asyncio.wait(tasks, timeout=SHUTDOWN_TIMEOUT_SECONDS + 1)
 
 
 async def consume_until_signal(app: Flask, config: Config) -> None:
