@@ -66,6 +66,7 @@ def send_message(account: Account) -> JsonObject:
         payload=payload,
     )
     account.messages.append(message)
+    time.sleep(account.latency_seconds)
     # Meta accepts a message outside the window, and reports the failure in a status webhook.
     if message.type != "template" and not is_window_open(
         account, message.customer_id, timedelta(hours=24)
@@ -75,7 +76,6 @@ def send_message(account: Account) -> JsonObject:
         run_later(DELIVERY_DELAY_SECONDS, report)
     elif account.auto_deliver:
         run_later(DELIVERY_DELAY_SECONDS, partial(report_delivery, account, message))
-    time.sleep(account.latency_seconds)
     delay_response(fault)
     return {"messaging_product": "whatsapp", "messages": [{"id": message.id}]}
 

@@ -6,6 +6,7 @@ commits for all. No request is answered before its updates are durable.
 """
 
 import threading
+import time
 from collections import deque
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -15,10 +16,12 @@ from sqlalchemy import bindparam, select
 
 from alaorden.channels.models import Channel
 from alaorden.channels.types import ChannelKind
-from alaorden.channels.updates import ChannelUpdate
+from alaorden.channels.updates import ChannelUpdate, StatusUpdate
 from alaorden.channels.webhook_intake import UPDATES_PER_TRANSACTION, try_commit_together
 from alaorden.database import db
 
+# Statuses wait for others to join them, since a campaign causes 240 a second.
+STATUS_DELAY_SECONDS = 0.15
 CHANNEL_BY_ACCOUNT = select(Channel).filter_by(
     kind=bindparam("kind"), external_account_id=bindparam("account_id")
 )
@@ -69,6 +72,8 @@ def try_commit_in_group(
         return False
     queue, delivery = get_queue(kind, account_id), Delivery(updates)
     queue.pending.append(delivery)
+    if all(isinstance(update, StatusUpdate) for update in updates):
+        time.sleep(STATUS_DELAY_SECONDS)
     with queue.lock:
         while not delivery.is_taken:
             queue.commit_group(queue.take_group())

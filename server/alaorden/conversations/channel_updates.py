@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import fields, is_dataclass, replace
 from enum import Enum
+from itertools import groupby
 from typing import Any, assert_never
 
 from alaorden.attachments.cleanup_jobs import delete_attachments
@@ -15,7 +16,7 @@ from alaorden.contacts.hooks import duplicate_found, opt_out_reported
 from alaorden.contacts.identities import find_identity, resolve_identity, update_identity
 from alaorden.conversations.delivery import publish_message_state
 from alaorden.conversations.inbound import find_message, store_inbound_message
-from alaorden.conversations.receipts import apply_status, apply_watermark
+from alaorden.conversations.receipts import apply_statuses, apply_watermark
 from alaorden.database import lock_row
 from alaorden.text import remove_unstorable_characters
 
@@ -72,7 +73,7 @@ def apply_update(channel: Channel, update: updates.ChannelUpdate) -> None:
         case updates.InboundMessage():
             store_inbound_message(channel, update)
         case updates.StatusUpdate():
-            apply_status(channel, update)
+            apply_statuses(channel, [update])
         case updates.WatermarkUpdate():
             apply_watermark(channel, update)
         case updates.ReactionUpdate() | updates.EditUpdate() | updates.DeletionUpdate():
@@ -92,5 +93,9 @@ def apply_channel_updates(
     channel: Channel, channel_updates: Iterable[updates.ChannelUpdate]
 ) -> None:
     """Apply the updates in the current transaction. Applying one twice changes nothing."""
-    for update in channel_updates:
-        apply_update(channel, clean_strings(update))
+    for update_type, run in groupby(map(clean_strings, channel_updates), key=type):
+        if update_type is updates.StatusUpdate:
+            apply_statuses(channel, list(run))
+        else:
+            for update in run:
+                apply_update(channel, update)

@@ -1,6 +1,8 @@
 """Applies a provider's delivery and read receipts to outbound messages."""
 
-from sqlalchemy import bindparam, or_, select
+from collections.abc import Sequence
+
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, or_, select
 from sqlalchemy.orm import joinedload
 
 from alaorden.channels.models import Channel
@@ -11,16 +13,17 @@ from alaorden.conversations.delivery import advance_send_state, publish_message_
 from alaorden.conversations.models import Conversation, Message
 from alaorden.database import db
 
-HAS_EXTERNAL_ID = Message.external_id == bindparam("external_id")
 # A status can precede the response that holds `external_id`, so it also carries the message's ID.
-LOCK_MESSAGE_OF_STATUS = (
+LOCK_MESSAGES_OF_STATUSES = (
     select(Message)
     .where(
         Message.channel_id == bindparam("channel_id"),
-        or_(HAS_EXTERNAL_ID, Message.id == bindparam("message_id")),
+        or_(
+            Message.external_id == any_(bindparam("external_ids", type_=ARRAY(Text))),
+            Message.id == any_(bindparam("message_ids", type_=ARRAY(Uuid))),
+        ),
     )
-    .order_by(HAS_EXTERNAL_ID.desc().nulls_last())
-    .limit(1)
+    .order_by(Message.id)
     .options(joinedload(Message.conversation, innerjoin=True))
     .with_for_update(of=Message, key_share=True)
     .execution_options(populate_existing=True)
@@ -38,19 +41,29 @@ def apply_receipt(
         publish_message_state(message)
 
 
-def apply_status(channel: Channel, status: StatusUpdate) -> None:
+def find_status_message(messages: Sequence[Message], status: StatusUpdate) -> Message | None:
+    """Return None for a status of an unknown message, or of an earlier attempt to send one."""
+    for message in messages:
+        if message.external_id == status.external_id:
+            return message
+    for message in messages:
+        if message.id == status.message_id and message.send_started_at and not message.external_id:
+            return message
+    return None
+
+
+def apply_statuses(channel: Channel, statuses: Sequence[StatusUpdate]) -> None:
     parameters = {
         "channel_id": channel.id,
-        "external_id": status.external_id,
-        "message_id": status.message_id,
+        "external_ids": [status.external_id for status in statuses],
+        "message_ids": [status.message_id for status in statuses if status.message_id],
     }
-    message = db.session.scalar(LOCK_MESSAGE_OF_STATUS, parameters)
-    if message is None or message.send_state is None:
-        return
-    if message.external_id is None and message.send_started_at:
-        message.external_id = status.external_id
-    if message.external_id == status.external_id:  # Otherwise it is about an earlier attempt.
-        apply_receipt(message, status.send_state, status.is_read, status.failure_reason)
+    messages = db.session.scalars(LOCK_MESSAGES_OF_STATUSES, parameters).all()
+    for status in statuses:
+        message = find_status_message(messages, status)
+        if message and message.send_state:
+            message.external_id = status.external_id
+            apply_receipt(message, status.send_state, status.is_read, status.failure_reason)
 
 
 def apply_watermark(channel: Channel, watermark: WatermarkUpdate) -> None:

@@ -67,3 +67,26 @@ def test_watermark_covers_only_earlier_messages(whatsapp, conversation, sent_mes
     apply_channel_updates(whatsapp, [watermark])
 
     assert (sent_message.read, later_message.read) == (True, False)
+
+
+def test_statuses_applied_together_reach_their_own_messages(whatsapp, conversation, sends):
+    first, second = queue_message(conversation), queue_message(conversation)
+    run_jobs()
+    statuses = [
+        StatusUpdate(external_id=second.external_id, send_state=SendState.FAILED),
+        StatusUpdate(external_id=first.external_id, send_state=SendState.DELIVERED),
+    ]
+
+    apply_channel_updates(whatsapp, statuses)
+
+    assert (first.send_state, second.send_state) == (SendState.DELIVERED, SendState.FAILED)
+
+
+def test_status_of_an_earlier_attempt_changes_nothing(whatsapp, sent_message):
+    status = StatusUpdate(
+        external_id="wamid.earlier", send_state=SendState.FAILED, message_id=sent_message.id
+    )
+
+    apply_channel_updates(whatsapp, [status])
+
+    assert sent_message.send_state is SendState.SENT
