@@ -30,7 +30,8 @@ def get_thread_counts(config: Config) -> dict[QueueName, int]:
     slow_thread_count = max(config.worker_concurrency // 2, MAX_THREADS_PER_WORKSPACE + 1)
     return {
         QueueName.INTERACTIVE: config.worker_concurrency,
-        QueueName.BULK: config.worker_concurrency,
+        QueueName.CAMPAIGN: config.worker_concurrency,
+        QueueName.BULK: slow_thread_count,
         QueueName.EMAIL: slow_thread_count,
         QueueName.MEDIA: slow_thread_count,
         QueueName.ASSISTANT: slow_thread_count,

@@ -19,6 +19,7 @@ from alaorden.campaigns.models import (
 )
 from alaorden.campaigns.queueing import queue_recipients
 from alaorden.campaigns.sending_hours import get_next_sending_time, is_sending_permitted
+from alaorden.campaigns.sending_jobs import find_batch_lock
 from alaorden.campaigns.withdrawal import withdraw_queued_messages
 from alaorden.channels.types import ChannelStatus
 from alaorden.clock import get_now
@@ -52,8 +53,8 @@ def dispatch_batch(campaign: Campaign) -> None:
             hold_campaign(campaign, HoldReason.DAILY_LIMIT, next_slot_at)
             return
         send_times = send_times[: campaign.daily_limit - send_count]
-    if send_times:
-        queue_recipients(campaign, send_times)
+    if send_times and (batch_lock := find_batch_lock(campaign.channel_id)):
+        queue_recipients(campaign, send_times, batch_lock)
     set_status(campaign, CampaignStatus.SENDING, get_now())
 
 

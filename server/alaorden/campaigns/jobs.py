@@ -16,7 +16,7 @@ from alaorden.jobs.queue import QueueName, define_job
 JOB_LEASE = timedelta(seconds=60)
 
 
-@define_job(queue=QueueName.BULK, max_attempts=3)
+@define_job(queue=QueueName.CAMPAIGN, max_attempts=3)
 def advance_campaign(campaign_id: UUID) -> None:
     campaign = db.session.get(Campaign, campaign_id, with_for_update={"key_share": True})
     if campaign is None:

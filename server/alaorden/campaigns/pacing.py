@@ -9,6 +9,7 @@ from alaorden.campaigns.models import (
     CONTACTED_STATES,
     Campaign,
     CampaignRecipient,
+    CampaignStatus,
     RecipientState,
 )
 from alaorden.channels.models import Channel
@@ -70,13 +71,19 @@ def calculate_rate(channel: Channel) -> float:
 
 def plan_send_times(campaign: Campaign) -> list[datetime]:
     """Return evenly spaced times that continue the channel's schedule up to `SCHEDULE_HORIZON`."""
+    sending_campaign_ids = select(Campaign.id).filter_by(
+        workspace_id=campaign.workspace_id,
+        channel_id=campaign.channel_id,
+        status=CampaignStatus.SENDING,
+    )
     last_send_at, queued_count = db.session.execute(
         select(
             select(func.max(CampaignRecipient.queued_at))
             .filter_by(channel_id=campaign.channel_id)
             .scalar_subquery(),
             select(func.count(CampaignRecipient.id))
-            .filter_by(campaign_id=campaign.id, state=RecipientState.QUEUED)
+            .filter_by(state=RecipientState.QUEUED)
+            .where(CampaignRecipient.campaign_id.in_(sending_campaign_ids))
             .scalar_subquery(),
         )
     ).one()

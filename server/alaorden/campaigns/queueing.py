@@ -66,7 +66,7 @@ def address_recipients(
     return drafts
 
 
-def queue_recipients(campaign: Campaign, send_times: Sequence[datetime]) -> None:
+def queue_recipients(campaign: Campaign, send_times: Sequence[datetime], batch_lock: str) -> None:
     """Queue at most one recipient for each of `send_times`."""
     drafts = address_recipients(campaign, claim_recipients(campaign, len(send_times)))
     messages = iter(insert_queued_messages([item for items in drafts.values() for item in items]))
@@ -83,4 +83,4 @@ def queue_recipients(campaign: Campaign, send_times: Sequence[datetime]) -> None
         else:
             batch[message.id] = send_at
     if batch:
-        send_batch.enqueue(batch)
+        send_batch.configure(lock=batch_lock).enqueue(batch)

@@ -13,7 +13,7 @@ from alaorden.conversations.sending import (
     start_send,
 )
 from alaorden.database import db
-from alaorden.jobs.queue import QueueName, define_job
+from alaorden.jobs.queue import MAX_THREADS_PER_WORKSPACE, QueueName, define_job
 
 MAX_SEND_ATTEMPTS = 12
 
@@ -24,12 +24,14 @@ def enqueue_send(message: Message, run_at: datetime | None = None) -> None:
         fail_message(message, reason)
         return
     if is_bulk(message):
-        queue, lock_id = QueueName.BULK, message.conversation_id
+        # A channel has few locks, so that a stalled provider occupies few threads.
+        lock_index = message.conversation_id.int % MAX_THREADS_PER_WORKSPACE
+        queue, lock_id = QueueName.CAMPAIGN, f"{message.channel_id}:{lock_index}"
     elif message.conversation.channel.kind is ChannelKind.EMAIL:
         # One email at a time per channel, so that a slow SMTP host occupies only one thread.
-        queue, lock_id = QueueName.EMAIL, message.channel_id
+        queue, lock_id = QueueName.EMAIL, str(message.channel_id)
     else:
-        queue, lock_id = QueueName.INTERACTIVE, message.conversation_id
+        queue, lock_id = QueueName.INTERACTIVE, str(message.conversation_id)
     lock = f"send:{queue}:{lock_id}"
     send_message.configure(lock=lock, queue=queue, run_at=run_at).enqueue(message.id)
 

@@ -2,7 +2,7 @@
 
 import inspect
 import random
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
 from enum import StrEnum, auto
@@ -15,6 +15,7 @@ from procrastinate.jobs import Job as JobRecord
 from procrastinate.jobs import LockMode
 from pydantic import validate_call
 from pydantic_core import to_jsonable_python
+from sqlalchemy import text
 
 from alaorden.channels.errors import RetryableError
 from alaorden.database import db
@@ -23,6 +24,9 @@ P = ParamSpec("P")
 
 MAX_BACKOFF_SECONDS = 300
 MAX_THREADS_PER_WORKSPACE = 2
+USED_LOCKS = text(
+    "SELECT lock FROM procrastinate_jobs WHERE lock = ANY(:locks) AND status IN ('todo', 'doing')"
+)
 
 job_queue = procrastinate.App(connector=procrastinate.PsycopgConnector())
 
@@ -31,6 +35,7 @@ class QueueName(StrEnum):
     """Each queue has worker threads of its own, so no other work delays a chat reply."""
 
     INTERACTIVE = auto()
+    CAMPAIGN = auto()
     BULK = auto()
     # The jobs of these three wait for a slow peer: an SMTP host, a download, a language model.
     EMAIL = auto()
@@ -96,6 +101,12 @@ class Job(Generic[P]):
             lock_mode=self.lock_mode,
             connection=db.session.connection().connection.driver_connection,
         ).defer(**to_jsonable_python(arguments))
+
+
+def find_free_lock(locks: Sequence[str]) -> str | None:
+    """Return the first of `locks` that no waiting or running job has."""
+    used_locks = set(db.session.scalars(USED_LOCKS, {"locks": list(locks)}))
+    return next((lock for lock in locks if lock not in used_locks), None)
 
 
 def run_in_transaction(app: Flask, function: Callable[..., None], **arguments: Any) -> None:

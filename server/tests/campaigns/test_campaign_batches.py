@@ -1,5 +1,7 @@
 from threading import Barrier
+from unittest.mock import Mock
 
+import pytest
 from sqlalchemy import select
 
 from alaorden.channels.errors import PermanentError, RetryableError
@@ -46,6 +48,25 @@ def test_throttled_message_is_retried_alone(create_campaign, workspace, sends):
 def test_refusal_fails_only_its_recipient(create_campaign, workspace, sends):
     create_customers(workspace, 3)
     sends.errors.append(PermanentError("blocked", FailureReason.RECIPIENT_UNAVAILABLE))
+    counts = create_campaign().send()["counts"]
+    assert (counts["sent"], counts["failed"]) == (2, 1)
+
+
+def test_error_in_a_batch_keeps_the_earlier_outcomes(create_campaign, workspace, monkeypatch):
+    create_customers(workspace, 3)
+    campaign = create_campaign()
+    campaign.queue_first_batch()
+    monkeypatch.setattr(
+        "alaorden.campaigns.sending_jobs.sleep", Mock(side_effect=[None, None, OSError("failed")])
+    )
+    with pytest.raises(OSError, match="failed"):
+        run_jobs()
+    assert campaign.fetch()["counts"]["sent"] == 2
+
+
+def test_unexpected_adapter_error_fails_only_its_recipient(create_campaign, workspace, sends):
+    create_customers(workspace, 3)
+    sends.errors.append(OSError("failed"))
     counts = create_campaign().send()["counts"]
     assert (counts["sent"], counts["failed"]) == (2, 1)
 

@@ -1,12 +1,17 @@
+from datetime import timedelta
 from itertools import pairwise
 
 import pytest
+from sqlalchemy import text
 
+from alaorden.campaigns.dispatch import advance_sending
+from alaorden.campaigns.models import Campaign
 from alaorden.campaigns.pacing import calculate_rate
 from alaorden.channels.connection import get_channel
 from alaorden.channels.types import ChannelKind
 from alaorden.channels.whatsapp.throughput import BUSINESS_APP_THROUGHPUT, THROUGHPUT_SETTING
 from alaorden.conversations.models import Message
+from alaorden.database import db
 from dev.providers.client import create_fake_account
 from tests.support import factories
 from tests.support.campaigns import create_customers
@@ -60,12 +65,26 @@ def test_campaigns_of_one_channel_share_its_rate(create_campaign, workspace, bus
     assert list_request_gaps() == pytest.approx([1 / 16] * 7, abs=1e-4)
 
 
-def test_stalled_queue_holds_two_seconds_of_messages(
+def test_stalled_channel_holds_two_seconds_of_messages(
     create_campaign, workspace, business_app_number, monkeypatch
 ):
     monkeypatch.setattr("alaorden.campaigns.sending_jobs.start_send", lambda message_id: None)
-    create_customers(workspace, 40)
-    campaign = create_campaign()
-    campaign.post("launch")
+    for tag in ["Suba", "Chapinero"]:
+        create_customers(workspace, 40, tags=[tag])
+        campaign = create_campaign(segmentTags=[tag])
+        campaign.post("launch")
     campaign.run_worker(seconds=6)
     assert count_rows(Message) == 32
+
+
+def test_channel_has_at_most_four_unfinished_batches(create_campaign, workspace, clock):
+    create_customers(workspace, 50)
+    create_campaign().post("launch")
+    (campaign,) = fetch_all(Campaign)
+    for _ in range(6):
+        advance_sending(campaign)
+        clock.shift(timedelta(seconds=1 / 76))
+    batch_count = db.session.scalar(
+        text("SELECT count(*) FROM procrastinate_jobs WHERE task_name LIKE '%send_batch'")
+    )
+    assert batch_count == 4
