@@ -1,6 +1,6 @@
 import pytest
 
-from alaorden.assistant.engine.types import Faq, Product, SourceKind
+from alaorden.assistant.engine.types import Faq, HandoffReason, Product, SourceKind
 
 
 @pytest.mark.parametrize(
@@ -150,3 +150,11 @@ def test_duration_without_a_subject_is_that_of_the_product(ask):
     faqs = (Faq("1", "¿Cuál es la edad mínima?", "7 años para el río Fonce."),)
 
     assert "2 horas" in ask("precio rafting", "¿y cuánto dura?", products=products, faqs=faqs).text
+
+
+def test_kind_that_a_passage_does_not_mention_is_handed_off(ask):
+    assert ask("¿tienen piscina de olas?", knowledge="Hay tres piscinas.").handoff_reason
+
+
+def test_reported_defect_is_a_complaint(ask):
+    assert ask("el pantalón se descosió").handoff_reason is HandoffReason.COMPLAINT

@@ -159,3 +159,75 @@ def test_price_of_a_service_for_another_product_is_not_quoted(ask):
     reply = ask("¿cuánto cuesta alquilar el coche?", products=build_products("Coche"), faqs=faqs)
 
     assert reply.handoff_reason
+
+
+@pytest.mark.parametrize(
+    ("text", "product"),
+    [
+        ("¿cuánto vale el queso?", Product("1", "Empanada de queso", 2800)),
+        ("¿cuánto vale la sirena?", Product("1", "Alarma", 680000, "Sirena y control")),
+    ],
+)
+def test_part_does_not_get_the_price_of_the_whole(ask, text, product):
+    assert ask(text, products=(product,)).handoff_reason
+
+
+@pytest.mark.parametrize(
+    ("follow_up", "expected_total"), [("deme 20", "$20.000"), ("deme 6 y un tinto", "$9.000")]
+)
+def test_bare_quantity_counts_the_product_under_discussion(ask, follow_up, expected_total):
+    products = build_products("Buñuelo", "Arepas x 20", "Tinto")
+
+    assert f"total son {expected_total}" in ask("¿hay buñuelos?", follow_up, products=products).text
+
+
+def test_quantity_is_not_a_pack_that_was_not_named(ask):
+    products = build_products("Empanada de carne", "Empanadas congeladas x 20")
+
+    assert ask("¿cuánto valen 20 empanadas?", products=products).text.endswith("$20.000.")
+
+
+def test_amount_after_the_product_is_its_quantity(ask):
+    reply = ask("cuánto es cebolla 3 libras", products=build_products("Cebolla libra"))
+
+    assert reply.text.endswith("$3.000.")
+
+
+def test_size_after_the_product_is_not_its_quantity(ask):
+    products = build_products("Gaseosa 1 litro")
+
+    assert ask("precio gaseosa 3 litros", products=products).handoff_reason
+
+
+def test_plural_of_a_product_is_not_read_as_another_concept(ask):
+    assert "$1.000" in ask("¿tienen cámaras solares?", products=build_products("Cámara solar")).text
+
+
+def test_measure_does_not_match_a_count_of_something_else(ask):
+    products = (Product("1", "Sesión de embarazo", 210000, "15 fotos"),)
+
+    assert ask("¿cuánto vale la sesión de 15 años?", products=products).handoff_reason
+
+
+def test_size_alone_does_not_name_an_unrelated_product(ask):
+    products = build_products("Ampliación", "Sesión familiar")
+
+    assert ask("precio de la ampliación", "¿y la grande?", products=products).handoff_reason
+
+
+@pytest.mark.parametrize(
+    "text", ["precio del acuario de 100 litros", "precio de la tapa del acuario"]
+)
+def test_word_from_a_description_does_not_select_another_kind_of_product(ask, text):
+    products = (
+        Product("1", "Acuario 60 litros", 170000, "Con tapa"),
+        Product("2", "Mantenimiento de acuario", 80000, "Hasta 100 litros"),
+    )
+
+    assert ask(text, products=products).handoff_reason
+
+
+def test_stated_measure_outside_the_products_range_is_handed_off(ask):
+    products = (Product("1", "Baño", 38000, "Hasta 10 kilos"),)
+
+    assert ask("mi perro pesa 30 kilos, ¿cuánto vale el baño?", products=products).handoff_reason

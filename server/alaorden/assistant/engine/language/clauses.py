@@ -79,6 +79,8 @@ def create_clause(words: list[Word], today: date, has_question_mark: bool) -> Cl
         cues |= {"stock"}
     if _addresses_business(terms):
         cues |= {"question"}
+    if any("defect" in term.concepts and term.previous_text == "se" for term in terms):
+        cues |= {"fault"}
     if _PAST_ACTION_ON_CUSTOMER.search(" ".join(word.text for word in content)):
         cues |= {"past_purchase"}
     if _is_implicit_price_question(content, cues):

@@ -14,7 +14,7 @@ STOPWORD = "stopword"
 COMMON_WORD = "common_word"
 _FLAGS = frozenset(
     {
-        *("generic", "modifier", "variant", "descriptor", "container"),
+        *("generic", "modifier", "variant", "descriptor", "container", "ingredient"),
         *("subject", "activity", "broad", "conditional", "strict", "decisive", "destination"),
     }
 )

@@ -105,6 +105,7 @@ def find_infinitives(word: str, infinitives: Container[str]) -> set[str]:
 
 
 def _iterate_infinitives(form: str) -> Iterator[str]:
+    yield form
     for suffix, endings in _CONJUGATIONS.items():
         for ending in endings:
             if not form.endswith(ending) or len(form) - len(ending) < 2:

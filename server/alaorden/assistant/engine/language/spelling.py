@@ -26,7 +26,8 @@ _VERB_ENDING = re.compile(r"(?:ar(?:se|me|l[aoe]s?)?|an|ando)$")
 
 class Speller:
     def __init__(self, business_tokens: Iterable[str], product_tokens: Iterable[str]) -> None:
-        self._product_nouns = set(filter(_is_homograph, map(get_singular, set(product_tokens))))
+        self._product_tokens = set(product_tokens)
+        self._product_nouns = set(filter(_is_homograph, map(get_singular, self._product_tokens)))
         self._business_lemmas = {get_singular(token) for token in set(business_tokens)}
         self._business_stems = set(map(get_stem, self._business_lemmas))
         self._business_sounds = _index_by_sound(self._business_lemmas)
@@ -66,7 +67,13 @@ class Speller:
     def _find_known_word(self, token: str) -> Word | None:
         if get_singular(token) in self._product_nouns:
             return _create_word(token)
-        return _find_lexicon_word(token) or self._find_diminutive(token)
+        word = _find_lexicon_word(token)
+        # The lexicon's "cámaras" and "camarita" mean something else, unless a "Cámara" is sold.
+        bases = (get_singular(token), *list_diminutive_bases(get_singular(token)))
+        base = next((base for base in bases if base in self._product_tokens), None)
+        if word and base and word.lemma == token != base:
+            return self.read_business_word(base)
+        return word or self._find_diminutive(token)
 
     def _find_diminutive(self, token: str) -> Word | None:
         bases = list_diminutive_bases(get_singular(token))
@@ -83,7 +90,7 @@ class Speller:
             _find_lexicon_word(restored) or get_singular(restored) in self._business_lemmas
         ):
             return restored
-        keys = [get_sound_key(token), get_sound_key(get_singular(token))]
+        keys = [get_sound_key(form) for form in (token, get_singular(token), token.rstrip("s"))]
         for sounds in (self._business_sounds, _index_lexicon_by_sound()):
             for key in keys:
                 if key in sounds:

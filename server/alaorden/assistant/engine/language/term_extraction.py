@@ -73,7 +73,11 @@ def _is_verb_homograph(words: list[Word], index: int) -> bool:
     """No conjugated verb follows an article or a preposition: "a Suba" is not "subir"."""
     word, previous_text = words[index], words[index - 1].text if index else ""
     follows_preposition = previous_text in _PREPOSITIONS and not word.is_infinitive
-    return word.is_verb_form and (previous_text in DETERMINERS or follows_preposition)
+    has_complement = any(after.text in ("de", "del") for after in words[index + 1 : index + 2])
+    is_noun_phrase = previous_text in ("la", "los", "las") and has_complement
+    return word.is_verb_form and (
+        previous_text in DETERMINERS or follows_preposition or is_noun_phrase
+    )
 
 
 def _select_phrases(matches: list[PatternMatch]) -> dict[int, tuple[set[str], tuple[int, ...]]]:

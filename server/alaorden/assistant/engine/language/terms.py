@@ -13,6 +13,9 @@ RELATED_STRENGTH = 0.8
 # "Entrega" occurs in many texts that are not about delivery.
 GENERIC_KIND_STRENGTH = 0.65
 COUNT_DIMENSION = "count"
+SERVING_DIMENSION = "serving"
+# Other nouns can count the same thing: "6 puestos" and "6 sillas", "3 días" and "3 veces".
+_COUNTABLE_DIMENSIONS = frozenset({COUNT_DIMENSION, SERVING_DIMENSION, "day", "session"})
 _ANTI_PREFIX = re.compile(r"anti(?:r(?=r))?(\w{5,})")
 
 
@@ -69,9 +72,7 @@ class Term:
         related = {other for name in self.concepts for other in concepts[name].satisfied_by}
         keys = {f"concept:{name}": RELATED_STRENGTH for name in related}
         if self.word.number is not None:
-            # "3 pisos" must not match "3 leches", nor "12 onzas" match "12 porciones".
-            form = "unitless" if self.measure else "uncounted" if self.counted_stem else "number"
-            keys[f"{form}:{self.lemma}"] = STEM_STRENGTH
+            keys[f"{self._get_compatible_number_form()}:{self.lemma}"] = STEM_STRENGTH
         return keys | self._get_own_keys()
 
     def get_document_keys(self) -> dict[str, float]:
@@ -79,6 +80,8 @@ class Term:
         keys = self._get_own_keys()
         if self.word.number is not None:
             keys[f"number:{self.lemma}"] = 1
+            if not (self.counted_stem or self.measure):
+                keys[f"bare:{self.lemma}"] = 1
             if not self.counted_stem:
                 keys[f"uncounted:{self.lemma}"] = 1
             return keys if self.measure else keys | {f"unitless:{self.lemma}": 1}
@@ -92,6 +95,12 @@ class Term:
         strength = GENERIC_KIND_STRENGTH if self.is_generic else RELATED_STRENGTH
         kinds = {f"kind_of:{name}": strength for name in self.parent_concepts}
         return kinds | dict.fromkeys(keys, 1.0)
+
+    def _get_compatible_number_form(self) -> str:
+        """Keep "3 pisos" from matching "3 leches", and "15 años" from matching "15 fotos"."""
+        if self.measure is None:
+            return "uncounted" if self.counted_stem else "number"
+        return "unitless" if self.measure[0] in _COUNTABLE_DIMENSIONS else "bare"
 
     def _get_own_keys(self) -> dict[str, float]:
         keys = {f"concept:{name}": SYNONYM_STRENGTH for name in self.concepts}

@@ -1,6 +1,7 @@
 """The product index: which products a term describes."""
 
 from dataclasses import dataclass, replace
+from functools import cached_property
 
 from alaorden.assistant.engine.language.analyzer import Analyzer
 from alaorden.assistant.engine.language.lexicon import load_lexicon
@@ -40,6 +41,11 @@ class CatalogEntry:
     def terms(self) -> list[Term]:
         return self.name_terms + self.description_terms
 
+    @cached_property
+    def essential_terms(self) -> list[Term]:
+        """Return the words of the name that a customer must say to name the product in full."""
+        return list(filter(_is_essential, self.name_terms)) or self.name_terms
+
     @property
     def has_number(self) -> bool:
         return any(term.word.number for term in self.name_terms)
@@ -69,6 +75,7 @@ class Catalog:
         self.indexes_by_id = {product.id: index for index, product in enumerate(products)}
         self.heads = TermIndex()
         self.names = TermIndex()
+        self.accompaniments = TermIndex()
         self._texts = TermIndex()
         self._negated_texts = TermIndex()
         self._ranges: list[tuple[int, MeasureRange]] = []
@@ -114,6 +121,20 @@ class Catalog:
                     strengths.setdefault(index, DESCRIPTION_WEIGHT)
         return strengths
 
+    def find_products_out_of_range(self, term: Term) -> set[int]:
+        """Return the products for other values than `term`: "de 3 a 11 años" for "2 años"."""
+        if term.measure is None or term.is_generic:
+            return set()
+        dimension, value = term.measure
+        ranges = [(index, item) for index, item in self._ranges if item.dimension == dimension]
+        in_range = {index for index, item in ranges if item.minimum <= value <= item.maximum}
+        return {index for index, _ in ranges} - in_range
+
+    def find_siblings(self, indexes: list[int]) -> set[int]:
+        """Return the products of the same kind as those at `indexes`, including them."""
+        heads = {head.lemma: head for index in indexes if (head := self.entries[index].head)}
+        return {index for head in heads.values() for index in self.names.find_documents(head)}
+
     def find_product(self, product_id: str) -> Product | None:
         index = self.indexes_by_id.get(product_id)
         return None if index is None else self.entries[index].product
@@ -123,9 +144,7 @@ class Catalog:
         name_words = analyzer.read_business_words(product.name)
         description_words = analyzer.read_business_words(product.description)
         name_terms, description_terms = extract_terms(name_words), extract_terms(description_words)
-        nouns = [term for term in name_terms if not term.is_generic and term.word.number is None]
-        nouns = [term for term in nouns if not term.has_flag("modifier")] or nouns
-        head = next(iter(nouns or name_terms), None)
+        head = _find_head(name_terms)
         parents = frozenset().union(*(t.parent_concepts for t in name_terms + description_terms))
         stems = frozenset(get_stem(term.lemma) for term in name_terms)
         self.entries.append(
@@ -139,6 +158,9 @@ class Catalog:
         ]
         self.heads.add_terms(index, [head, *containers] if head else [])
         self.names.add_terms(index, name_terms)
+        self.accompaniments.add_terms(
+            index, filter(is_accompaniment, name_terms + description_terms)
+        )
         for words, terms, weight in (
             (name_words, name_terms, 1.0),
             (description_words, description_terms, DESCRIPTION_WEIGHT),
@@ -146,6 +168,25 @@ class Catalog:
             self._texts.add_terms(index, (term for term in terms if not term.is_negated), weight)
             self._negated_texts.add_terms(index, (t for t in terms if t.is_negated), weight)
             self._ranges += [(index, bounds) for bounds in _find_ranges(words, terms)]
+
+
+def is_accompaniment(product_term: Term) -> bool:
+    is_filling = product_term.previous_text == "de" and product_term.has_flag("ingredient")
+    return product_term.is_accompaniment or is_filling
+
+
+def _is_essential(name_term: Term) -> bool:
+    """A name's "clásico", "libra" or leading "servicio" can be omitted, but its "casa" cannot."""
+    is_everyday_word = name_term.has_flag("descriptor") or not name_term.concepts
+    is_qualifier = is_everyday_word and name_term.index > 0 and not find_unit(name_term.word)
+    return not name_term.is_generic or is_qualifier
+
+
+def _find_head(name_terms: list[Term]) -> Term | None:
+    """Prefer a specific noun, then a generic one: "Sesión familiar" is a session."""
+    nouns = [t for t in name_terms if t.word.number is None and not t.has_flag("modifier")]
+    specific_nouns = [term for term in nouns if not term.is_generic]
+    return next(iter(specific_nouns or nouns or name_terms), None)
 
 
 def _find_ranges(words: list[Word], terms: list[Term]) -> list[MeasureRange]:

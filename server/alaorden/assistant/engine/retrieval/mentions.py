@@ -7,10 +7,13 @@ from alaorden.assistant.engine.language.terms import COUNT_DIMENSION, Term
 from alaorden.assistant.engine.retrieval.catalog import Catalog
 from alaorden.assistant.engine.retrieval.product_matching import (
     Mention,
-    find_siblings,
     match_phrase,
 )
-from alaorden.assistant.engine.retrieval.product_ranking import Hints, rank_candidates
+from alaorden.assistant.engine.retrieval.product_ranking import (
+    Hints,
+    is_fully_named,
+    rank_candidates,
+)
 from alaorden.assistant.engine.retrieval.quantities import (
     asks_for_two,
     compute_quantity,
@@ -48,7 +51,7 @@ def find_mentions(catalog: Catalog, terms: list[Term], hints: Hints) -> list[Men
 
 def find_other_product(catalog: Catalog, focus: list[int]) -> list[Mention]:
     """Resolve "¿y el otro?" to the products most like the one under discussion."""
-    others = find_siblings(catalog, focus) - set(focus)
+    others = catalog.find_siblings(focus) - set(focus)
     best = rank_candidates(catalog, others, [], set(), Hints([], focus))
     return [Mention(best)] if best else []
 
@@ -80,6 +83,10 @@ def _read_next_product(
 
 def _is_one_product(catalog: Catalog, mention: Mention, segments: list[list[Term]]) -> bool:
     """Return whether `mention` accounts for every product noun on both sides of a separator."""
+    # The 6 of "deme 6 y un tinto" counts the product under discussion.
+    content = [term for term in segments[0] if not term.is_generic]
+    if content and all(term.word.number for term in content):
+        return False
     nouns = [term for segment in segments for term in segment if catalog.heads.find_documents(term)]
     # Two products that a bundle's description lists are still two products.
     if mention.uses_description and not mention.names_head and nouns and nouns[0] in segments[0]:
@@ -100,7 +107,9 @@ def _resolve_phrase(catalog: Catalog, terms: list[Term], hints: Hints) -> Mentio
     if count := find_leading_number(catalog, expanded):
         return _resolve_counted_phrase(catalog, expanded, count, hints)
     count = find_trailing_number(terms)
-    mention = match_phrase(catalog, [t for t in terms if t is not count], hints) if count else None
+    if count is None:
+        return _resolve_trailing_amount(catalog, terms, hints)
+    mention = match_phrase(catalog, [term for term in terms if term is not count], hints)
     return mention and _set_party_size(catalog, mention, count)
 
 
@@ -121,16 +130,45 @@ def _resolve_counted_phrase(
     named = match_phrase(catalog, [as_measure if t is count else t for t in terms], hints)
     others = [term for term in terms if term is not count]
     has_noun = not all(term.is_generic for term in others)
-    if named and has_number(catalog.entries[named.candidates[0]], as_measure):
-        return named
+    # After "¿hay buñuelos?", "deme 10" is not "Arepas x 10".
+    counts_focus = bool(hints.focus) and not has_noun
     mention = match_phrase(catalog, others, hints)
-    if mention is None and hints.focus and not has_noun:
+    if (
+        named
+        and not counts_focus
+        and _is_named_by_number(catalog, named, mention, as_measure, terms)
+    ):
+        return named
+    if mention is None and counts_focus:
         mention = Mention(hints.focus)
     counted = next((term for term in others if term.index > count.index), None)
     # "El disco de 480" and "¿y la de 4?" describe a product; they do not count it.
     is_description = count.previous_text == "de" or (is_variant and not has_noun)
     if mention is None or (is_description and count.previous_text != "para"):
         return None
-    quantities = {compute_quantity(catalog, index, count, counted) for index in mention.candidates}
-    quantity = quantities.pop() if len(quantities) == 1 else None
-    return replace(mention, quantity=quantity) if quantity else None
+    quantities = {
+        index: quantity
+        for index in mention.candidates
+        if (quantity := compute_quantity(catalog, index, count, counted))
+    }
+    if len(set(quantities.values())) != 1:
+        return None
+    return replace(mention, candidates=list(quantities), quantity=max(quantities.values()))
+
+
+def _is_named_by_number(
+    catalog: Catalog, named: Mention, unnumbered: Mention | None, number: Term, terms: list[Term]
+) -> bool:
+    """Where they are also sold singly, "20 empanadas" is not "Empanadas congeladas x 20"."""
+    entry = catalog.entries[named.candidates[0]]
+    others = [catalog.entries[index] for index in unnumbered.candidates] if unnumbered else []
+    is_sold_singly = entry.is_pack and not all(other.is_pack for other in others)
+    return has_number(entry, number) and (is_fully_named(entry, terms) or not is_sold_singly)
+
+
+def _resolve_trailing_amount(catalog: Catalog, terms: list[Term], hints: Hints) -> Mention | None:
+    """Read "papa 2 libras", unless the product has a size: "gaseosa 2 litros" is one bottle."""
+    amount = next((term for term in terms if term.measure), None)
+    mention = _resolve_counted_phrase(catalog, terms, amount, hints) if amount else None
+    entries = [catalog.entries[index] for index in mention.candidates] if mention else []
+    return None if any(entry.has_number for entry in entries) else mention

@@ -191,7 +191,7 @@ def _weigh_miss(item: QueryTerm, passage: Passage, focus: Term | None) -> float:
     weight = item.weigh_miss(passage.names_product)
     # "Hasta 110 kilos" answers "peso 105".
     if item.term.is_plain_number and passage.states_limit:
-        return weight * BACKGROUND_MISS_FACTOR
+        return 0
     has_own_passage = item.is_distinctive and item.strengths
     if focus is None or item.is_context or has_own_passage:
         return weight

@@ -1,9 +1,10 @@
 """Excludes the products that share a phrase's nouns but contradict one of its other words."""
 
+from collections.abc import Set
 from dataclasses import replace
 
-from alaorden.assistant.engine.language.terms import Term
-from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry
+from alaorden.assistant.engine.language.terms import Term, get_search_keys
+from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry, is_accompaniment
 from alaorden.assistant.engine.retrieval.product_ranking import TermHit, list_unmentioned_terms
 from alaorden.assistant.engine.retrieval.quantities import find_pricing_unit
 
@@ -13,6 +14,7 @@ def exclude_conflicts(
 ) -> set[int]:
     terms = [hit.term for hit in hits]
     for term in (*terms, *context_terms):
+        candidates = candidates - catalog.find_products_out_of_range(term)
         if term.axes and not term.is_negated:
             others = candidates - catalog.find_products(term).keys()
             candidates = candidates - {
@@ -34,6 +36,21 @@ def exclude_conflicts(
                 if not _is_other_variant(catalog.entries[index], hit.term, terms)
             }
     return candidates
+
+
+def exclude_accompaniments(catalog: Catalog, candidates: set[int], term: Term) -> set[int]:
+    """Drop "Pasadía con almuerzo" for "almuerzo", and "Empanada de queso" for "queso"."""
+    if term.is_accompaniment:
+        return candidates
+    keys = get_search_keys(term).keys()
+    indexes = candidates & catalog.accompaniments.find_documents(term).keys()
+    indexes -= catalog.heads.find_documents(term).keys()
+    return candidates - {i for i in indexes if _is_only_accompaniment(catalog.entries[i], keys)}
+
+
+def _is_only_accompaniment(entry: CatalogEntry, keys: Set[str]) -> bool:
+    matches = [own for own in entry.terms if keys & own.get_document_keys().keys()]
+    return all(map(is_accompaniment, matches))
 
 
 def _has_other_value(entry: CatalogEntry, term: Term, terms: list[Term]) -> bool:

@@ -4,7 +4,6 @@ from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from alaorden.assistant.engine.language.numbers import find_unit
 from alaorden.assistant.engine.language.terms import Term
 from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry
 
@@ -81,8 +80,7 @@ def rank_candidates(
 
 
 def is_fully_named(entry: CatalogEntry, terms: list[Term]) -> bool:
-    essential = [term for term in entry.name_terms if _is_essential(term)] or entry.name_terms
-    return not list_unmentioned_terms(essential, terms)
+    return not list_unmentioned_terms(entry.essential_terms, terms)
 
 
 def list_unmentioned_terms(name_terms: list[Term], terms: list[Term]) -> list[Term]:
@@ -91,13 +89,6 @@ def list_unmentioned_terms(name_terms: list[Term], terms: list[Term]) -> list[Te
         for own in name_terms
         if not any(own.lemma == term.lemma or own.concepts & term.concepts for term in terms)
     ]
-
-
-def _is_essential(name_term: Term) -> bool:
-    """A name's "clásico", "libra" or leading "servicio" can be omitted, but its "casa" cannot."""
-    is_everyday_word = name_term.has_flag("descriptor") or not name_term.concepts
-    is_qualifier = is_everyday_word and name_term.index > 0 and not find_unit(name_term.word)
-    return not name_term.is_generic or is_qualifier
 
 
 def _score_context(catalog: Catalog, context_terms: list[Term]) -> dict[int, float]:

@@ -3,13 +3,12 @@
 from dataclasses import replace
 
 from alaorden.assistant.engine.language.numbers import Unit, find_unit
-from alaorden.assistant.engine.language.terms import COUNT_DIMENSION, Term
+from alaorden.assistant.engine.language.terms import COUNT_DIMENSION, SERVING_DIMENSION, Term
 from alaorden.assistant.engine.language.words import Word
 from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry
 
 MAX_QUANTITY = 9999
 MAX_PARTY_SIZE = 10
-SERVING_DIMENSION = "serving"
 _COUNT_INTRODUCERS = frozenset({"los", "las", "para", "por", "somos", "son", "tengo"})
 # A service is priced by one of these unless it says otherwise.
 _IMPLIED_UNITS = frozenset({"session", "night"})

@@ -150,7 +150,10 @@ def _weigh_miss(term: Term, question: Question, is_context: bool) -> float:
     # So is the noun after a leading "qué": "¿qué leche le doy al bebé?"
     if is_predicate or (term.index == 1 and term.previous_text in ("que", "cual")):
         return _get_base_weight(term) * PREDICATE_MISS_FACTOR
-    is_focus = term is first or term.previous_text in _PREDICATE_VERBS
+    # Its complement is part of it: "¿tienen piscina de olas?"
+    follows_first = term.previous_text == "de" and term.index == first.index + 2
+    is_complement = follows_first and "offer" in question.cues
+    is_focus = term is first or is_complement or term.previous_text in _PREDICATE_VERBS
     if is_focus and term.word.number is not None and not term.measure:
         return FOCUS_MISS_FACTOR * MODIFIER_WEIGHT
     return _get_base_weight(term) * (FOCUS_MISS_FACTOR if is_focus else OTHER_MISS_FACTOR)

@@ -19,7 +19,8 @@ def get_inherited_cues(turn: Turn, question: Question) -> frozenset[str]:
     if state.is_choosing_product:
         return frozenset(state.cues)
     # "¿Y si es camioneta?" repeats a product question for another case.
-    is_variation = state.topic == "product" and "hypothesis" in question.cues
+    has_action = any(term.word.is_verb_form for term in question.subject_terms)
+    is_variation = state.topic == "product" and "hypothesis" in question.cues and not has_action
     if "question" in question.cues and question.subject_terms and not is_variation:
         return frozenset()
     is_elliptical = not question.cues.isdisjoint({"continuation", "noun_phrase"})
