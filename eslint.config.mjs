@@ -47,6 +47,15 @@ export default defineConfig(
     languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
     rules: {
       'no-console': ['error', { allow: ['warn', 'error'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          // Catches the {' '} that Prettier makes of a stray space. A browser renders it silently.
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal',
+          message: 'React Native rejects a string outside <Text>.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

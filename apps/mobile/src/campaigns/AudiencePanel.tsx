@@ -33,7 +33,6 @@ export function AudiencePanel({ filter }: { filter: AudienceFilter }) {
   if (!audience) {
     return (
       <SkeletonGroup style={styles.skeleton}>
-        {' '}
         <Skeleton height={72} borderRadius={radius.panel} />
       </SkeletonGroup>
     );

@@ -49,7 +49,7 @@ export function EmptyState({
         ) : null}
       </Column>
       {action && <Button {...action} style={styles.action} />}
-      {secondaryAction && <Button variant="link" {...secondaryAction} />}{' '}
+      {secondaryAction && <Button variant="link" {...secondaryAction} />}
     </Column>
   );
   if (isCompact) {
