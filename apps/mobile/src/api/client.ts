@@ -2,10 +2,9 @@ import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 import { getSession } from '@/state/sessionStore';
 import { parseResponse, sendRequest } from './http';
-import { createAuthorizationHeaders, isUnauthorized, refreshTokens } from './tokens';
+import { sendWithRefresh } from './tokens';
 
 export { getApiUrl } from './http';
-export { getAuthorizationHeaders } from './tokens';
 
 type RequestOptions = Pick<AxiosRequestConfig, 'params' | 'responseType' | 'signal' | 'timeout'>;
 
@@ -14,19 +13,9 @@ export const noContent = z.unknown().transform(() => undefined);
 
 async function sendAuthorizedRequest(config: AxiosRequestConfig): Promise<unknown> {
   const session = getSession();
-  if (!session) {
-    return sendRequest(config);
-  }
-  const sendWithToken = (accessToken: string) =>
-    sendRequest({ ...config, headers: createAuthorizationHeaders(accessToken) });
-  try {
-    return await sendWithToken(session.tokens.accessToken);
-  } catch (error) {
-    if (!isUnauthorized(error)) {
-      throw error;
-    }
-    return sendWithToken((await refreshTokens(session)).accessToken);
-  }
+  return session
+    ? sendWithRefresh(session, headers => sendRequest({ ...config, headers }))
+    : sendRequest(config);
 }
 
 async function requestData<Data>(

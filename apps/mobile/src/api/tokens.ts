@@ -21,16 +21,24 @@ export function createTokens({ accessToken, refreshToken }: SessionTokens): Toke
   return { accessToken, refreshToken, expiresAt: Date.now() + (exp - iat) * 1000 };
 }
 
-export function createAuthorizationHeaders(accessToken: string): Record<string, string> {
+function createAuthorizationHeaders(accessToken: string): Record<string, string> {
   return { Authorization: `Bearer ${accessToken}` };
 }
 
-export function isUnauthorized(error: unknown): boolean {
+function isUnauthorized(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
 }
 
 function createSignedOutError(): ApiError {
   return new ApiError('unauthorized', 'The session that made this request has ended', 401);
+}
+
+export function requireSession(): Session {
+  const session = getSession();
+  if (!session) {
+    throw createSignedOutError();
+  }
+  return session;
 }
 
 async function rotateTokens(refreshToken: string): Promise<Tokens> {
@@ -74,17 +82,24 @@ export async function refreshTokens(staleSession: Session): Promise<Tokens> {
   return refresh;
 }
 
-/** The current session, with its access token refreshed if it is about to expire. */
-export async function getFreshSession(): Promise<Session> {
-  const session = getSession();
-  if (!session) {
-    throw createSignedOutError();
+/** Calls `send` with the access token of `session` and, after a 401, once more with a newer one. */
+export async function sendWithRefresh<Result>(
+  session: Session,
+  send: (headers: Record<string, string>) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await send(createAuthorizationHeaders(session.tokens.accessToken));
+  } catch (error) {
+    if (!isUnauthorized(error)) {
+      throw error;
+    }
+    return send(createAuthorizationHeaders((await refreshTokens(session)).accessToken));
   }
-  const isFresh = Date.now() < session.tokens.expiresAt - EXPIRY_MARGIN_MS;
-  return isFresh ? session : { ...session, tokens: await refreshTokens(session) };
 }
 
-/** Headers for uploads, downloads and playback, which native modules request themselves. */
-export async function getAuthorizationHeaders(): Promise<Record<string, string>> {
-  return createAuthorizationHeaders((await getFreshSession()).tokens.accessToken);
+/** The current session, with its access token refreshed if it is about to expire. */
+export async function getFreshSession(): Promise<Session> {
+  const session = requireSession();
+  const isFresh = Date.now() < session.tokens.expiresAt - EXPIRY_MARGIN_MS;
+  return isFresh ? session : { ...session, tokens: await refreshTokens(session) };
 }

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { NativeError, type Files, type LocalFile } from '@/native';
 import { ApiError, convertErrorResponse } from './errors';
 import { getApiUrl, parseResponse } from './http';
-import { getAuthorizationHeaders } from './tokens';
+import { getFreshSession, requireSession, sendWithRefresh } from './tokens';
 
 type UploadOptions = Omit<Parameters<Files['upload']>[0], 'url' | 'headers'>;
 type DownloadOptions = Omit<Parameters<Files['download']>[0], 'url' | 'headers'>;
@@ -33,14 +33,16 @@ export async function uploadFile<Data>(
   schema: z.ZodType<Data>,
   options: UploadOptions,
 ): Promise<Data> {
-  const headers = await getAuthorizationHeaders();
-  const { status, body } = await files
-    .upload({ ...options, url: getApiUrl(path), headers })
-    .catch(throwTransferError);
-  if (status >= 400) {
-    throw convertErrorResponse(status, parseJson(body));
-  }
-  return parseResponse(schema, parseJson(body), path);
+  // Refreshing beforehand avoids sending the file twice.
+  return sendWithRefresh(await getFreshSession(), async headers => {
+    const { status, body } = await files
+      .upload({ ...options, url: getApiUrl(path), headers })
+      .catch(throwTransferError);
+    if (status >= 400) {
+      throw convertErrorResponse(status, parseJson(body));
+    }
+    return parseResponse(schema, parseJson(body), path);
+  });
 }
 
 /** GETs the API path `path` into the device's cache. Rejects with `ApiError`. */
@@ -49,7 +51,8 @@ export async function downloadFile(
   path: string,
   options: DownloadOptions,
 ): Promise<LocalFile> {
-  // Offline, the token cannot be refreshed, but a cached file needs none.
-  const headers = await getAuthorizationHeaders().catch(() => ({}));
-  return files.download({ ...options, url: getApiUrl(path), headers }).catch(throwTransferError);
+  // No refresh beforehand: a cached file needs no token, and must not wait for the network.
+  return sendWithRefresh(requireSession(), headers =>
+    files.download({ ...options, url: getApiUrl(path), headers }).catch(throwTransferError),
+  );
 }

@@ -28,7 +28,6 @@ interface TransferOptions {
 export interface UploadOptions extends TransferOptions {
   /** Sent as the multipart part `file`. */
   file: LocalFile;
-  /** Additional multipart text parts. */
 }
 
 export interface UploadResponse {
