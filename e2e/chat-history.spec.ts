@@ -1,6 +1,7 @@
 import type { MessageMatchPage } from '@/api/generated';
 import { expect, openApp, openLink, test as baseTest } from './support';
 import { getBubble, openChat } from './support/chat';
+import { advanceClockUntilVisible, pauseClock } from './support/clock';
 import { getButton } from './support/controls';
 
 const CUSTOMER = { customerId: '573105550142', customerName: 'Laura Gómez' };
@@ -61,11 +62,16 @@ test('a quote jumps to a message that is not loaded, and back', async ({
 test('a search match opens highlighted', async ({ page, owner, sendHistory }) => {
   await sendHistory();
   const [match] = (await owner.get<MessageMatchPage>('/messages/search?q=almojabana')).items;
+  const highlightedMessage = page.getByTestId('highlighted-message');
+  await page.clock.install();
   await openApp(page, owner);
+  await pauseClock(page);
 
   await openLink(page, `chat/${match?.conversation.id}?messageId=${match?.messageId}`);
 
-  await expect(page.getByTestId('highlighted-message')).toContainText('Y una almojábana');
-  await expect(page.getByTestId('highlighted-message')).toBeHidden();
+  await advanceClockUntilVisible(page, highlightedMessage);
+  await expect(highlightedMessage).toContainText('Y una almojábana');
+  await page.clock.resume();
+  await expect(highlightedMessage).toBeHidden();
   await expect(getBubble(page, 'Y una almojábana')).toBeInViewport();
 });

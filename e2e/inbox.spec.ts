@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, findConversation, openApp, restartOffline, stallRequests, test } from './support';
 import { getBubble, getMessageInput, sendText } from './support/chat';
+import { advanceClockUntilVisible, pauseClock } from './support/clock';
 import { getButton } from './support/controls';
 import { DIEGO, getInboxRow, LAURA } from './support/inbox';
 
@@ -77,12 +78,19 @@ test.describe('with two unread chats', () => {
   });
 
   test('a search result opens its chat at the message', async ({ page }) => {
+    const searchResult = page.getByRole('button', { name: /Necesito una cotización/ });
+    const highlightedMessage = page.getByTestId('highlighted-message');
+    await page.clock.install();
+    await page.reload();
     await getButton(page, 'Buscar').click();
     await page.getByRole('searchbox').fill('cotizaciones');
+    await expect(searchResult).toBeVisible();
+    await pauseClock(page);
 
-    await page.getByRole('button', { name: /Necesito una cotización/ }).click();
+    await searchResult.click();
 
-    await expect(page.getByTestId('highlighted-message')).toContainText('Necesito una cotización');
+    await advanceClockUntilVisible(page, highlightedMessage);
+    await expect(highlightedMessage).toContainText('Necesito una cotización');
   });
 
   test("a known contact's number opens their existing chat", async ({ page }) => {
