@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Appointment, AppointmentPage, Contact } from '@/api/generated';
 import { expect, openApp, openLink, openTab, test, type TestAccount } from './support';
-import { connectGoogleCalendar } from './support/calendar';
+import { connectGoogleCalendar, createSimultaneousAppointments } from './support/calendar';
 import { pickDateTime } from './support/controls';
 import { startTouch } from './support/drag';
 
@@ -64,6 +64,22 @@ test('an overlap is named and can still be saved', async ({ page, owner }) => {
   await page.getByRole('button', { name: 'Guardar de todos modos' }).click();
 
   await expect(page.getByRole('button', { name: /· Natalia Bernal/ })).toHaveCount(2);
+});
+
+test('an appointment of a crowded hour opens from the list behind "+N"', async ({
+  page,
+  owner,
+}) => {
+  const contactNames = ['Ana', 'Beto', 'Carla', 'Darío', 'Elena', 'Fabio'];
+  await createSimultaneousAppointments(owner, `${DAY}T10:00:00-05:00`, contactNames);
+  await openDay(page, owner);
+
+  await page.getByRole('button', { name: 'Ver 3 eventos más' }).click();
+  await expect(page.getByRole('dialog').getByRole('button')).toHaveCount(6);
+  await page.getByRole('dialog').getByRole('button', { name: /Fabio/ }).click();
+
+  await expect(page.getByRole('button', { name: 'Editar cita' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('the form says beforehand that a reminder cannot be sent', async ({ page, owner }) => {

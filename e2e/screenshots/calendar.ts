@@ -1,7 +1,16 @@
 import type { AppointmentPage } from '@/api/generated';
-import { captureScreen, expect, logInToDemo, openApp, openLink, openTab, test } from '../support';
-import { connectGoogleCalendar } from '../support/calendar';
-import { pickDateTime } from '../support/controls';
+import {
+  captureScreen,
+  expect,
+  logInToDemo,
+  openApp,
+  openLink,
+  openTab,
+  overrideResponses,
+  test,
+} from '../support';
+import { connectGoogleCalendar, createSimultaneousAppointments } from '../support/calendar';
+import { captureWhenVisible, pickDateTime, pressButton } from '../support/controls';
 
 test('agenda', async ({ page }) => {
   await openApp(page, await logInToDemo());
@@ -49,4 +58,51 @@ test('Google Calendar', async ({ page, owner }) => {
 
   await connectGoogleCalendar(page, 'carolina@example.com');
   await captureScreen(page, 'google-calendar-connected');
+});
+
+for (const status of ['failing', 'revoked']) {
+  test(`google-calendar-${status}`, async ({ page, owner }) => {
+    await overrideResponses(page, '/google-calendar', {
+      status,
+      accountEmail: 'carolina@example.com',
+      lastSyncedAt: status === 'revoked' ? null : new Date().toISOString(),
+    });
+    await openApp(page, owner);
+    await openLink(page, 'google-calendar');
+    await captureWhenVisible(page, 'Tu cuenta', `google-calendar-${status}`);
+  });
+}
+
+test('google-calendar-revoked in the agenda', async ({ page, owner }) => {
+  await overrideResponses(page, '/google-calendar', { status: 'revoked' });
+  await openApp(page, owner);
+  await openTab(page, 'Agenda');
+  await captureWhenVisible(page, 'retiró el permiso', 'calendar-google-revoked');
+});
+
+test('google-calendar-unavailable', async ({ page, owner }) => {
+  await overrideResponses(page, '/google-calendar', { isAvailable: false });
+  await openApp(page, owner);
+  await openLink(page, 'google-calendar');
+  await captureWhenVisible(page, 'no está disponible', 'google-calendar-unavailable');
+});
+
+test('calendar-crowded', async ({ page, owner }) => {
+  await createSimultaneousAppointments(owner, '2035-03-16T10:00:00-05:00', [
+    'Natalia Bernal',
+    'Diego Torres',
+    'Marcela Pardo',
+    'Yeison Mosquera',
+    'Luz Dary Rojas',
+    'Hernán Duarte',
+    'Begoña Ibáñez',
+  ]);
+  await openApp(page, owner);
+  await openTab(page, 'Agenda');
+  await pressButton(page, 'Ir a una fecha');
+  await pickDateTime(page, '2035-03-16');
+  await captureWhenVisible(page, '+4', 'calendar-crowded');
+
+  await pressButton(page, 'Ver 4 eventos más');
+  await captureWhenVisible(page, 'se cruzan', 'calendar-crowded-list');
 });

@@ -5,9 +5,11 @@ import {
   logInToDemo,
   openApp,
   openLink,
+  overrideResponses,
   setOffline,
   test,
 } from '../support';
+import { captureWhenVisible, pressButton } from '../support/controls';
 import { defineStateScenario } from '../support/screenStates';
 
 test('calls log, detail and settings', async ({ page }) => {
@@ -43,6 +45,34 @@ test('calls empty', async ({ page, owner }) => {
   await openLink(page, `call/${randomUUID()}`);
   await expect(page.getByText('Esta llamada ya no está disponible')).toBeVisible();
   await captureScreen(page, 'calls-detail-not-found');
+});
+
+test('calls-settings-unassigned', async ({ page, owner }) => {
+  await openApp(page, owner);
+  await openLink(page, 'calls/settings');
+  await captureWhenVisible(page, 'cuando la asigne', 'calls-settings-unassigned');
+
+  // The development server accepts any free number.
+  await page.route('**/api/calls/settings', route =>
+    route.fulfill({
+      status: 422,
+      json: {
+        code: 'validation_failed',
+        message: 'Scripted refusal',
+        fieldErrors: { phoneNumber: 'number_not_assigned' },
+      },
+    }),
+  );
+  await page.getByLabel('Número del negocio').fill('601 555 0100');
+  await pressButton(page, 'Guardar');
+  await captureWhenVisible(page, 'no está asignado', 'calls-settings-number-refused');
+});
+
+test('calls-settings-unavailable', async ({ page, owner }) => {
+  await overrideResponses(page, '/calls/settings', { isAvailable: false });
+  await openApp(page, owner);
+  await openLink(page, 'calls/settings');
+  await captureWhenVisible(page, 'aún no están disponibles', 'calls-settings-unavailable');
 });
 
 defineStateScenario('calls', '/calls', page => openLink(page, 'calls'));

@@ -1,5 +1,17 @@
-import { captureScreen, expect, logInToDemo, openApp, openLink, openTab, test } from '../support';
-import { getButton } from '../support/controls';
+import type { Page } from '@playwright/test';
+import {
+  captureScreen,
+  expect,
+  logInToDemo,
+  openApp,
+  openLink,
+  openTab,
+  overrideResponses,
+  stallRequests,
+  test,
+  type TestAccount,
+} from '../support';
+import { captureWhenVisible, getButton } from '../support/controls';
 import { pickFile } from '../support/pickFile';
 
 const CSV = [
@@ -73,4 +85,33 @@ test('contacts-import', async ({ page, owner }) => {
   await page.getByRole('button', { name: 'Importar 5 filas' }).click();
   await expect(page.getByText('Excel recortó')).toBeVisible();
   await captureScreen(page, 'contact-import-result');
+});
+
+const IMPORT_STATUS_PATH = /\/contacts\/imports(\/[^/]+)?$/;
+
+async function uploadContactFile(page: Page, owner: TestAccount): Promise<void> {
+  await openApp(page, owner);
+  await openLink(page, 'contact-import');
+  await pickFile(page, getButton(page, 'Elegir archivo'), {
+    name: 'Clientes 2027.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(CSV),
+  });
+}
+
+test('import-progress while uploading', async ({ page, owner }) => {
+  await stallRequests(page, '/contacts/imports');
+  await uploadContactFile(page, owner);
+  await captureWhenVisible(page, 'Subiendo', 'contact-import-uploading');
+});
+
+test('import-progress while importing', async ({ page, owner }) => {
+  await overrideResponses(page, IMPORT_STATUS_PATH, {
+    status: 'importing',
+    rowCount: 48_250,
+    processedCount: 19_500,
+  });
+  await uploadContactFile(page, owner);
+  await captureWhenVisible(page, '19.500', 'contact-import-importing');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

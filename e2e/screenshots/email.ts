@@ -1,13 +1,16 @@
 import type { Page } from '@playwright/test';
 import {
   captureScreen,
+  createAgent,
   expect,
   logInToDemo,
   openApp,
   openLink,
+  overrideResponses,
   setOffline,
   test,
 } from '../support';
+import { captureWhenVisible } from '../support/controls';
 import { connectEmail, getEmailConversation, sendCustomerEmail } from '../support/mail';
 import { defineStateScenario } from '../support/screenStates';
 
@@ -110,3 +113,27 @@ test('email channel', async ({ page, owner }) => {
   await expect(page.getByText('Llegó la confirmación de Gmail')).toBeVisible();
   await captureScreen(page, 'email-channel-confirmation');
 });
+
+test('email-channel-unavailable', async ({ page, owner }) => {
+  await overrideResponses(page, '/channels/email', { isAvailable: false });
+  await openApp(page, owner);
+  await openLink(page, 'channels/email');
+  await captureWhenVisible(page, 'aún no está disponible', 'email-channel-unavailable');
+});
+
+for (const role of ['owner', 'agent']) {
+  test(`email-not-connected-${role}`, async ({ page, owner }) => {
+    const subject = 'Pedido del viernes';
+    await sendCustomerEmail({ to: await connectEmail(owner), subject });
+    await expect(() => getEmailConversation(owner, subject)).toPass();
+    const { id, channelId } = await getEmailConversation(owner, subject);
+    await owner.delete(`/channels/${channelId}/connection`);
+    await openApp(page, role === 'owner' ? owner : await createAgent(owner));
+    await openLink(page, `email/${id}`);
+    await expect(page.getByText(/^para /)).toBeVisible();
+    await captureScreen(page, `email-disconnected-${role}`);
+
+    await pressButton(page, 'Responder');
+    await captureScreen(page, `email-not-connected-${role}`);
+  });
+}

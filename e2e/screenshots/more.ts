@@ -1,9 +1,7 @@
 import { captureScreen, logInToDemo, openApp, openTab, test } from '../support';
 
-for (const role of ['owner', 'agent'] as const) {
-  test(`more-${role}`, async ({ page }) => {
-    await openApp(page, await logInToDemo(role));
-    await openTab(page, 'Más');
-    await captureScreen(page, `more-${role}`);
-  });
-}
+test('more-owner', async ({ page }) => {
+  await openApp(page, await logInToDemo());
+  await openTab(page, 'Más');
+  await captureScreen(page, 'more-owner');
+});

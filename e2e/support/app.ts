@@ -59,6 +59,18 @@ export async function failRequests(page: Page, path: string | RegExp): Promise<v
   );
 }
 
+/** Replaces `fields` in the server's responses to `path`, for states that are hard to arrange. */
+export async function overrideResponses(
+  page: Page,
+  path: string | RegExp,
+  fields: object,
+): Promise<void> {
+  await page.route(matchApiPath(path), async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...((await response.json()) as object), ...fields } });
+  });
+}
+
 export function setOffline(page: Page, isOffline = true): Promise<void> {
   return page.context().setOffline(isOffline);
 }

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { createEmailAddress } from './accounts';
+import type { Contact } from '@/api/generated';
+import { createEmailAddress, type TestAccount } from './accounts';
 
 /** Connects from the Google Calendar screen, with a second tab in the system browser's place. */
 export async function connectGoogleCalendar(page: Page, email = createEmailAddress()) {
@@ -13,4 +14,22 @@ export async function connectGoogleCalendar(page: Page, email = createEmailAddre
   await expect(browserTab.getByText('Tu calendario quedó conectado')).toBeVisible();
   await browserTab.close();
   await expect(page.getByText(email)).toBeVisible({ timeout: 20_000 });
+}
+
+/** Books one appointment at the instant `start` for each of `contactNames`. */
+export async function createSimultaneousAppointments(
+  owner: TestAccount,
+  start: string,
+  contactNames: string[],
+): Promise<void> {
+  for (const [index, name] of contactNames.entries()) {
+    const contact = await owner.post<Contact>('/contacts', { name, phone: `310555010${index}` });
+    await owner.post('/appointments', {
+      contactId: contact.id,
+      type: index % 2 ? 'call' : 'meeting',
+      start,
+      durationMin: 60,
+      remind: false,
+    });
+  }
 }

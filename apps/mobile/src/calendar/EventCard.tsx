@@ -20,7 +20,8 @@ interface EventCardProps {
   titleLineCount: number;
   /** 0 leaves out the time and the note. */
   detailLineCount: number;
-  hasIcon?: boolean;
+  /** Shows a one-word title and no icon. */
+  isNarrow?: boolean;
   hasNote?: boolean;
   /** Limits the text scale of a card whose height is fixed. */
   maxFontSizeMultiplier?: number;
@@ -33,20 +34,27 @@ export function EventCard({
   timeText,
   titleLineCount,
   detailLineCount,
-  hasIcon = true,
+  isNarrow = false,
   hasNote = true,
   maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
 }: EventCardProps) {
   const { colors } = useTheme();
-  const { icon, tone, title, note, accessibilityLabel, openDetail } = useEventSummary(event);
+  const { icon, tone, title, shortTitle, note, accessibilityLabel, openDetail } =
+    useEventSummary(event);
   const colorName = toneColorNames[tone];
 
   // The opaque layer keeps the grid's hour lines from showing through the tint.
   const content = (
     <View style={[styles.card, { backgroundColor: colors.background }]}>
-      <View style={[styles.content, { backgroundColor: getTint(colors[colorName]) }]}>
-        {hasIcon && (
+      <View
+        style={[
+          styles.content,
+          isNarrow && styles.narrowContent,
+          { backgroundColor: getTint(colors[colorName]) },
+        ]}
+      >
+        {!isNarrow && (
           <View style={styles.icon}>
             <Icon icon={icon} size={14} color={colorName} />
           </View>
@@ -58,7 +66,7 @@ export function EventCard({
             numberOfLines={titleLineCount}
             style={styles.title}
           >
-            {title}
+            {isNarrow ? shortTitle : title}
           </Text>
           {detailLineCount > 0 && (
             <Text
@@ -89,6 +97,7 @@ export function EventCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1, borderRadius: radius.chip, overflow: 'hidden' },
   content: { flexGrow: 1, flexDirection: 'row', gap: 6, padding: spacing.sm, paddingVertical: 6 },
+  narrowContent: { paddingHorizontal: spacing.xs },
   icon: { paddingTop: 2 },
   title: { fontSize: 13, lineHeight: 18 },
   busy: { pointerEvents: 'none' },

@@ -1,4 +1,4 @@
-import { layoutDay } from './dayLayout';
+import { layoutDay, limitColumns } from './dayLayout';
 
 const TIME_ZONE = 'America/Bogota';
 
@@ -54,5 +54,43 @@ describe('layoutDay', () => {
     const events = [{ start: '2027-02-09T23:00:00-05:00', end: '2027-02-10T00:00:00-05:00' }];
 
     expect(layoutDay(events, '2027-02-10', TIME_ZONE)).toEqual([]);
+  });
+});
+
+describe('limitColumns', () => {
+  function createEvents(count: number, start: string, end: string) {
+    return Array.from({ length: count }, () => createEvent(start, end));
+  }
+
+  function layoutWithLimit(events: ReturnType<typeof createEvent>[]) {
+    return limitColumns(layoutDay(events, '2027-02-09', TIME_ZONE));
+  }
+
+  it('shows four simultaneous events', () => {
+    const { visiblePositions, overflows } = layoutWithLimit(createEvents(4, '09:00', '10:00'));
+
+    expect(visiblePositions).toHaveLength(4);
+    expect(overflows).toEqual([]);
+  });
+
+  it('replaces the fourth and later simultaneous events with one block', () => {
+    const events = createEvents(7, '09:00', '10:00');
+
+    expect(layoutWithLimit(events)).toMatchObject({
+      visiblePositions: [0, 1, 2].map(column => ({ column, columnCount: 4 })),
+      overflows: [{ startMinute: 9 * 60, endMinute: 10 * 60, hiddenCount: 4, events }],
+    });
+  });
+
+  it('shows an event that has the last column to itself later in the same group', () => {
+    const lateEvent = createEvent('11:00', '12:00');
+
+    const { visiblePositions } = layoutWithLimit([
+      ...createEvents(3, '09:00', '12:00'),
+      ...createEvents(2, '09:00', '10:00'),
+      lateEvent,
+    ]);
+
+    expect(visiblePositions.at(-1)).toMatchObject({ event: lateEvent, column: 3, columnCount: 4 });
   });
 });

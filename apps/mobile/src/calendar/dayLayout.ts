@@ -3,6 +3,10 @@ import { type Day, getInstant, getMinuteInZone, MINUTES_PER_DAY, shiftDay } from
 /** Shorter events are drawn this long, so that their title fits and a thumb can press them. */
 const MIN_DRAWN_MINUTES = 30;
 
+/** On a 320-point screen, a fifth column would leave no room for a title. */
+export const MAX_COLUMN_COUNT = 4;
+const LAST_COLUMN = MAX_COLUMN_COUNT - 1;
+
 export interface TimedEvent {
   start: string;
   end: string;
@@ -14,6 +18,15 @@ export interface PositionedEvent<Event> {
   endMinute: number;
   column: number;
   columnCount: number;
+}
+
+/** A block in the last column that replaces the events that do not fit. */
+export interface Overflow<Event> {
+  startMinute: number;
+  endMinute: number;
+  hiddenCount: number;
+  /** Every event that overlaps the block, hidden or not. */
+  events: Event[];
 }
 
 export function getEventsOfDay<Event extends TimedEvent>(
@@ -37,6 +50,35 @@ export function layoutDay<Event extends TimedEvent>(
     .sort((a, b) => a.startMinute - b.startMinute || b.endMinute - a.endMinute);
   groupOverlappingEvents(positionedEvents).forEach(assignColumns);
   return positionedEvents;
+}
+
+/** Limits the result of `layoutDay` to `MAX_COLUMN_COUNT` columns. */
+export function limitColumns<Event>(positions: readonly PositionedEvent<Event>[]) {
+  const overflowGroups = groupOverlappingEvents(
+    positions.filter(({ column }) => column >= LAST_COLUMN),
+  ).filter(group => group.length > 1);
+  const hiddenPositions = new Set(overflowGroups.flat());
+  return {
+    visiblePositions: positions
+      .filter(position => !hiddenPositions.has(position))
+      .map(position => ({
+        ...position,
+        columnCount: Math.min(position.columnCount, MAX_COLUMN_COUNT),
+      })),
+    overflows: overflowGroups.map(group => createOverflow(group, positions)),
+  };
+}
+
+function createOverflow<Event>(
+  hiddenPositions: readonly PositionedEvent<Event>[],
+  allPositions: readonly PositionedEvent<Event>[],
+): Overflow<Event> {
+  const startMinute = Math.min(...hiddenPositions.map(position => position.startMinute));
+  const endMinute = Math.max(...hiddenPositions.map(position => position.endMinute));
+  const events = allPositions
+    .filter(position => position.startMinute < endMinute && position.endMinute > startMinute)
+    .map(position => position.event);
+  return { startMinute, endMinute, hiddenCount: hiddenPositions.length, events };
 }
 
 function clipToDay(event: TimedEvent, day: Day, timeZone: string) {

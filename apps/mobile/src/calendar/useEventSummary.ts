@@ -7,12 +7,14 @@ import { getFirstName, useTimeZone } from '@/format';
 import { useAppNavigation } from '@/navigation';
 import { useMember } from '@/state';
 import { isAppointment, type AgendaEvent } from './agenda';
-import { formatTimeRange, getAppearance, getAppointmentTitle } from './labels';
+import { formatTimeRange, getAppearance, getAppointmentTitle, getSubject } from './labels';
 
 export interface EventSummary {
   icon: IconComponent;
   tone: Tone;
   title: string;
+  /** One word, for a narrow block. */
+  shortTitle: string;
   /** The one fact most worth showing beside the time. */
   note: string | undefined;
   accessibilityLabel: string;
@@ -46,6 +48,7 @@ export function useEventSummary(event: AgendaEvent): EventSummary {
     ? {
         ...getAppearance(event),
         title: getAppointmentTitle(event),
+        shortTitle: getFirstName(event.contact.name) || getSubject(event),
         note: getNote(event),
         openDetail: () => navigation.navigate('AppointmentDetail', { appointmentId: event.id }),
       }
@@ -53,6 +56,7 @@ export function useEventSummary(event: AgendaEvent): EventSummary {
         icon: CalendarClock,
         tone: 'neutral' as const,
         title: [t('busy'), memberName].filter(Boolean).join(' · '),
+        shortTitle: t('busy'),
         note: undefined,
       };
   const labelParts = [summary.title, formatTimeRange(event, timeZone), summary.note];

@@ -103,7 +103,7 @@ export function CallSettingsForm({ settings, onSaved }: CallSettingsFormProps) {
         control={control}
         name="phoneNumber"
         label={t('settings.phoneNumber')}
-        hint={t('settings.phoneNumberHint')}
+        hint={t(settings.phoneNumber ? 'settings.phoneNumberHint' : 'settings.noPhoneNumberHint')}
         inputMode="tel"
       />
       <FormTextField

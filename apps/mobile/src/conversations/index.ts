@@ -4,6 +4,7 @@ export {
   removeConversation,
   storeConversation,
 } from './conversationCache';
+export * from './currentConversation';
 export * from './labels';
 export { addMessage, messageKeys, storeMessage } from './messageCache';
 export * from './mutations';

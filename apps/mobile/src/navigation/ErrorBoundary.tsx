@@ -36,7 +36,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
               label: i18n.t('crash.reload'),
               onPress: () => this.setState({ hasError: false }),
             }}
-            secondaryAction={onLeave && { label: i18n.t('back'), onPress: onLeave }}
+            secondaryAction={onLeave && { label: i18n.t('crash.leave'), onPress: onLeave }}
           />
         </Screen>
       </OverlayProvider>

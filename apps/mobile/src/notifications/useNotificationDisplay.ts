@@ -3,11 +3,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import type { ServerFrame } from '@/api/generated';
-import { findCachedConversation, useConversations } from '@/conversations';
+import {
+  findCachedConversation,
+  useConversations,
+  getCurrentConversationId,
+} from '@/conversations';
 import { useNative, type PushNotification } from '@/native';
 import { subscribeToFrames } from '@/realtime';
 import { usePreferences, useSession } from '@/state';
-import { getCurrentConversationId } from './currentConversation';
 import { buildNotification, shouldDismiss } from './rules';
 
 function logFailure(error: unknown): void {

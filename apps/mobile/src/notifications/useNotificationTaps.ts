@@ -2,10 +2,13 @@ import { NavigationContainerRefContext, StackActions } from '@react-navigation/n
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useContext, useEffect } from 'react';
 import { conversationsApi } from '@/api/conversationsApi';
-import { findCachedConversation, getConversationRoute } from '@/conversations';
+import {
+  findCachedConversation,
+  getConversationRoute,
+  getCurrentConversationId,
+} from '@/conversations';
 import { useErrorToast } from '@/forms';
 import { useNative, type PushPayload } from '@/native';
-import { getCurrentConversationId } from './currentConversation';
 
 /** Opens the conversation of a tapped notification, including the tap that started the app. */
 export function useNotificationTaps(): void {

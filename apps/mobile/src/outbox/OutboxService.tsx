@@ -1,7 +1,8 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 
-import { addMessage } from '@/conversations';
+import { addMessage, getCurrentConversationId } from '@/conversations';
 import { useToast } from '@/design';
 import { i18n } from '@/i18n';
 import { useNative } from '@/native';
@@ -16,12 +17,18 @@ export function OutboxService() {
   const memberId = useSession().member.id;
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const navigation = useContext(NavigationContainerRefContext);
 
   useEffect(() => {
     const sender = new OutboxSender({
       files,
       onSent: message => addMessage(queryClient, message),
-      onRefused: () => showToast({ message: i18n.t('chat:sendRefused'), tone: 'danger' }),
+      onRefused({ conversationId }) {
+        // An open conversation shows the reason and a retry button, which a toast would cover.
+        if (conversationId !== getCurrentConversationId(navigation)) {
+          showToast({ message: i18n.t('chat:sendRefused'), tone: 'danger' });
+        }
+      },
     });
     let isMounted = true;
     let stopSender: (() => void) | undefined;
@@ -34,7 +41,7 @@ export function OutboxService() {
       stopSender?.();
       detachOutbox();
     };
-  }, [storage, files, memberId, queryClient, showToast]);
+  }, [storage, files, memberId, navigation, queryClient, showToast]);
 
   return null;
 }

@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createAttachment, createSentMessage } from '@test/chat';
 import { createId, createSession } from '@test/factories';
 import { createErrorResponse, NETWORK_FAILURE, type FakeRequest } from '@test/fakeApi';
@@ -180,6 +180,17 @@ it('stops repeating an item that the server keeps failing on', async () => {
   await advanceTime(10 * MAX_RETRY_DELAY_MS);
 
   expect(getOutboxItems()).toMatchObject([{ errorCode: 'internal_error' }]);
+});
+
+it('reports a refusal in a toast when its conversation is not on screen', async () => {
+  const { enqueue } = await startOutbox({
+    handlers: { 'POST /messages': createErrorResponse(403, 'forbidden') },
+  });
+
+  await enqueue({ body: 'uno' });
+  await advanceTime(0);
+
+  expect(screen.getByText('Un mensaje no se pudo enviar.')).toBeOnTheScreen();
 });
 
 it('refuses an item whose file is gone', async () => {

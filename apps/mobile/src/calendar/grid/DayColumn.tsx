@@ -5,11 +5,12 @@ import { getTint, radius, useTheme } from '@/design';
 import { formatClockTime, formatIsoDate, useNow, useTimeZone } from '@/format';
 import { useAppNavigation } from '@/navigation';
 import type { AgendaEvent } from '../agenda';
-import { layoutDay } from '../dayLayout';
+import { layoutDay, limitColumns } from '../dayLayout';
 import { getInstant, getMinuteInZone, type Day } from '../days';
 import { formatLongDay } from '../labels';
 import { EventBlock } from './EventBlock';
 import { getMinuteOffset, HOUR_HEIGHT, HOURS } from './metrics';
+import { OverflowBlock } from './OverflowBlock';
 
 interface DayColumnProps {
   day: Day;
@@ -25,6 +26,7 @@ export const DayColumn = memo(function DayColumn({ day, events, memberId }: DayC
   const navigation = useAppNavigation();
   const timeZone = useTimeZone();
   const dayLabel = formatLongDay(day, timeZone);
+  const { visiblePositions, overflows } = limitColumns(layoutDay(events, day, timeZone));
 
   function openSlot(hour: number) {
     const start = getInstant(day, hour * 60, timeZone).toISOString();
@@ -47,8 +49,11 @@ export const DayColumn = memo(function DayColumn({ day, events, memberId }: DayC
         />
       ))}
       <View style={styles.events}>
-        {layoutDay(events, day, timeZone).map(position => (
+        {visiblePositions.map(position => (
           <EventBlock key={position.event.id} position={position} />
+        ))}
+        {overflows.map(overflow => (
+          <OverflowBlock key={overflow.startMinute} overflow={overflow} />
         ))}
       </View>
       <CurrentTimeLine day={day} />

@@ -35,7 +35,7 @@ export function EventBlock({ position }: { position: PositionedEvent<AgendaEvent
       }
       titleLineCount={isNarrow || height < MIN_HEIGHT_FOR_TWO_TITLE_LINES ? 1 : 2}
       detailLineCount={height < MIN_HEIGHT_FOR_DETAIL ? 0 : 1}
-      hasIcon={!isNarrow}
+      isNarrow={isNarrow}
       hasNote={columnCount === 1}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[styles.block, frame]}

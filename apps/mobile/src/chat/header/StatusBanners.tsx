@@ -24,7 +24,11 @@ export function StatusBanners({ conversation }: { conversation: Conversation }) 
       {channel && channel.status !== 'connected' && (
         <Banner
           tone="danger"
-          message={t('composer.channelDown', { channel: getChannelName(channelKind) })}
+          message={
+            channelKind === 'email'
+              ? t('composer.emailDown')
+              : t('composer.channelDown', { channel: getChannelName(channelKind) })
+          }
           action={
             isOwner
               ? { label: t('composer.reconnect'), onPress: () => openChannel(channelKind) }

@@ -7,6 +7,7 @@ export const attachments = {
   share: 'Compartir',
   openSettings: 'Abrir ajustes',
   tapToLoad: 'Toca para cargar',
+  photoFailed: 'No pudimos cargar la foto',
   viewerFailed: 'No pudimos cargar la foto completa',
   forward: {
     action: 'Reenviar',

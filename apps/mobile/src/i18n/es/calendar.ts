@@ -20,7 +20,11 @@ export const calendar = {
   slotLabel: 'Agendar: {{day}}, {{time}}',
   noon: '12 m.',
   busy: 'Ocupado',
-
+  overflow: {
+    count: '+{{count}}',
+    label: 'Ver {{count}} eventos más',
+    title: '{{count}} eventos se cruzan',
+  },
   bookedByAssistant: 'Agendó la IA',
   emptyDay: 'Sin citas. Toca una hora para agendar.',
   notCached: 'Conéctate para ver estas fechas.',
@@ -108,6 +112,7 @@ export const calendar = {
     statuses: { connected: 'Conectado', failing: 'Reintentando', revoked: 'Sin acceso' },
     lastSync: 'Actualizado: {{time}}',
     firstSync: 'Sincronizando por primera vez…',
+    neverSynced: 'Aún no se ha sincronizado',
     failing: 'Google no respondió a la última sincronización. Seguimos intentándolo.',
     revoked: 'Google retiró el permiso y tus citas dejaron de sincronizarse.',
     synchronize: 'Sincronizar ahora',

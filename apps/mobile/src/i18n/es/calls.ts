@@ -21,8 +21,9 @@ export const calls = {
     message: 'Cuando alguien llame al {{number}}, aquí ves qué preguntó y cómo terminó.',
     setupTitle: 'Contesta a toda hora',
     ownerMessage:
-      'Conecta el número de tu negocio y el asistente responde, agenda citas o te pasa la llamada.',
-    agentMessage: 'Pídele a un administrador que conecte el número de teléfono.',
+      'Pídele una línea a quien administra tu servidor de Alaorden. El asistente responde, agenda citas o te pasa la llamada.',
+    agentMessage:
+      'Tu negocio aún no tiene una línea activa. Pídele a un administrador que la configure.',
     action: 'Configurar llamadas',
   },
   detail: {
@@ -45,7 +46,9 @@ export const calls = {
       'Las llamadas funcionan con un menú de teclas: horario, dirección, cita o persona. Para que entienda la voz, quien administra tu servidor debe activar el reconocimiento.',
     phoneNumber: 'Número del negocio',
     phoneNumberHint:
-      'La línea que te asignaron para Alaorden. Déjalo vacío para no contestar llamadas.',
+      'La línea que te asignaron. Si la borras, el asistente deja de contestar hasta que la escribas de nuevo.',
+    noPhoneNumberHint:
+      'Pídele una línea a quien administra tu servidor de Alaorden; aparece aquí cuando la asigne. Si la habías borrado, escríbela de nuevo.',
     transferNumber: 'Pasar llamadas a',
     transferNumberHint: 'Sin este número, el asistente avisa que les devolverán la llamada.',
     voice: 'Voz',
@@ -69,8 +72,8 @@ export const calls = {
       'Quien administra tu servidor de Alaorden debe activar la línea telefónica y la voz.',
   },
   errors: {
-    account_in_use: 'Ese número ya está conectado a otro negocio.',
-    voice_unavailable: 'Esa voz no está disponible en este momento.',
+    account_in_use: 'Ese número ya está conectado a otro negocio. Revísalo o usa otro.',
+    voice_unavailable: 'Esa voz no está disponible en este momento. Elige otra.',
   },
   fieldErrors: {
     number_not_assigned:

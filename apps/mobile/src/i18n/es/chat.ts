@@ -142,6 +142,7 @@ export const chat = {
     tooLong_one: 'Es muy largo para {{channel}}: te sobra 1 carácter.',
     tooLong_other: 'Es muy largo para {{channel}}: te sobran {{count}} caracteres.',
     channelDown: '{{channel}} está desconectado: por ahora no salen mensajes.',
+    emailDown: 'El correo está desconectado: por ahora no salen mensajes.',
     reconnect: 'Reconectar',
   },
   files: {

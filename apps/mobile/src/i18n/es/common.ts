@@ -9,11 +9,13 @@ export const common = {
     title: 'Algo salió mal',
     message: 'Tus chats y tus mensajes pendientes están a salvo. Vuelve a cargar para seguir.',
     reload: 'Volver a cargar',
+    leave: 'Salir de esta pantalla',
   },
   errors: {
     unknown: 'Algo salió mal. Inténtalo de nuevo.',
     offline: 'Necesitas internet para esto. Revisa tu conexión e inténtalo de nuevo.',
     network_error: 'No pudimos conectarnos. Revisa tu internet e inténtalo de nuevo.',
+    unavailable: 'El servidor está ocupado. Inténtalo de nuevo en un momento.',
     invalid_response: 'No pudimos leer la respuesta. Actualiza la app o inténtalo más tarde.',
     unauthorized: 'Tu sesión terminó. Ingresa de nuevo.',
     forbidden: 'No tienes permiso para hacer esto.',

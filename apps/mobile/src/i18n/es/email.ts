@@ -81,7 +81,7 @@ export const email = {
     includedMessage: 'Se incluye el mensaje de {{name}}',
     largeFiles: 'Los archivos pesan {{size}}. Muchos correos rechazan más de 18 MB.',
     notConnected: {
-      title: 'Conecta tu correo',
+      title: 'El correo no está conectado',
       ownerMessage: 'Conéctalo para escribirles a tus clientes desde aquí.',
       agentMessage: 'Pídele a un administrador que lo conecte en Canales.',
       action: 'Conectar correo',
@@ -163,7 +163,10 @@ export const email = {
     },
   },
   errors: {
-    email_not_connected: 'El correo del negocio no está conectado.',
+    email_not_connected:
+      'El correo del negocio no está conectado. Un administrador puede conectarlo en Canales.',
+    email_unavailable:
+      'El correo no está activado. Pídeselo a quien administra tu servidor de Alaorden.',
     smtp_unreachable:
       'No pudimos comunicarnos con el servidor de correo. Revisa el servidor y el puerto.',
     smtp_insecure:

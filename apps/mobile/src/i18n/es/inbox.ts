@@ -131,6 +131,7 @@ export const inbox = {
   },
   errors: {
     assigned_to_teammate: 'Este chat está asignado a otra persona de tu equipo.',
-    channel_disconnected: 'Este canal está desconectado.',
+    channel_disconnected:
+      'Este canal está desconectado. Un administrador puede conectarlo en Canales.',
   },
 } as const;

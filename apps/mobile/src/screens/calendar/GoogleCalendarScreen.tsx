@@ -101,7 +101,7 @@ function ConnectionStatus({ calendar }: { calendar: GoogleCalendar }) {
           subtitle={
             lastSyncedAt
               ? t('google.lastSync', { time: formatDateTime(lastSyncedAt, timeZone) })
-              : t('google.firstSync')
+              : t(status === 'connected' ? 'google.firstSync' : 'google.neverSynced')
           }
         />
       </ListPanel>

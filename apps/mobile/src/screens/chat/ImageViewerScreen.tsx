@@ -1,5 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import Forward from 'lucide-react-native/icons/forward';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { ActivityIndicator, StatusBar, StyleSheet } from 'react-native';
 
 import { useAttachmentActions, useAttachmentUri, ZoomableImage } from '@/attachments';
 import {
+  EmptyState,
   fixedColors,
   IconButton,
   InlineError,
@@ -20,13 +22,14 @@ import type { ScreenProps } from '@/navigation';
 
 /** Dark in both themes. It shows the thumbnail until the original has downloaded. */
 export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewer'>) {
-  const { t } = useTranslation('attachments');
+  const { t } = useTranslation(['attachments', 'design']);
   const { attachment } = route.params;
   const { forward, download, share } = useAttachmentActions();
   const originalQuery = useAttachmentUri(attachment, 'original');
   const previewQuery = useAttachmentUri(attachment, 'preview');
   const uri = originalQuery.data ?? previewQuery.data;
   const isFocused = useIsFocused();
+  const retryDownload = () => void originalQuery.refetch();
 
   const actions = (
     <>
@@ -58,12 +61,18 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
         {originalQuery.isFetching && (
           <ActivityIndicator color={fixedColors.white} style={styles.spinner} />
         )}
-        {originalQuery.isError && (
-          <InlineError
-            message={t('viewerFailed')}
-            onRetry={() => void originalQuery.refetch()}
-            style={styles.error}
+        {originalQuery.isError && !uri && (
+          <EmptyState
+            isCompact
+            icon={ImageOff}
+            tone="danger"
+            title={t('photoFailed')}
+            message={t('design:checkConnection')}
+            action={{ label: t('design:retry'), variant: 'secondary', onPress: retryDownload }}
           />
+        )}
+        {originalQuery.isError && uri && (
+          <InlineError message={t('viewerFailed')} onRetry={retryDownload} style={styles.error} />
         )}
       </Screen>
     </DarkTheme>
