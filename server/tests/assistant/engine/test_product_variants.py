@@ -231,3 +231,9 @@ def test_stated_measure_outside_the_products_range_is_handed_off(ask):
     products = (Product("1", "Baño", 38000, "Hasta 10 kilos"),)
 
     assert ask("mi perro pesa 30 kilos, ¿cuánto vale el baño?", products=products).handoff_reason
+
+
+def test_product_is_not_quoted_for_a_vehicle_that_it_does_not_name(ask):
+    products = build_products("Batería 42 amperios", "Llanta moto", "Casco moto", "Aceite moto")
+
+    assert ask("¿cuánto vale la batería de moto?", products=products).handoff_reason

@@ -3,6 +3,7 @@
 from collections.abc import Set
 from dataclasses import replace
 
+from alaorden.assistant.engine.language.numbers import find_unit
 from alaorden.assistant.engine.language.terms import Term, get_search_keys
 from alaorden.assistant.engine.retrieval.catalog import Catalog, CatalogEntry, is_accompaniment
 from alaorden.assistant.engine.retrieval.product_ranking import TermHit, list_unmentioned_terms
@@ -93,7 +94,10 @@ def _is_other_variant(entry: CatalogEntry, term: Term, terms: list[Term]) -> boo
     unmentioned = list_unmentioned_terms(entry.name_terms, terms)
     if term.has_flag("subject"):
         # A bath for dogs is not a bath for a cat: both are kinds of one concept.
-        return not (term.parent_concepts - {"sold_in_pairs"}).isdisjoint(entry.parent_concepts)
+        is_other_kind = (term.parent_concepts - {"sold_in_pairs"}) & entry.parent_concepts
+        # "Batería de moto" names a kind of battery, whereas "kilo de ropa" is an amount.
+        names_kind = term.previous_text == "de" and not any(find_unit(t.word) for t in terms)
+        return bool(is_other_kind or (unmentioned and names_kind))
     if term.has_flag("container"):
         return any(own.has_flag("container") or find_pricing_unit(own) for own in unmentioned)
     return bool(unmentioned)
