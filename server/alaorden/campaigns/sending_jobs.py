@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 
 DEFAULT_RETRY_SECONDS = 1
 # A batch occupies a thread until its last response, so a stalled provider must not get them all.
-MAX_BATCHES_PER_CHANNEL = 4
+MAX_BATCHES_PER_CHANNEL = 5
 # The outcomes that arrive within this time share a transaction.
 OUTCOME_WAIT_SECONDS = 0.5
 

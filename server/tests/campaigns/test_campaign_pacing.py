@@ -77,7 +77,7 @@ def test_stalled_channel_holds_two_seconds_of_messages(
     assert count_rows(Message) == 32
 
 
-def test_channel_has_at_most_four_unfinished_batches(create_campaign, workspace, clock):
+def test_channel_has_at_most_five_unfinished_batches(create_campaign, workspace, clock):
     create_customers(workspace, 50)
     create_campaign().post("launch")
     (campaign,) = fetch_all(Campaign)
@@ -87,4 +87,4 @@ def test_channel_has_at_most_four_unfinished_batches(create_campaign, workspace,
     batch_count = db.session.scalar(
         text("SELECT count(*) FROM procrastinate_jobs WHERE task_name LIKE '%send_batch'")
     )
-    assert batch_count == 4
+    assert batch_count == 5
