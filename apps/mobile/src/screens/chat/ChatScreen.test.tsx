@@ -117,6 +117,16 @@ describe('messages', () => {
 });
 
 describe('sending', () => {
+  it('explains a refusal under its bubble, with no toast over it', async () => {
+    await renderChat({ handlers: { 'POST /messages': createErrorResponse(403, 'forbidden') } });
+    typeText('Son $45.000');
+
+    await pressButton('Enviar');
+
+    expect(await screen.findByText(/No tienes permiso/)).toBeOnTheScreen();
+    expect(screen.queryByText('Un mensaje no se pudo enviar.')).toBeNull();
+  });
+
   it('shows one bubble when the socket delivers a message whose response was lost', async () => {
     const { api, queryClient } = await renderChat({
       handlers: { 'POST /messages': NETWORK_FAILURE },
