@@ -12,7 +12,7 @@ class Config(BaseSettings):
     model_config = SettingsConfigDict(frozen=True, env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = Field(repr=False)
-    database_pool_size: int = 10
+    database_pool_size: int = 8
     secret_key: str = Field(min_length=32, repr=False)
     encryption_key: str = Field(min_length=44, max_length=44, repr=False)
     public_url: str | None = None
