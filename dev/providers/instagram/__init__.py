@@ -7,8 +7,12 @@ from alaorden.channels.types import ChannelKind
 from dev.providers.accounts import JsonObject, build_token
 from dev.providers.credentials import INSTAGRAM_APP_ID, INSTAGRAM_APP_SECRET
 from dev.providers.meta import graph, oauth
-from dev.providers.meta.protocol import TOKEN_LIFETIME_SECONDS, GraphError, authenticate_request, render_error
-
+from dev.providers.meta.protocol import (
+    TOKEN_LIFETIME_SECONDS,
+    GraphError,
+    authenticate_request,
+    render_error,
+)
 
 blueprint = Blueprint("instagram", __name__, url_prefix="/instagram")
 blueprint.register_error_handler(GraphError, render_error)

@@ -8,7 +8,13 @@ from flask import Blueprint, Response, redirect, render_template, request, url_f
 from werkzeug.wrappers import Response as BaseResponse
 
 from alaorden.channels.types import ChannelKind
-from dev.providers.accounts import DEMO_ACCOUNT_IDS, DEMO_BUSINESS_NAME, Account, JsonObject, build_token
+from dev.providers.accounts import (
+    DEMO_ACCOUNT_IDS,
+    DEMO_BUSINESS_NAME,
+    Account,
+    JsonObject,
+    build_token,
+)
 from dev.providers.credentials import META_APP_ID, META_APP_SECRET, WHATSAPP_SIGNUP_CONFIG_ID
 from dev.providers.meta.protocol import TOKEN_LIFETIME_SECONDS, GraphError, get_access_token
 from dev.providers.state import get_state
