@@ -25,7 +25,10 @@ function isBuildCurrent(): boolean {
 }
 
 if (!isBuildCurrent()) {
-  execFileSync('vite', ['build', '--config=dev/preview/vite.config.ts', '--logLevel=error'], {
+  // Only a development build reports faults such as text outside <Text>, which a phone rejects.
+  const options = ['--config=dev/preview/vite.config.ts', '--mode=development', '--logLevel=error'];
+  execFileSync('vite', ['build', ...options], {
+    env: { ...process.env, NODE_ENV: 'development' },
     cwd: ROOT_DIRECTORY,
     stdio: 'inherit',
   });

@@ -27,14 +27,15 @@ interface Fixtures {
   ) => Promise<{ account: ProviderAccount; channel: Channel }>;
 }
 
-/** Fails a test whose page throws or logs an error. */
+/** Fails a test whose page throws or logs an error or a warning. */
 export const test = baseTest.extend<Fixtures>({
   page: async ({ page }, use) => {
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     page.on('console', message => {
       const text = message.text();
-      if (message.type() === 'error' && !EXPECTED_CONSOLE_ERRORS.some(item => item.test(text))) {
+      const isProblem = ['error', 'warning'].includes(message.type());
+      if (isProblem && !EXPECTED_CONSOLE_ERRORS.some(item => item.test(text))) {
         errors.push(text);
       }
     });
