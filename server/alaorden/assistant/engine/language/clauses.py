@@ -47,6 +47,7 @@ class Clause:
         return any(
             term.word.is_verb_form
             and term.is_generic
+            and not term.is_variant_name
             and term.previous_text not in DETERMINERS | {"de"}
             and not _PARTICIPLE.search(term.lemma)
             for term in self.terms

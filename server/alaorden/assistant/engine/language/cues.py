@@ -36,7 +36,12 @@ def remove_social_phrases(words: list[Word]) -> tuple[list[Word], frozenset[str]
     ]
     removed_indexes = {index for match in matches for index in match.indexes}
     remaining = [word for index, word in enumerate(words) if index not in removed_indexes]
-    return remaining, frozenset(match.label for match in matches)
+    cues = frozenset(match.label for match in matches)
+    if not matches:
+        return remaining, cues
+    # An anchored phrase can match only once its neighbours are gone: "qué más mi gente".
+    remaining, more_cues = remove_social_phrases(remaining)
+    return remaining, cues | more_cues
 
 
 def _is_plural_vocative(match: PatternMatch, words: list[Word]) -> bool:

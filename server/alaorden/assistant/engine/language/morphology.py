@@ -57,6 +57,20 @@ _SOUND_RULES = [
         (r"([^r])\1", r"\1"),
     ]
 ]
+# How customers spell the English words of brands and products: "tour", "light", "hass".
+_LOANWORD_RULES = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in [
+        (r"ight$", "ai"),
+        (r"^h", "j"),
+        (r"ou", "u"),
+        (r"ea", "i"),
+        (r"th", "t"),
+        (r"ll", "l"),
+        (r"i([^aeiou])e$", r"ai\1"),
+        (r"a([^aeiou])e$", r"ei\1"),
+    ]
+]
 # Snowball keeps these suffixes, or recognises them only with an accent.
 _SUFFIX_RULES = [
     (re.compile(pattern), replacement)
@@ -134,3 +148,10 @@ def get_sound_key(word: str) -> str:
     for pattern, replacement in _SOUND_RULES:
         word = pattern.sub(replacement, word)
     return word
+
+
+def get_loanword_sound_key(word: str) -> str:
+    """Return the sound key of `word` read as English."""
+    for pattern, replacement in _LOANWORD_RULES:
+        word = pattern.sub(replacement, word)
+    return get_sound_key(word)

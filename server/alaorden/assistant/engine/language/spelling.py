@@ -10,6 +10,7 @@ from rapidfuzz.distance import OSA
 from alaorden.assistant.engine.language.lexicon import load_lexicon
 from alaorden.assistant.engine.language.morphology import (
     find_infinitives,
+    get_loanword_sound_key,
     get_singular,
     get_sound_key,
     get_stem,
@@ -17,6 +18,7 @@ from alaorden.assistant.engine.language.morphology import (
 )
 from alaorden.assistant.engine.language.words import Word
 
+MIN_CLIPPING_LENGTH = 6
 MIN_COMPOUND_PART_LENGTH = 3
 MIN_LENGTH_FOR_ONE_EDIT = 5
 MIN_LENGTH_FOR_SUBSTITUTION = 7
@@ -31,6 +33,11 @@ class Speller:
         self._business_lemmas = {get_singular(token) for token in set(business_tokens)}
         self._business_stems = set(map(get_stem, self._business_lemmas))
         self._business_sounds = _index_by_sound(self._business_lemmas)
+        self._loanword_sounds = {
+            get_loanword_sound_key(token): token
+            for token in sorted(self._product_tokens)
+            if token.isalpha()
+        }
 
     def read_business_word(self, token: str) -> Word:
         """Resolve inflections only: the business's spelling is the reference."""
@@ -91,12 +98,16 @@ class Speller:
         ):
             return restored
         keys = [get_sound_key(form) for form in (token, get_singular(token), token.rstrip("s"))]
-        for sounds in (self._business_sounds, _index_lexicon_by_sound()):
+        for sounds in (self._business_sounds, _index_lexicon_by_sound(), self._loanword_sounds):
             for key in keys:
                 if key in sounds:
                     return sounds[key]
+        if loanword := self._loanword_sounds.get(get_loanword_sound_key(token)):
+            return loanword
         if near_word := _find_near_word(keys[1], self._business_sounds):
             return near_word
+        if full_word := self._complete_clipping(token):
+            return full_word
         # "Revisor" derives from the business's "revisoría" and is no typo of "revisar".
         stem = get_stem(get_singular(token))
         if stem in self._business_stems or len(keys[0]) < MIN_LENGTH_FOR_SUBSTITUTION:
@@ -105,6 +116,13 @@ class Speller:
         if _VERB_ENDING.search(token) and stem in _index_lexicon_by_stem():
             return _index_lexicon_by_stem()[stem]
         return _find_near_word(keys[0], _index_lexicon_by_sound())
+
+    def _complete_clipping(self, token: str) -> str | None:
+        """Read "salchi" as "salchipapa", if only one word of the product names starts so."""
+        if len(token) < MIN_CLIPPING_LENGTH:
+            return None
+        words = {get_singular(word) for word in self._product_tokens if word.startswith(token)}
+        return words.pop() if len(words) == 1 else None
 
 
 def _create_word(token: str) -> Word:

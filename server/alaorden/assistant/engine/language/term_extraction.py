@@ -100,7 +100,7 @@ def _create_term(words: list[Word], index: int, labels: set[str], weight: float)
     else:
         is_generic = bool(
             (labels and word.number is None) or find_unit(word)
-        ) or word.lemma.endswith(("mente", "isimo"))
+        ) or word.lemma.endswith(("mente", "isimo", "isima"))
     term = Term(word, index, word.lemma, concepts, is_generic, weight)
     if word.number is None:
         return term

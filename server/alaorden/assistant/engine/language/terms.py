@@ -12,6 +12,7 @@ STEM_STRENGTH = 0.9
 RELATED_STRENGTH = 0.8
 # "Entrega" occurs in many texts that are not about delivery.
 GENERIC_KIND_STRENGTH = 0.65
+MAX_SIZE_METRES = 3
 COUNT_DIMENSION = "count"
 SERVING_DIMENSION = "serving"
 # Other nouns can count the same thing: "6 puestos" and "6 sillas", "3 días" and "3 veces".
@@ -59,6 +60,11 @@ class Term:
         return self.word.is_verb_form and self.concepts in ({"payment"}, {"delivery"})
 
     @property
+    def is_variant_name(self) -> bool:
+        """After an article, "la completa" and "la media" name a variant and are not verbs."""
+        return self.previous_text in ("el", "la") and bool(self.axes)
+
+    @property
     def is_plain_number(self) -> bool:
         """A number in a phrase, such as the age in "tiene 15", has a concept."""
         return self.word.number is not None and not self.concepts
@@ -73,6 +79,9 @@ class Term:
         keys = {f"concept:{name}": RELATED_STRENGTH for name in related}
         if self.word.number is not None:
             keys[f"{self._get_compatible_number_form()}:{self.lemma}"] = STEM_STRENGTH
+            # A width of "1.60" is listed as "160x190".
+            if self.word.number % 1 and 1 < self.word.number < MAX_SIZE_METRES and not self.measure:
+                keys[f"number:{round(self.word.number * 100)}"] = STEM_STRENGTH
         return keys | self._get_own_keys()
 
     def get_document_keys(self) -> dict[str, float]:

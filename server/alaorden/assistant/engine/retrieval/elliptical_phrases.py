@@ -16,14 +16,15 @@ def select_without_head(
     hints: Hints,
 ) -> set[int]:
     names_variant = required or any(
-        hit.strengths and not hit.term.word.is_verb_form for hit in hits
+        hit.strengths and (hit.term.is_variant_name or not hit.term.word.is_verb_form)
+        for hit in hits
     )
     if names_variant and (siblings := candidates & catalog.find_siblings(hints.focus)):
         return siblings
     subjects = [h for h in hits if required and h.is_subject and candidates & h.strengths.keys()]
     terms = [hit.term for hit in required + subjects]
     if not any(map(_is_noun, terms)):
-        modifiers = terms or [hit.term for hit in hits if "plain" in hit.term.concepts]
+        modifiers = terms + [hit.term for hit in hits if "plain" in hit.term.concepts]
         return _select_by_modifier(catalog, candidates, modifiers, hints)
     is_specific = not all(hit.is_subject or hit.term.has_flag("subject") for hit in required)
     # "Abrir una moto" asks for a service, and "Copia de llave de moto" is another one.

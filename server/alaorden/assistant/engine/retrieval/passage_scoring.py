@@ -8,8 +8,9 @@ from dataclasses import dataclass
 
 from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question
 from alaorden.assistant.engine.language.terms import RELATED_STRENGTH, Term
+from alaorden.assistant.engine.retrieval.passage_record import Passage
 from alaorden.assistant.engine.retrieval.query_terms import UNRELATED_PRODUCT_WEIGHT, QueryTerm
-from alaorden.assistant.engine.types import Source, SourceKind
+from alaorden.assistant.engine.types import SourceKind
 
 MIN_EVIDENCE = 0.7
 MIN_EVIDENCE_PER_MISS = 1.6
@@ -28,6 +29,10 @@ FIGURE_MISS_FACTOR = 1.5
 TIMING_CUES = frozenset({"duration", "when"})
 BACKGROUND_MISS_FACTOR = 0.35
 MAX_CONTEXT_MISS_OF_RESTATEMENT = 0.5
+MAX_PLAUSIBLE_MISS = 0.85
+POLICY_CUES = frozenset(
+    {"permission", "obligation", "how", "alternative", "eligibility", "inclusion"}
+)
 
 TOPIC_COVERAGE_BONUS = 0.4
 RELATED_COVERAGE_BONUS = 0.2
@@ -39,32 +44,12 @@ OTHER_TOPIC_PENALTY = 0.2
 
 
 @dataclass(frozen=True)
-class Passage:
-    """An FAQ or a sentence of the free text.
-
-    `topic` has the weight and index keys of each specific term of the FAQ's question or of the
-    sentence, and `leading_keys` those of the first such term of the title and of `text`.
-    `is_lead_time` marks the FAQ about how long the business usually takes.
-    """
-
-    index: int
-    text: str
-    source: Source
-    topic: list[tuple[float, frozenset[str]]]
-    leading_keys: frozenset[str]
-    question_cues: frozenset[str]
-    answer_types: frozenset[str]
-    names_product: bool
-    states_limit: bool
-    is_lead_time: bool
-
-
-@dataclass(frozen=True)
 class PassageMatch:
     passage: Passage
     score: float
     is_accepted: bool
     is_same_question: bool
+    is_plausible: bool
     has_miss: bool
     matched_places: frozenset[str]
 
@@ -90,17 +75,19 @@ def score_passage(passage: Passage, query: list[QueryTerm], question: Question) 
     overlap = _measure_overlap(passage, query, question)
     score = _compute_score(passage, overlap)
     is_same_question = _is_same_question(passage, overlap, question)
-    is_accepted = (
+    is_eligible = (
         _has_answer_type(passage, overlap.asked_types)
         and not _is_price_of_other_item(passage, overlap)
         and not _ignores_situation(overlap)
-        and (is_same_question or (_has_evidence(passage, overlap, score) and _has_topic(overlap)))
     )
+    has_evidence = _has_evidence(passage, overlap, score) and _has_topic(overlap)
+    is_accepted = is_eligible and (is_same_question or has_evidence)
     return PassageMatch(
         passage=passage,
         score=score,
         is_accepted=is_accepted,
         is_same_question=is_same_question and is_accepted,
+        is_plausible=is_eligible and _is_plausible(overlap, question),
         has_miss=overlap.miss > 0,
         matched_places=frozenset(item.term.lemma for item in overlap.hits if item.is_served_place),
     )
@@ -173,6 +160,26 @@ def _has_evidence(passage: Passage, overlap: _Overlap, score: float) -> bool:
     )
     ratio = MIN_EVIDENCE_PER_MISS_AT_HIGH_SCORE if allows_more_misses else MIN_EVIDENCE_PER_MISS
     return evidence >= max(MIN_EVIDENCE, overlap.miss * _get_miss_factor(overlap) * ratio)
+
+
+def _is_plausible(overlap: _Overlap, question: Question) -> bool:
+    """Return whether a passage with weak evidence may still answer, if no other comes close."""
+    if (
+        overlap.miss > MAX_PLAUSIBLE_MISS
+        or "price" in overlap.asked_types
+        or not overlap.is_literal
+    ):
+        return False
+    # "Tengo marcapasos, ¿puedo volar?" depends on a situation that the passage does not cover.
+    if any(item.is_context and item.is_distinctive for item in overlap.missed):
+        return False
+    if overlap.miss and not any(item.is_distinctive for item in overlap.hits):
+        return False
+    if question.cues & POLICY_CUES:
+        return True
+    matched_weight = sum(i.weight for i in overlap.hits if i.term.concepts or not i.term.is_generic)
+    missed_weight = sum(item.weight for item in overlap.missed)
+    return "stock" not in question.cues and matched_weight >= missed_weight
 
 
 def _find_focus(passage: Passage, hits: list[QueryTerm]) -> Term | None:

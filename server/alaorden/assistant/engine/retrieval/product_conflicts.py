@@ -28,6 +28,9 @@ def exclude_conflicts(
         satisfying = candidates & hit.strengths.keys()
         if hit.term.is_negated:
             candidates = satisfying or _exclude_having(catalog, candidates, hit.term)
+        elif hit.term.word.is_infinitive and hit.term.previous_text == "por" and hit.strengths:
+            # "¿Cuánto por abrirlo?" asks for that service, whatever else the message mentions.
+            candidates = satisfying
         elif single_units := _select_single_units(catalog, candidates, hit.term):
             candidates = single_units
         elif hit.term.has_flag("subject") or _selects_variant(hit, hits):

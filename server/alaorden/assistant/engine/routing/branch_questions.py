@@ -51,6 +51,9 @@ def _implies_hours(turn: Turn, question: Question, cues: frozenset[str], has_pas
     topic, has_day = turn.state.topic, bool(question.clause.time_reference.days)
     if "clock_time" in cues:
         names_branch = bool(find_named_branches(turn, question.clause.terms))
+        # "¿A qué hora sale la lancha?" has a subject of its own.
+        if has_passage and question.subject_terms and not names_branch:
+            return False
         return topic != "passage" or has_day or names_branch
     asks_presence = "visit" in cues or (
         "stock" in cues and "question" not in cues and topic != "product"

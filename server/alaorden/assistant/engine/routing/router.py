@@ -5,7 +5,12 @@ from alaorden.assistant.engine.routing.booking_questions import is_booking_reque
 from alaorden.assistant.engine.routing.branch_questions import route_branches, route_planned_visit
 from alaorden.assistant.engine.routing.follow_ups import get_inherited_cues
 from alaorden.assistant.engine.routing.product_questions import route_products
-from alaorden.assistant.engine.skills.knowledge import answer_passages, find_passages
+from alaorden.assistant.engine.skills.knowledge import (
+    answer_passages,
+    find_closest_passage,
+    find_passages,
+    find_previous_passage,
+)
 from alaorden.assistant.engine.skills.products import answer_catalog
 from alaorden.assistant.engine.turn import NO_ANSWER, Answer, Turn
 
@@ -23,5 +28,7 @@ def answer_question(turn: Turn, question: Question) -> Answer:
         or answer_passages(turn, question, passages)
         or answer_catalog(turn, question)
         or route_planned_visit(turn, question, cues)
+        or answer_passages(turn, question, find_previous_passage(turn, question))
+        or answer_passages(turn, question, find_closest_passage(turn, question, cues))
         or NO_ANSWER
     )

@@ -1,6 +1,6 @@
 """Answers with an FAQ or a sentence of the free text, in the owner's own words."""
 
-from alaorden.assistant.engine.language.clauses import create_clause
+from alaorden.assistant.engine.language.clauses import Clause, create_clause
 from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question, is_request
 from alaorden.assistant.engine.retrieval.passage_scoring import PassageMatch
 from alaorden.assistant.engine.turn import Answer, Turn
@@ -18,12 +18,31 @@ def find_passages(turn: Turn, question: Question, cues: frozenset[str]) -> list[
     if "denial" in cues and not is_request(clause):
         return []
     if state.topic_text:
-        words = turn.index.analyzer.read_customer_words(state.topic_text)
-        context = (*context, create_clause(words, turn.today, has_question_mark=False))
+        context = (*context, _read_topic(turn))
     passages = turn.index.passages.find_answers(Question(clause, context))
     # A statement may be a remark or a report, so it needs a passage that fits every word.
     allows_misses = is_request(clause) and not _asks_for_product(turn, question)
     return [match for match in passages if allows_misses or not match.has_miss]
+
+
+def find_previous_passage(turn: Turn, question: Question) -> list[PassageMatch]:
+    """Answer a bare "¿y cuánto cobran?" with the previous passage, if that has the figure."""
+    state, asked_types = turn.state, question.cues & ANSWER_TYPE_CUES
+    if state.topic != "passage" or question.subject_terms or question.context or not asked_types:
+        return []
+    passages = turn.index.passages.find_answers(Question(_read_topic(turn)))
+    return [match for match in passages[:1] if asked_types <= match.passage.answer_types]
+
+
+def find_closest_passage(
+    turn: Turn, question: Question, cues: frozenset[str]
+) -> list[PassageMatch]:
+    """The last resort for a question that no skill answers and that asks for no product."""
+    if not is_request(question.clause) or _asks_for_product(turn, question):
+        return []
+    return turn.index.passages.find_closest(
+        Question(question.clause.add_cues(cues), question.context)
+    )
 
 
 def answer_passages(turn: Turn, question: Question, passages: list[PassageMatch]) -> Answer | None:
@@ -37,6 +56,11 @@ def answer_passages(turn: Turn, question: Question, passages: list[PassageMatch]
     state.cues = sorted(question.cues & ANSWER_TYPE_CUES)
     text = "\n".join(match.passage.text for match in passages)
     return Answer(text, tuple(match.passage.source for match in passages))
+
+
+def _read_topic(turn: Turn) -> Clause:
+    words = turn.index.analyzer.read_customer_words(turn.state.topic_text)
+    return create_clause(words, turn.today, has_question_mark=False)
 
 
 def _asks_for_product(turn: Turn, question: Question) -> bool:

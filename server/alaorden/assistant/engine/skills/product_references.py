@@ -1,7 +1,7 @@
 """Works out which products a question is about, from its words, its context or the dialogue."""
 
 from dataclasses import replace
-from itertools import dropwhile
+from itertools import dropwhile, takewhile
 
 from alaorden.assistant.engine.language.clauses import Clause
 from alaorden.assistant.engine.language.questions import ANSWER_TYPE_CUES, Question
@@ -9,7 +9,8 @@ from alaorden.assistant.engine.language.terms import Term
 from alaorden.assistant.engine.retrieval.catalog import Catalog
 from alaorden.assistant.engine.retrieval.mentions import find_mentions, find_other_product
 from alaorden.assistant.engine.retrieval.product_matching import Mention
-from alaorden.assistant.engine.retrieval.product_ranking import Hints
+from alaorden.assistant.engine.retrieval.product_ranking import Hints, is_fully_named
+from alaorden.assistant.engine.retrieval.quantities import find_trailing_number, is_sold_per_person
 from alaorden.assistant.engine.skills.products import PRODUCT_CUES
 from alaorden.assistant.engine.turn import Turn
 
@@ -37,6 +38,7 @@ def resolve_products(turn: Turn, question: Question) -> list[Mention]:
     return (
         _complete_from_context(catalog, question, focus)
         or mentions
+        or _apply_party_size(catalog, question, focus)
         or _reuse_focus(turn, question, focus)
     )
 
@@ -90,11 +92,35 @@ def _complete_from_context(catalog: Catalog, question: Question, focus: list[int
         terms = list(
             dropwhile(lambda t: not (t.word.number or catalog.find_products(t)), clause.terms)
         )
-        if any(catalog.names.find_documents(term) for term in terms if not term.is_generic):
+        specific = [term for term in terms if not term.is_generic]
+        is_described = sum(bool(catalog.find_products(term)) for term in specific) > 1
+        if is_described or any(map(catalog.names.find_documents, specific)):
             hints = Hints(question.context_terms + numbers, focus)
-            if mentions := find_mentions(catalog, terms + own_terms, hints):
+            mentions = find_mentions(catalog, terms + own_terms, hints)
+            if mentions := mentions or _match_sentence_subject(catalog, terms, question, hints):
                 return mentions
     return []
+
+
+def _match_sentence_subject(
+    catalog: Catalog, terms: list[Term], question: Question, hints: Hints
+) -> list[Mention]:
+    """Resolve "el comején se comió el clóset, ¿qué vale el tratamiento?" from before the verb."""
+    subject = list(takewhile(lambda term: not term.word.is_verb_form, terms))
+    phrase = subject + question.clause.terms
+    mentions = find_mentions(catalog, phrase, hints) if 0 < len(subject) < len(terms) else []
+    entries = [catalog.entries[index] for mention in mentions for index in mention.candidates]
+    return mentions if len(entries) == 1 and is_fully_named(entries[0], phrase) else []
+
+
+def _apply_party_size(catalog: Catalog, question: Question, focus: list[int]) -> list[Mention]:
+    """Resolve "somos 3, ¿cuánto sería?" to the product under discussion, if sold per person."""
+    specific = [term for term in question.context_terms if not term.is_generic]
+    if question.subject_terms or "price" not in question.cues or len(specific) != 1:
+        return []
+    count = find_trailing_number(question.context_terms)
+    is_per_person = len(focus) == 1 and is_sold_per_person(catalog.entries[focus[0]])
+    return [Mention(focus, int(count.word.number or 0))] if count and is_per_person else []
 
 
 def _reuse_focus(turn: Turn, question: Question, focus: list[int]) -> list[Mention]:
@@ -107,6 +133,10 @@ def _reuse_focus(turn: Turn, question: Question, focus: list[int]) -> list[Menti
     # "Quiero..." alone may be the start of any request.
     cues = question.cues & ((PRODUCT_CUES - {"order"}) | ANSWER_TYPE_CUES)
     if has_subject or not cues or not focus:
+        return []
+    # "¿Y de noche cuánto vale?" asks about a variant that the product may not be.
+    variants = [term for term in question.clause.terms if term.has_flag("variant")]
+    if any(catalog.find_products(term).keys().isdisjoint(focus) for term in variants):
         return []
     if state.is_choosing_product:
         return [Mention(focus)]
