@@ -1,5 +1,6 @@
 import pytest
 
+from alaorden.assistant.engine.language.text import split_sentences
 from alaorden.assistant.engine.types import Faq, Product
 
 
@@ -140,3 +141,25 @@ def test_weak_match_is_not_used_if_it_omits_the_customers_situation(ask):
 )
 def test_question_about_the_customers_own_order_is_handed_off(ask, text):
     assert ask(text).handoff_reason
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("hay wifi. no fiamos.", ["hay wifi.", "no fiamos."]),
+        ("• Hay wifi • No fiamos", ["Hay wifi", "No fiamos"]),
+        ("Hay wifi 😊 No fiamos", ["Hay wifi 😊", "No fiamos"]),
+        ("De 8 a. m. a 5 p. m. No fiamos.", ["De 8 a. m. a 5 p. m.", "No fiamos."]),
+        ("atiende la dra. gómez", ["atiende la dra. gómez"]),
+        ("Hay wifi; pida la clave", ["Hay wifi; pida la clave"]),
+        ("; ".join(["hay wifi"] * 40), ["hay wifi"] * 40),
+    ],
+)
+def test_informal_free_text_is_split_into_sentences(text, expected):
+    assert split_sentences(text) == expected
+
+
+def test_synonym_of_a_word_in_the_business_name_must_be_accounted_for(ask):
+    products = build_products(("Entalle de camisa", 16000, ""))
+
+    assert ask("dan cursos de modisteria", name="Taller Puntada", products=products).handoff_reason

@@ -95,7 +95,9 @@ class Catalog:
         """
         if term.is_generic:
             return False
-        if self._proper_names.find_documents(term):
+        # A branch named "Taller Centro" does not make "curso" the business's subject.
+        own_word = replace(term, concepts=frozenset()) if term.has_flag("broad") else term
+        if self._proper_names.find_documents(own_word):
             return term.has_flag("subject") or not self.names.find_documents(term)
         if not term.has_flag("subject"):
             return False
