@@ -13,7 +13,7 @@ from alaorden.assistant.engine.retrieval.query_terms import UNRELATED_PRODUCT_WE
 from alaorden.assistant.engine.types import SourceKind
 
 MIN_EVIDENCE = 0.7
-MIN_EVIDENCE_PER_MISS = 1.6
+MIN_EVIDENCE_PER_MISS = 2
 MIN_SCORE = 0.75
 # The requested type of answer supports a passage, as does a shared topic without any miss.
 MIN_SUPPORTED_SCORE = 0.45
@@ -29,10 +29,6 @@ FIGURE_MISS_FACTOR = 1.5
 TIMING_CUES = frozenset({"duration", "when"})
 BACKGROUND_MISS_FACTOR = 0.35
 MAX_CONTEXT_MISS_OF_RESTATEMENT = 0.5
-MAX_PLAUSIBLE_MISS = 0.85
-POLICY_CUES = frozenset(
-    {"permission", "obligation", "how", "alternative", "eligibility", "inclusion"}
-)
 
 TOPIC_COVERAGE_BONUS = 0.4
 RELATED_COVERAGE_BONUS = 0.2
@@ -49,7 +45,6 @@ class PassageMatch:
     score: float
     is_accepted: bool
     is_same_question: bool
-    is_plausible: bool
     has_miss: bool
     matched_places: frozenset[str]
 
@@ -87,7 +82,6 @@ def score_passage(passage: Passage, query: list[QueryTerm], question: Question) 
         score=score,
         is_accepted=is_accepted,
         is_same_question=is_same_question and is_accepted,
-        is_plausible=is_eligible and _is_plausible(overlap, question),
         has_miss=overlap.miss > 0,
         matched_places=frozenset(item.term.lemma for item in overlap.hits if item.is_served_place),
     )
@@ -160,26 +154,6 @@ def _has_evidence(passage: Passage, overlap: _Overlap, score: float) -> bool:
     )
     ratio = MIN_EVIDENCE_PER_MISS_AT_HIGH_SCORE if allows_more_misses else MIN_EVIDENCE_PER_MISS
     return evidence >= max(MIN_EVIDENCE, overlap.miss * _get_miss_factor(overlap) * ratio)
-
-
-def _is_plausible(overlap: _Overlap, question: Question) -> bool:
-    """Return whether a passage with weak evidence may still answer, if no other comes close."""
-    if (
-        overlap.miss > MAX_PLAUSIBLE_MISS
-        or "price" in overlap.asked_types
-        or not overlap.is_literal
-    ):
-        return False
-    # "Tengo marcapasos, ¿puedo volar?" depends on a situation that the passage does not cover.
-    if any(item.is_context and item.is_distinctive for item in overlap.missed):
-        return False
-    if overlap.miss and not any(item.is_distinctive for item in overlap.hits):
-        return False
-    if question.cues & POLICY_CUES:
-        return True
-    matched_weight = sum(i.weight for i in overlap.hits if i.term.concepts or not i.term.is_generic)
-    missed_weight = sum(item.weight for item in overlap.missed)
-    return "stock" not in question.cues and matched_weight >= missed_weight
 
 
 def _find_focus(passage: Passage, hits: list[QueryTerm]) -> Term | None:

@@ -25,9 +25,6 @@ FAQ_ANSWER_WEIGHT = 0.85
 RUNNER_UP_RATIO = 0.75
 # An accepted passage is dropped if a rejected one is much closer to the question.
 MIN_RATIO_TO_BEST = 0.7
-# A passage with weak evidence must lead the next by this much. Without one, the floor applies.
-MIN_LEAD = 0.15
-MIN_RUNNER_UP_SCORE = -0.3
 _PLACE_NAME = re.compile(r"(?<=[a-záéíóú,] )[A-ZÁÉÍÓÚ]\w+")
 _EXCEPTION = re.compile(r"\b(?:no|menos|excepto|salvo)\b", re.IGNORECASE)
 _LIMIT = re.compile(
@@ -79,14 +76,6 @@ class PassageIndex:
             if match.score >= best.score * RUNNER_UP_RATIO
             and match.matched_places >= best.matched_places
         ]
-
-    def find_closest(self, question: Question) -> list[PassageMatch]:
-        """Return the best passage if it is plausible and clearly ahead of the next, or none."""
-        ranked = self.rank_passages(question)
-        if not ranked or not ranked[0].is_plausible:
-            return []
-        runner_up_score = max([MIN_RUNNER_UP_SCORE, *(match.score for match in ranked[1:])])
-        return ranked[:1] if ranked[0].score - runner_up_score >= MIN_LEAD else []
 
     def _add_passage(self, text: str, source: Source) -> None:
         index, is_faq = len(self.passages), source.kind is SourceKind.FAQ

@@ -7,7 +7,6 @@ from alaorden.assistant.engine.routing.follow_ups import get_inherited_cues
 from alaorden.assistant.engine.routing.product_questions import route_products
 from alaorden.assistant.engine.skills.knowledge import (
     answer_passages,
-    find_closest_passage,
     find_passages,
     find_previous_passage,
 )
@@ -29,6 +28,5 @@ def answer_question(turn: Turn, question: Question) -> Answer:
         or answer_catalog(turn, question)
         or route_planned_visit(turn, question, cues)
         or answer_passages(turn, question, find_previous_passage(turn, question))
-        or answer_passages(turn, question, find_closest_passage(turn, question, cues))
         or NO_ANSWER
     )

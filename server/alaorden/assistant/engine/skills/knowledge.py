@@ -34,17 +34,6 @@ def find_previous_passage(turn: Turn, question: Question) -> list[PassageMatch]:
     return [match for match in passages[:1] if asked_types <= match.passage.answer_types]
 
 
-def find_closest_passage(
-    turn: Turn, question: Question, cues: frozenset[str]
-) -> list[PassageMatch]:
-    """The last resort for a question that no skill answers and that asks for no product."""
-    if not is_request(question.clause) or _asks_for_product(turn, question):
-        return []
-    return turn.index.passages.find_closest(
-        Question(question.clause.add_cues(cues), question.context)
-    )
-
-
 def answer_passages(turn: Turn, question: Question, passages: list[PassageMatch]) -> Answer | None:
     if not passages:
         return None
