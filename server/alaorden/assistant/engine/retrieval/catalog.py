@@ -97,8 +97,8 @@ class Catalog:
             return False
         # A branch named "Taller Centro" does not make "curso" the business's subject.
         own_word = replace(term, concepts=frozenset()) if term.has_flag("broad") else term
-        if self._proper_names.find_documents(own_word):
-            return term.has_flag("subject") or not self.names.find_documents(term)
+        if self._proper_names.has_documents(own_word):
+            return term.has_flag("subject") or not self.names.has_documents(term)
         if not term.has_flag("subject"):
             return False
         mention_count = len(self._prose.find_documents(term)) + len(

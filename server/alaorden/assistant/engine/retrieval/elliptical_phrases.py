@@ -68,7 +68,7 @@ def _select_by_modifier(
 def _exclude_other_items(catalog: Catalog, candidates: set[int], terms: list[Term]) -> set[int]:
     """Drop the products that only contain, or work on, the item that `terms` name."""
     # Where aquariums are sold, "el acuario de 100 litros" is not "Mantenimiento de acuario".
-    if catalog.heads.find_documents(terms[0]):
+    if catalog.heads.has_documents(terms[0]):
         for term in terms:
             if term.measure:
                 candidates = candidates & catalog.names.find_documents(term).keys()

@@ -59,7 +59,7 @@ def find_other_product(catalog: Catalog, focus: list[int]) -> list[Mention]:
 def _split_segments(catalog: Catalog, terms: list[Term]) -> list[list[Term]]:
     segments: list[list[Term]] = []
     for term in terms:
-        is_added_product = term.is_accompaniment and catalog.heads.find_documents(term)
+        is_added_product = term.is_accompaniment and catalog.heads.has_documents(term)
         if term.follows_separator or is_added_product or not segments:
             segments.append([])
         segments[-1].append(term)
@@ -87,7 +87,7 @@ def _is_one_product(catalog: Catalog, mention: Mention, segments: list[list[Term
     content = [term for term in segments[0] if not term.is_generic]
     if content and all(term.word.number for term in content):
         return False
-    nouns = [term for segment in segments for term in segment if catalog.heads.find_documents(term)]
+    nouns = [term for segment in segments for term in segment if catalog.heads.has_documents(term)]
     # Two products that a bundle's description lists are still two products.
     if mention.uses_description and not mention.names_head and nouns and nouns[0] in segments[0]:
         return False

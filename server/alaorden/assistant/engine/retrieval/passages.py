@@ -110,7 +110,7 @@ class PassageIndex:
                 leading_keys=_get_leading_keys(title_terms) | _get_leading_keys(answer_terms),
                 question_cues=question_cues,
                 answer_types=find_answer_types(text),
-                names_product=any(map(self._catalog.heads.find_documents, specific)),
+                names_product=any(map(self._catalog.heads.has_documents, specific)),
                 states_limit=_LIMIT.search(fold_text(f"{source.title} {text}")) is not None,
                 is_lead_time=is_about_fulfilment and bool(question_cues & TIMING_CUES),
             )
@@ -121,7 +121,7 @@ class PassageIndex:
 
     def _is_product_noun(self, term: Term) -> bool:
         catalog = self._catalog
-        return bool(catalog.heads.find_documents(term)) and not catalog.is_business_subject(term)
+        return catalog.heads.has_documents(term) and not catalog.is_business_subject(term)
 
 
 def _get_leading_keys(terms: list[Term]) -> frozenset[str]:

@@ -82,7 +82,7 @@ def prepare_query(
             strengths = index.find_documents(
                 searched, PHRASE_WORD_FACTOR if term.is_in_phrase else 1
             )
-            is_product = bool(catalog.names.find_documents(term))
+            is_product = catalog.names.has_documents(term)
             is_subject = catalog.is_business_subject(term)
             is_rare = len(strengths) <= MAX_PASSAGES_OF_RARE_TERM
             is_distinctive = is_rare and _is_narrow(term) and not (is_product or is_subject)

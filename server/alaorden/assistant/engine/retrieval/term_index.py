@@ -16,6 +16,9 @@ class TermIndex:
                 postings = self._postings[key]
                 postings[document_index] = max(postings.get(document_index, 0), strength * weight)
 
+    def has_documents(self, term: Term) -> bool:
+        return any(key in self._postings for key in get_search_keys(term))
+
     def find_documents(self, term: Term, literal_factor: float = 1) -> dict[int, float]:
         """Return the strength, from 0 to 1, with which each document satisfies `term`.
 

@@ -63,4 +63,4 @@ def _implies_hours(turn: Turn, question: Question, cues: frozenset[str], has_pas
 
 def _is_reason_for_visit(turn: Turn, term: Term) -> bool:
     is_activity = term.word.is_verb_form and term.previous_text == "a"
-    return term.is_purpose or is_activity or bool(turn.index.catalog.names.find_documents(term))
+    return term.is_purpose or is_activity or turn.index.catalog.names.has_documents(term)

@@ -42,7 +42,7 @@ def list_unexplained_terms(turn: Turn, question: Question) -> list[Term]:
     return [
         term
         for term in question.subject_terms
-        if not turn.index.branches.find_documents(term)
+        if not turn.index.branches.has_documents(term)
         and not turn.index.catalog.is_business_subject(term)
         and "holiday" not in term.concepts
     ]

@@ -54,5 +54,5 @@ def _read_topic(turn: Turn) -> Clause:
 
 def _asks_for_product(turn: Turn, question: Question) -> bool:
     """Match "¿tienen llantas para moto?", which a passage about something else must not answer."""
-    names_product = any(map(turn.index.catalog.heads.find_documents, question.subject_terms[:1]))
+    names_product = any(map(turn.index.catalog.heads.has_documents, question.subject_terms[:1]))
     return "sale" in question.cues or (names_product and bool(question.cues & {"offer", "price"}))

@@ -73,7 +73,7 @@ def _is_list_item(catalog: Catalog, clause: Clause) -> bool:
     has_quantity = any(term.word.number and not term.is_generic for term in clause.terms[:1])
     return is_bare and (
         has_quantity
-        or any(catalog.heads.find_documents(term) for term in clause.terms if not term.is_purpose)
+        or any(catalog.heads.has_documents(term) for term in clause.terms if not term.is_purpose)
     )
 
 
@@ -94,7 +94,7 @@ def _complete_from_context(catalog: Catalog, question: Question, focus: list[int
         )
         specific = [term for term in terms if not term.is_generic]
         is_described = sum(bool(catalog.find_products(term)) for term in specific) > 1
-        if is_described or any(map(catalog.names.find_documents, specific)):
+        if is_described or any(map(catalog.names.has_documents, specific)):
             hints = Hints(question.context_terms + numbers, focus)
             mentions = find_mentions(catalog, terms + own_terms, hints)
             if mentions := mentions or _match_sentence_subject(catalog, terms, question, hints):

@@ -29,7 +29,7 @@ def is_small_talk(turn: Turn, message: Clause) -> bool:
     is_follow_up = message.has_question_mark or "continuation" in message.cues
     if is_follow_up and message.terms and "help" not in message.cues:
         return False
-    if any(turn.index.catalog.heads.find_documents(term) for term in message.terms):
+    if any(turn.index.catalog.heads.has_documents(term) for term in message.terms):
         return False
     if any(term.concepts or term.word.number is not None for term in subjects):
         return False
