@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, or_, select
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import joinedload
 
 from alaorden.channels.models import Channel
@@ -11,7 +11,7 @@ from alaorden.channels.updates import StatusUpdate, WatermarkUpdate
 from alaorden.contacts.models import ContactIdentity
 from alaorden.conversations.delivery import advance_send_state, publish_message_state
 from alaorden.conversations.models import Conversation, Message
-from alaorden.database import db
+from alaorden.database import db, is_among
 
 # A status can precede the response that holds `external_id`, so it also carries the message's ID.
 LOCK_MESSAGES_OF_STATUSES = (
@@ -19,8 +19,8 @@ LOCK_MESSAGES_OF_STATUSES = (
     .where(
         Message.channel_id == bindparam("channel_id"),
         or_(
-            Message.external_id == any_(bindparam("external_ids", type_=ARRAY(Text))),
-            Message.id == any_(bindparam("message_ids", type_=ARRAY(Uuid))),
+            is_among(Message.external_id, "external_ids"),
+            is_among(Message.id, "message_ids"),
         ),
     )
     .order_by(Message.id)

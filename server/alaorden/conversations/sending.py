@@ -6,7 +6,7 @@ from contextlib import ExitStack
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from alaorden.attachments.outbound import open_outbound_file
@@ -26,7 +26,7 @@ from alaorden.conversations.delivery import advance_send_state, fail_message
 from alaorden.conversations.hooks import message_sending
 from alaorden.conversations.models import Author, Conversation, Message
 from alaorden.conversations.windows import is_window_open
-from alaorden.database import db, lock_row
+from alaorden.database import db, is_among, lock_row
 
 logger = logging.getLogger(__name__)
 
@@ -34,7 +34,7 @@ Outcome = str | ProviderError
 
 LOCK_MESSAGES = (
     select(Message)
-    .where(Message.id == any_(bindparam("message_ids", type_=ARRAY(Uuid))))
+    .where(is_among(Message.id, "message_ids"))
     .order_by(Message.id)
     .options(joinedload(Message.conversation, innerjoin=True))
     .with_for_update(of=Message, key_share=True)
