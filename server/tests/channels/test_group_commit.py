@@ -1,17 +1,17 @@
-import json
 from concurrent.futures import ThreadPoolExecutor
 
-import httpx
 import pytest
 
 from alaorden.api.errors import ApiError
 from alaorden.channels.group_commit import get_queue
 from alaorden.conversations.hooks import message_received
 from alaorden.database import db
-from dev.providers.credentials import META_APP_SECRET
 from dev.providers.meta.whatsapp_payloads import build_message
-from dev.providers.webhooks import sign_meta_body
-from tests.support.channels import build_customer_message, fetch_messages
+from tests.support.channels import (
+    build_customer_message,
+    fetch_messages,
+    post_meta_webhook_over_http,
+)
 from tests.support.database import record_queries
 from tests.support.servers import wait_until
 
@@ -24,10 +24,7 @@ def post_as_group(api_url, whatsapp):
     db.session.commit()
 
     def post_message(message):
-        body = json.dumps(build_message(account_id, message)).encode()
-        headers = sign_meta_body(body, META_APP_SECRET)
-        url = f"{api_url}/webhooks/meta"
-        return httpx.post(url, content=body, headers=headers, timeout=30).status_code
+        return post_meta_webhook_over_http(api_url, build_message(account_id, message)).status_code
 
     def post_messages(*messages):
         with ThreadPoolExecutor(len(messages)) as executor, queue.lock:

@@ -1,8 +1,7 @@
-import json
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 
-import httpx
 import pytest
 from sqlalchemy import select
 
@@ -14,15 +13,15 @@ from alaorden.conversations.models import Direction
 from alaorden.database import db
 from dev.providers.accounts import StoredFile
 from dev.providers.client import create_fake_account
-from dev.providers.credentials import INSTAGRAM_APP_SECRET, META_APP_SECRET, META_VERIFY_TOKEN
+from dev.providers.credentials import INSTAGRAM_APP_SECRET, META_VERIFY_TOKEN
 from dev.providers.meta import messenger_payloads, whatsapp_payloads
-from dev.providers.webhooks import sign_meta_body
 from tests.support import factories
 from tests.support.channels import (
     CUSTOMER_ID,
     build_customer_message,
     fetch_messages,
     post_meta_webhook,
+    post_meta_webhook_over_http,
 )
 from tests.support.jobs import run_jobs
 
@@ -37,11 +36,7 @@ def build_payload(channel, text="Hola", **fields):
 
 
 def post_concurrently(api_url, payloads):
-    def post_payload(payload):
-        body = json.dumps(payload).encode()
-        headers = sign_meta_body(body, META_APP_SECRET)
-        return httpx.post(f"{api_url}/webhooks/meta", content=body, headers=headers, timeout=30)
-
+    post_payload = partial(post_meta_webhook_over_http, api_url)
     db.session.commit()
     with ThreadPoolExecutor(len(payloads)) as executor:
         return [response.status_code for response in executor.map(post_payload, payloads)]

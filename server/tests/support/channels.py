@@ -3,6 +3,7 @@
 import json
 from uuid import uuid4
 
+import httpx
 from sqlalchemy import select
 
 from alaorden.channels.types import ChannelKind
@@ -44,6 +45,12 @@ def build_customer_message(text="Hola", **fields):
 def post_meta_webhook(payload, app_secret=META_APP_SECRET):
     body = json.dumps(payload).encode()
     return ApiClient().post("/webhooks/meta", data=body, headers=sign_meta_body(body, app_secret))
+
+
+def post_meta_webhook_over_http(api_url, payload):
+    body = json.dumps(payload).encode()
+    headers = sign_meta_body(body, META_APP_SECRET)
+    return httpx.post(f"{api_url}/webhooks/meta", content=body, headers=headers, timeout=30)
 
 
 def post_telegram_webhook(channel, update, secret=None):
